@@ -1,0 +1,21 @@
+const ESM_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  // The first render in a test file compiles React Native's lazily loaded modules.
+  testTimeout: 60_000,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+};
