@@ -1,0 +1,4 @@
+export interface LinksService {
+  /** Resolves with whether another app opened `url`. Never rejects. */
+  openUrl: (url: string) => Promise<boolean>;
+}
