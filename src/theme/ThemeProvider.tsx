@@ -1,0 +1,33 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { darkColors, lightColors, type ThemeColors } from './colors';
+
+export type ThemePreference = 'light' | 'dark' | 'system';
+
+export interface Theme {
+  colors: ThemeColors;
+  isDark: boolean;
+}
+
+const lightTheme: Theme = { colors: lightColors, isDark: false };
+const darkTheme: Theme = { colors: darkColors, isDark: true };
+
+const ThemeContext = createContext(lightTheme);
+
+interface ThemeProviderProps {
+  preference: ThemePreference;
+  children: ReactNode;
+}
+
+/** Provides the theme. Nest a second provider to force a theme on one screen. */
+export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme();
+  const scheme = preference === 'system' ? systemScheme : preference;
+
+  return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}

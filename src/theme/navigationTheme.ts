@@ -1,0 +1,19 @@
+import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+
+import type { Theme } from './ThemeProvider';
+
+/** Returns the theme for `NavigationContainer`, which paints behind screen transitions. */
+export function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
+  return {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger.solid,
+    },
+  };
+}
