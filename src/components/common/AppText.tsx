@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import {
+  getForegroundColor,
+  maxFontScales,
+  typography,
+  useTheme,
+  type ColorRole,
+  type TextVariant,
+} from '../../theme';
+
+const HEADING_VARIANTS: readonly TextVariant[] = ['title', 'titleSmall', 'heading'];
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <Text
+      role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
+      maxFontSizeMultiplier={maxFontScales[variant]}
+      style={[
+        typography[variant],
+        { color: getForegroundColor(colors, color), textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

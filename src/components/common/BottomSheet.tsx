@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing, useTheme } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface BottomSheetProps {
+  isVisible: boolean;
+  title: string;
+  /** Called for Close, the backdrop, Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function BottomSheet({
+  isVisible,
+  title,
+  onClose,
+  children,
+}: BottomSheetProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      visible={isVisible}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          { paddingTop: insets.top + spacing.lg, backgroundColor: colors.backdrop },
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom, backgroundColor: colors.surface }]}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <View style={styles.header}>
+              <AppText variant="titleSmall" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton
+                icon="close"
+                label="Close"
+                variant="muted"
+                onPress={onClose}
+                style={styles.closeButton}
+              />
+            </View>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  title: { flex: 1 },
+  closeButton: { margin: -10 },
+});

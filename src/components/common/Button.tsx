@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { radii, sizes, spacing, typography, useTheme, type ThemeColors } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export type ButtonVariant =
+  'primary' | 'secondary' | 'danger' | 'dangerOutline' | 'success' | 'onSolid' | 'ghost' | 'link';
+
+interface ButtonColors {
+  text: string;
+  fill?: string;
+  border?: string;
+}
+
+function getButtonColors(colors: ThemeColors, variant: ButtonVariant): ButtonColors {
+  const colorsByVariant: Record<ButtonVariant, ButtonColors> = {
+    primary: { text: colors.onPrimary, fill: colors.primary },
+    secondary: { text: colors.text, fill: colors.surface, border: colors.border },
+    danger: { text: colors.onSolid, fill: colors.danger.solid },
+    dangerOutline: { text: colors.danger.text, fill: colors.surface, border: colors.danger.border },
+    success: { text: colors.onSolid, fill: colors.success.solid },
+    onSolid: { text: colors.danger.solid, fill: colors.onSolid },
+    ghost: { text: colors.textSecondary },
+    link: { text: colors.primary },
+  };
+  return colorsByVariant[variant];
+}
+
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  variant?: ButtonVariant;
+  size?: 'small' | 'medium' | 'large';
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  size = 'medium',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  style,
+  ...touchableProps
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { text, fill, border } = getButtonColors(colors, variant);
+  const isTextOnly = fill === undefined;
+
+  return (
+    <Touchable
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      style={[
+        styles.button,
+        isTextOnly ? styles.textOnly : styles[size],
+        { backgroundColor: fill, borderColor: border ?? fill },
+        isLoading && styles.loading,
+        style,
+      ]}
+      {...touchableProps}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={text} />}
+      {!isLoading && icon && <Icon name={icon} size={20} tintColor={text} />}
+      <AppText
+        variant={isTextOnly ? 'bodyStrong' : 'rowTitle'}
+        align="center"
+        style={[styles.label, size === 'large' && typography.heading, { color: text }]}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  small: { paddingHorizontal: spacing.md },
+  medium: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
+  large: { minHeight: sizes.controlLarge, paddingHorizontal: spacing.lg },
+  textOnly: { borderWidth: 0, paddingHorizontal: spacing.xs },
+  loading: { opacity: 0.85 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { radii, spacing, useTheme, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface ChipProps extends ViewProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Chip({
+  label,
+  tone = 'neutral',
+  icon,
+  style,
+  ...viewProps
+}: ChipProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.chip, { backgroundColor: colors[tone].fill }, style]} {...viewProps}>
+      {icon && <Icon name={icon} size={14} color={tone} />}
+      <AppText variant="chip" color={tone} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** Lays out chips in a row that wraps. */
+export function ChipRow({ style, ...viewProps }: ViewProps): ReactElement {
+  return <View style={[styles.row, style]} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: 9,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+  },
+  label: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginVertical: 2 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { HaloIcon } from './HaloIcon';
+import type { IconName } from './Icon';
+
+interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  body?: string;
+  action?: ButtonProps;
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  body,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <HaloIcon icon={icon} tone={tone} variant="tinted" size={96} />
+      <View style={styles.text}>
+        <AppText variant="titleSmall" align="center">
+          {title}
+        </AppText>
+        {body ? (
+          <AppText color="textSecondary" align="center">
+            {body}
+          </AppText>
+        ) : null}
+      </View>
+      {action && <Button style={styles.action} {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.lg,
+  },
+  text: { width: '100%', maxWidth: 310, gap: spacing.sm },
+  action: { minWidth: 192, paddingHorizontal: spacing.xl },
+});

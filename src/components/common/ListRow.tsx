@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { sizes, spacing, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps extends ViewProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** Replaces the icon tile, for example with an `Avatar`. */
+  leading?: ReactNode;
+  /** A chip or a value. It wraps below the text when the row is too narrow for both. */
+  trailing?: ReactNode;
+  /** A fixed-size control at the end of the row, in place of the chevron. */
+  accessory?: ReactNode;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  trailing,
+  accessory,
+  onPress,
+  hasChevron = onPress !== undefined,
+  isDestructive = false,
+  isDisabled,
+  children,
+  style,
+  ...viewProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : iconTone} />)}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText variant="rowTitle" color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+          {children}
+        </View>
+        {trailing}
+      </View>
+      {accessory ?? (hasChevron && <Icon name="chevron-right" />)}
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <Touchable
+        onPress={onPress}
+        isDisabled={isDisabled}
+        style={[styles.row, style]}
+        {...viewProps}
+      >
+        {content}
+      </Touchable>
+    );
+  }
+  return (
+    <View style={[styles.row, style]} {...viewProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+});

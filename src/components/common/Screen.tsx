@@ -1,0 +1,119 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type StatusBarStyle,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, useTheme, type GradientName } from '../../theme';
+import { FocusedStatusBar } from './FocusedStatusBar';
+import { Gradient } from './Gradient';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps {
+  title?: string;
+  /** Defaults to `large` inside the tab navigator and to `back` elsewhere. */
+  headerVariant?: ScreenHeaderProps['variant'];
+  headerAction?: ReactNode;
+  onBack?: () => void;
+  /** A `StatusHeader`. It extends below the status bar and applies the top inset itself. */
+  statusHeader?: ReactNode;
+  gradient?: GradientName;
+  statusBarStyle?: StatusBarStyle;
+  /** Pinned below the body and above the keyboard. */
+  footer?: ReactNode;
+  /** With `false`, the body has no padding and its child, usually a list, does the scrolling. */
+  isScrollable?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  scrollRef?: Ref<ScrollView>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  headerVariant,
+  headerAction,
+  onBack,
+  statusHeader,
+  gradient,
+  statusBarStyle,
+  footer,
+  isScrollable = true,
+  refreshControl,
+  scrollRef,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasDarkTop = isDark || Boolean(gradient ?? statusHeader);
+  const insetStyle = {
+    paddingTop: statusHeader ? 0 : insets.top,
+    paddingBottom: isTabScreen ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <View style={[styles.fill, insetStyle, { backgroundColor: colors.background }]}>
+      <FocusedStatusBar
+        barStyle={statusBarStyle ?? (hasDarkTop ? 'light-content' : 'dark-content')}
+      />
+      {gradient && <Gradient name={gradient} style={StyleSheet.absoluteFill} />}
+      {/* An edge-to-edge Android window isn't resized for the keyboard, so it pads as iOS does. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {statusHeader}
+        {title !== undefined && (
+          <ScreenHeader
+            title={title}
+            variant={headerVariant ?? (isTabScreen ? 'large' : 'back')}
+            action={headerAction}
+            onBack={onBack}
+          />
+        )}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[screenContentStyle, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});
+
+/** The body's padding and gap, for the `contentContainerStyle` of a list that replaces it. */
+export const screenContentStyle = styles.content;

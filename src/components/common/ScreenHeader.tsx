@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PINNED_TEXT_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** `large` is a tab's title; `back` has a back arrow. */
+  variant: 'large' | 'back';
+  action?: ReactNode;
+  /** Replaces the default `navigation.goBack()`. */
+  onBack?: () => void;
+}
+
+export function ScreenHeader({ title, variant, action, onBack }: ScreenHeaderProps): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <View style={[styles.header, styles[variant]]}>
+      {variant === 'back' && (
+        <IconButton
+          icon="arrow-back"
+          label="Back"
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
+      <AppText
+        variant={variant === 'large' ? 'title' : 'heading'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  large: { minHeight: sizes.touchTarget + spacing.lg, paddingLeft: spacing.lg },
+  back: { paddingLeft: spacing.xs },
+  title: { flex: 1 },
+});

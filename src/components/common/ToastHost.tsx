@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { shadows, spacing, type Tone } from '../../theme';
+import { Banner } from './Banner';
+
+function renderToast(
+  tone: Tone,
+  { isVisible, text1, text2 }: ToastConfigParams<unknown>,
+): ReactElement | null {
+  // The library keeps a hidden toast mounted, where a screen reader would still find it.
+  if (!isVisible || !text1) {
+    return null;
+  }
+  return <Banner isAnnounced tone={tone} title={text1} body={text2} style={styles.toast} />;
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: params => renderToast('success', params),
+  error: params => renderToast('danger', params),
+  info: params => renderToast('info', params),
+};
+
+/** Displays the toasts of `Toast.show`. Mount it once, after the navigator. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: { alignSelf: 'stretch', marginHorizontal: spacing.lg, ...shadows.raised },
+});
