@@ -1,0 +1,53 @@
+import pg from 'pg';
+import { pino } from 'pino';
+import { createPool } from '../src/db/database.js';
+import { migrateDatabase } from '../src/db/migrate.js';
+
+export const DEV_DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/holdfast_dev';
+
+/** Returns the address of the database `name` on the server that `DATABASE_URL` names. */
+export function getDatabaseUrl(name: string): string {
+  const url = new URL(DEV_DATABASE_URL);
+  url.pathname = name;
+  return url.href;
+}
+
+async function runAdminQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
+  const client = new pg.Client({ connectionString: getDatabaseUrl('postgres') });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). Start it, or set DATABASE_URL.`,
+    );
+  });
+  try {
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates the database `name` unless it exists, migrates it and returns its address. */
+export async function prepareDatabase(name: string): Promise<string> {
+  const { rowCount } = await runAdminQuery('select from pg_database where datname = $1', [name]);
+  if (rowCount === 0) {
+    await runAdminQuery(
+      `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
+    );
+  }
+  const pool = createPool(getDatabaseUrl(name), 2, pino({ level: 'error' }));
+  await migrateDatabase(pool).finally(() => pool.end());
+  return getDatabaseUrl(name);
+}
+
+/** Creates the database `name` as a copy of `templateName` and returns its address. */
+export async function copyDatabase(templateName: string, name: string): Promise<string> {
+  await runAdminQuery(
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)}`,
+  );
+  return getDatabaseUrl(name);
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+}

@@ -1,0 +1,6 @@
+import type { Context } from '../context.js';
+import type { TaskHandlers } from '../queue/tasks.js';
+
+export function createAccountTasks(_context: Context): TaskHandlers {
+  return {};
+}

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { ageMsSchema, dropIfInvalid, idSchema } from '../http/field-schemas.js';
+import { locationInputSchema, optionalLocationInputSchema } from '../http/location-schemas.js';
+import { describeRoute } from '../http/openapi.js';
+import { alertPageSchema, alertReasonSchema, alertSchema } from './response-schemas.js';
+
+const userResolutionSchema = z
+  .enum(['cancelled', 'stopped', 'safe'])
+  .meta({ id: 'UserResolution' });
+
+export const alertInputSchema = z
+  .object({
+    id: idSchema,
+    reason: alertReasonSchema,
+    location: optionalLocationInputSchema,
+    ageMs: dropIfInvalid(ageMsSchema),
+    message: z.string().optional().describe('Defaults to the message in the alert settings.'),
+    note: z.string().optional().describe('The note of a timer that the phone fired.'),
+    photoUrl: z.string().optional(),
+    resolution: userResolutionSchema.optional(),
+    resolutionAgeMs: dropIfInvalid(ageMsSchema),
+  })
+  .meta({ id: 'AlertInput' });
+
+export const endingInputSchema = z.object({ ageMs: ageMsSchema }).meta({ id: 'EndingInput' });
+
+export const locationUpdateSchema = z
+  .object({ location: locationInputSchema })
+  .meta({ id: 'LocationUpdate' });
+
+export const alertQuerySchema = z.object({
+  cursor: z.string().optional(),
+  filter: z.enum(['all', 'active']).default('all'),
+});
+
+export const alertRoutes = [
+  describeRoute({
+    method: 'post',
+    path: '/alerts',
+    summary: 'Raise an alert. A duplicate trigger returns the active alert, with its own id.',
+    body: alertInputSchema,
+    response: alertSchema,
+  }),
+  describeRoute({
+    method: 'get',
+    path: '/alerts',
+    summary: 'List alerts, newest first, 20 to a page',
+    query: alertQuerySchema,
+    response: alertPageSchema,
+  }),
+  describeRoute({
+    method: 'delete',
+    path: '/alerts',
+    summary: 'Delete every alert that has ended',
+  }),
+  describeRoute({
+    method: 'get',
+    path: '/alerts/{id}',
+    summary: 'Get an alert',
+    response: alertSchema,
+  }),
+  describeRoute({
+    method: 'delete',
+    path: '/alerts/{id}',
+    summary: 'Delete an alert that has ended',
+  }),
+  describeRoute({
+    method: 'post',
+    path: '/alerts/{id}/cancel',
+    summary: 'Cancel an alert. After dispatch this acts as stop.',
+    body: endingInputSchema,
+    response: alertSchema,
+  }),
+  describeRoute({
+    method: 'post',
+    path: '/alerts/{id}/stop',
+    summary: 'End an alert as a false alarm',
+    body: endingInputSchema,
+    response: alertSchema,
+  }),
+  describeRoute({
+    method: 'post',
+    path: '/alerts/{id}/safe',
+    summary: 'End an alert because the user is safe',
+    body: endingInputSchema,
+    response: alertSchema,
+  }),
+  describeRoute({
+    method: 'post',
+    path: '/alerts/{id}/location',
+    summary: 'Post a fix. It applies to all of the user’s active alerts.',
+    body: locationUpdateSchema,
+    response: alertSchema,
+  }),
+];

@@ -1,0 +1,51 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { createAccountRouter } from './account/router.js';
+import { createAlertRouter } from './alerts/router.js';
+import { createAuthRouter } from './auth/router.js';
+import { createCheckInRouter } from './check-ins/router.js';
+import { createContactPageRouter } from './contact-page/router.js';
+import { createContactRouter } from './contacts/router.js';
+import type { Context } from './context.js';
+import type { PurchaseVerifier } from './entitlements/purchase-verifier.js';
+import { createEntitlementRouter } from './entitlements/router.js';
+import { createNotFoundError } from './http/api-error.js';
+import { handleError } from './http/error-handler.js';
+import { createHealthRouter } from './http/health.js';
+import { createRequestLogger } from './http/request-logger.js';
+import { createPhotoRouter } from './photos/router.js';
+import { createSettingsRouter } from './settings/router.js';
+import { createTimerRouter } from './timers/router.js';
+import { createTriggerDeviceRouter } from './trigger-devices/router.js';
+import { createUserRouter } from './users/router.js';
+
+export interface AppDependencies {
+  context: Context;
+  /** Null refuses every purchase. */
+  purchaseVerifier: PurchaseVerifier | null;
+}
+
+export function createApp({ context, purchaseVerifier }: AppDependencies): Express {
+  const app = express();
+  app.use(createRequestLogger(context.logger), helmet(), express.json({ limit: '32kb' }));
+  app.use(
+    createAlertRouter(context),
+    createTimerRouter(context),
+    createCheckInRouter(context),
+    createAuthRouter(context),
+    createUserRouter(context),
+    createAccountRouter(context),
+    createContactRouter(context),
+    createSettingsRouter(context),
+    createPhotoRouter(context),
+    createTriggerDeviceRouter(context),
+    createEntitlementRouter(context, purchaseVerifier),
+    createContactPageRouter(context),
+    createHealthRouter(context),
+  );
+  app.use(() => {
+    throw createNotFoundError('page');
+  });
+  app.use(handleError);
+  return app;
+}
