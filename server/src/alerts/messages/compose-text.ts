@@ -1,0 +1,61 @@
+import { formatLocationQuality, formatMapUrl, formatShortName } from '../../messaging/format.js';
+import { getContactPageUrl, getPhotoUrl } from './links.js';
+import type { AlertMessageInput } from './message-input.js';
+import { outlineMessage } from './outline.js';
+import { listQuotes } from './wording.js';
+
+type OptionalLine = string | null | undefined;
+
+/** One character outside the GSM alphabet cuts each part of a text from 153 characters to 67. */
+function replaceTypographicQuotes(text: string): string {
+  return text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+}
+
+function composeLocationLine({ alert: { location }, now }: AlertMessageInput): string {
+  return location === null
+    ? 'Map: location unavailable'
+    : `Map (${formatLocationQuality(location, now)}): ${formatMapUrl(location)}`;
+}
+
+function composeCallLine({ user, alert, kind }: AlertMessageInput): OptionalLine {
+  if (alert.reason === 'duress' && kind !== 'all_clear') {
+    const advice = `Call ${user.emergencyNumber}, not ${formatShortName(user)}`;
+    return user.phone === null ? advice : `${advice} (${user.phone})`;
+  }
+  return (
+    user.phone && `${kind === 'sos' && alert.reason !== 'test' ? 'Call' : 'Phone'}: ${user.phone}`
+  );
+}
+
+function listBodyLines(input: AlertMessageInput): OptionalLine[] {
+  // The user has ended the alert, so their location is private again.
+  if (input.kind === 'all_clear') {
+    return [composeCallLine(input)];
+  }
+  const pageUrl = getContactPageUrl(input);
+  const linkLines = [composeLocationLine(input), pageUrl && `Details: ${pageUrl}`];
+  if (input.kind !== 'sos') {
+    return [...linkLines, composeCallLine(input)];
+  }
+  const photoUrl = getPhotoUrl(input);
+  return [
+    ...linkLines,
+    photoUrl && `Photo: ${photoUrl}`,
+    composeCallLine(input),
+    'Reply 1 if you’re responding.',
+    // Last, so that the name and the links survive if a carrier drops the later parts.
+    ...listQuotes(input).map(({ label, text }) => `${label}: ${text}`),
+  ];
+}
+
+/** Each link ends its line, so that no punctuation becomes part of it. */
+export function composeAlertText(input: AlertMessageInput): string {
+  const { subject, summary, notice, detail } = outlineMessage(input);
+  const lines = [
+    `${subject}. ${summary}`,
+    notice && `${notice.title}. ${notice.text}`,
+    detail,
+    ...listBodyLines(input),
+  ];
+  return replaceTypographicQuotes(lines.filter(Boolean).join('\n'));
+}

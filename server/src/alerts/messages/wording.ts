@@ -1,0 +1,183 @@
+/** The sentences that emails, texts, calls and the contact page share. */
+import type { AlertReason } from '../../db/schema.generated.js';
+import {
+  formatDate,
+  formatDateTime,
+  formatDuration,
+  formatShortName,
+  formatTime,
+  formatUserName,
+} from '../../messaging/format.js';
+import type { AlertSnapshot } from './message-input.js';
+
+/** An SOS that goes out later than this says how long ago it was raised. */
+const LATE_ALERT_AGE_MS = 2 * 60 * 1000;
+
+export interface Notice {
+  title: string;
+  text: string;
+}
+
+export interface Quote {
+  label: string;
+  text: string;
+}
+
+interface ReasonWording {
+  tone: 'danger' | 'warning' | 'info';
+  label: string;
+  /** Follows the user's name. */
+  headline: string;
+  /** Replaces `headline` when nobody has responded. */
+  repeatHeadline: string;
+  /** Follows the headline in a subject line or a text. */
+  subjectSuffix: string;
+  /** Precedes "at" and the time. */
+  trigger: string;
+}
+
+const SOS_WORDING = {
+  tone: 'danger',
+  label: 'SOS',
+  headline: 'needs help',
+  repeatHeadline: 'still needs help',
+  subjectSuffix: ' (SOS)',
+} as const;
+
+export const WORDING_BY_REASON: Record<AlertReason, ReasonWording> = {
+  button: { ...SOS_WORDING, trigger: 'Pressed the SOS button' },
+  voice: { ...SOS_WORDING, trigger: 'Asked their phone to send an SOS' },
+  earphone: { ...SOS_WORDING, trigger: 'Sent a discreet SOS with their earphones' },
+  bluetooth: { ...SOS_WORDING, trigger: 'Pressed their Bluetooth SOS button' },
+  widget: { ...SOS_WORDING, trigger: 'Pressed the SOS shortcut on their phone' },
+  message_ext: { ...SOS_WORDING, trigger: 'Sent an SOS from a messaging app' },
+  timer: { ...SOS_WORDING, trigger: 'Their safety timer ran out' },
+  duress: {
+    ...SOS_WORDING,
+    label: 'Silent SOS',
+    headline: 'may be in danger',
+    repeatHeadline: 'may still be in danger',
+    trigger: 'Entered a PIN that secretly asks for help',
+  },
+  missed_checkin: {
+    tone: 'warning',
+    label: 'Missed check-in',
+    headline: 'missed a check-in',
+    repeatHeadline: 'still hasn’t checked in',
+    subjectSuffix: '',
+    trigger: 'Their check-in became overdue',
+  },
+  test: {
+    tone: 'info',
+    label: 'Test',
+    headline: 'sent a test alert',
+    repeatHeadline: 'sent a test alert',
+    subjectSuffix: ' (TEST)',
+    trigger: 'Started this test',
+  },
+};
+
+/** Returns the time in the user's zone, with the date unless it is today there. */
+export function formatEventTime(date: Date, { user: { timeZone }, now }: AlertSnapshot): string {
+  const isToday = formatDate(date, timeZone) === formatDate(now, timeZone);
+  return isToday ? formatTime(date, timeZone) : formatDateTime(date, timeZone);
+}
+
+export function composeHeadline({ user, alert }: AlertSnapshot, round = 1): string {
+  const { headline, repeatHeadline } = WORDING_BY_REASON[alert.reason];
+  return `${formatUserName(user)} ${round > 1 ? repeatHeadline : headline}`;
+}
+
+export function describeTrigger(snapshot: AlertSnapshot): string {
+  const { reason, triggeredAt } = snapshot.alert;
+  return `${WORDING_BY_REASON[reason].trigger} at ${formatEventTime(triggeredAt, snapshot)}.`;
+}
+
+/** Returns null for an SOS that goes out on time. */
+export function describeDelay({ alert, now }: AlertSnapshot, round: number): string | null {
+  const ageMs = now.getTime() - alert.triggeredAt.getTime();
+  const sentence = `This alert was raised ${formatDuration(ageMs)} ago`;
+  if (round > 1) {
+    return `${sentence}, and nobody has responded yet.`;
+  }
+  return ageMs > LATE_ALERT_AGE_MS ? `${sentence} and is only reaching you now.` : null;
+}
+
+/** Returns what the reader must know before they act, for the reasons that have such a thing. */
+export function composeReasonNotice({ user, alert }: AlertSnapshot): Notice | undefined {
+  const name = formatShortName(user);
+  if (alert.reason === 'duress') {
+    return {
+      title: 'Calling may be unsafe',
+      text: `${name} may have been forced to cancel an alert or a timer. Someone may be watching their phone.`,
+    };
+  }
+  if (alert.reason === 'test') {
+    return {
+      title: 'This is only a test',
+      text: `${name} wants you to know what to expect from a real alert.`,
+    };
+  }
+  return undefined;
+}
+
+export function listQuotes({ user, alert }: AlertSnapshot): Quote[] {
+  const name = formatShortName(user);
+  return [
+    { label: `${name}’s timer note`, text: alert.note },
+    { label: `${name}’s message`, text: alert.message },
+  ].filter(quote => quote.text !== '');
+}
+
+/** Returns what the reader should do, in order. */
+export function listAdvice({ user, alert }: AlertSnapshot): string[] {
+  const name = formatShortName(user);
+  const details = alert.location === null ? 'tell them what you know' : 'give them the location';
+  const emergencyCall = `${user.emergencyNumber} and ${details}`;
+  switch (alert.reason) {
+    case 'duress':
+      return [`Don’t call or text ${name}.`, `Call ${emergencyCall}.`];
+    case 'missed_checkin':
+      return [
+        `${name} may just have forgotten, so call them first.`,
+        'If there’s no answer, visit or ask someone nearby to.',
+        `If you’re worried, call ${emergencyCall}.`,
+      ];
+    case 'test':
+      return [
+        `In a real alert, you would call ${name} first.`,
+        `With no answer, you would call ${emergencyCall}.`,
+      ];
+    default:
+      return [`Call ${name} now.`, `If there’s no answer, call ${emergencyCall}.`];
+  }
+}
+
+/** Says who ended the alert, and when. */
+export function describeEnding(snapshot: AlertSnapshot): string {
+  const { user, alert, now } = snapshot;
+  const name = formatShortName(user);
+  const time = formatEventTime(alert.resolvedAt ?? now, snapshot);
+  switch (alert.resolution) {
+    case 'safe':
+      return `${name} pressed "I'm safe" and ended the alert at ${time}.`;
+    case 'cancelled':
+    case 'stopped':
+      return `${name} ended the alert at ${time}. It was a false alarm.`;
+    case 'checked_in':
+      return `${name} checked in at ${time}, which ended the alert.`;
+    case 'contact':
+      return `${alert.resolvedByName} said at ${time} that ${name} is safe.`;
+    default:
+      return `The alert expired at ${time}.`;
+  }
+}
+
+/** A contact can be mistaken or hostile, and an expiry says nothing about the user. */
+export function composeUnconfirmedNotice({ user }: AlertSnapshot): Notice {
+  const name = formatShortName(user);
+  return {
+    title: `${name} has not confirmed that they’re safe`,
+    text: `If you have any doubt, check on ${name} yourself or call ${user.emergencyNumber}.`,
+  };
+}

@@ -1,0 +1,55 @@
+import path from 'node:path';
+import { Eta } from 'eta';
+import express, { type ErrorRequestHandler, type Response } from 'express';
+import { z } from 'zod';
+
+const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
+
+/** Unlike Helmet's default, it has no `upgrade-insecure-requests`, which breaks forms over HTTP. */
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'none'",
+  "style-src 'self'",
+  "script-src 'self'",
+  "img-src 'self'",
+  "connect-src 'self'",
+  "form-action 'self'",
+  "base-uri 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+/** For every response whose URL holds a token or whose body is personal. */
+export const PRIVACY_HEADERS = {
+  'Cache-Control': 'no-store',
+  'Referrer-Policy': 'no-referrer',
+  'X-Robots-Tag': 'noindex, nofollow',
+};
+
+const clientErrorSchema = z.object({ status: z.number().min(400).max(499) });
+
+const eta = new Eta({
+  views: path.join(SERVER_DIRECTORY, 'templates'),
+  cache: true,
+  autoTrim: false,
+  rmWhitespace: true,
+});
+
+export const servePageAssets = express.static(path.join(SERVER_DIRECTORY, 'public'));
+
+export const parseForm = express.urlencoded({ limit: '32kb' });
+
+/** `template` is a path inside `templates/`, without the extension. */
+export function sendPage(response: Response, template: string, data: object = {}): void {
+  response
+    .set({ ...PRIVACY_HEADERS, 'Content-Security-Policy': CONTENT_SECURITY_POLICY })
+    .type('html')
+    .send(eta.render(`/${template}`, data));
+}
+
+/** Answers with a page where the API's error handler would answer with JSON. */
+export const handlePageError: ErrorRequestHandler = (error: unknown, request, response, _next) => {
+  const status = clientErrorSchema.safeParse(error).data?.status ?? 500;
+  if (status === 500) {
+    request.log.error({ err: error }, 'Page request failed');
+  }
+  sendPage(response.status(status), status === 404 ? 'unknown-link' : 'error');
+};
