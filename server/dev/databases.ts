@@ -1,10 +1,15 @@
 import pg from 'pg';
 import { pino } from 'pino';
+import { checkConnection } from '../src/db/check-connection.js';
 import { createPool } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/holdfast_dev';
+
+export function getDevDatabaseName(): string {
+  return decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1));
+}
 
 /** Returns the address of the database `name` on the server that `DATABASE_URL` names. */
 export function getDatabaseUrl(name: string): string {
@@ -14,12 +19,10 @@ export function getDatabaseUrl(name: string): string {
 }
 
 async function runAdminQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
-  const client = new pg.Client({ connectionString: getDatabaseUrl('postgres') });
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new Error(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). Start it, or set DATABASE_URL.`,
-    );
-  });
+  const adminUrl = getDatabaseUrl('postgres');
+  await checkConnection(adminUrl);
+  const client = new pg.Client({ connectionString: adminUrl });
+  await client.connect();
   try {
     return await client.query(text, values);
   } finally {

@@ -23,10 +23,14 @@ export interface AppDependencies {
   context: Context;
   /** Null refuses every purchase. */
   purchaseVerifier: PurchaseVerifier | null;
+  /** The proxies whose `X-Forwarded-For` header gives the client's address. */
+  trustedProxies?: string[];
 }
 
-export function createApp({ context, purchaseVerifier }: AppDependencies): Express {
+export function createApp(dependencies: AppDependencies): Express {
+  const { context, purchaseVerifier, trustedProxies = ['loopback'] } = dependencies;
   const app = express();
+  app.set('trust proxy', trustedProxies);
   app.use(createRequestLogger(context.logger), helmet(), express.json({ limit: '32kb' }));
   app.use(
     createAlertRouter(context),

@@ -21,7 +21,21 @@ export interface Senders {
   gateway: MessageGateway;
 }
 
-export function createTaskGroups(context: Context, senders: Senders): TaskGroup[] {
+/** How many alert emails and calls one instance has in progress at most. */
+export interface SendLimits {
+  maxEmails: number;
+  maxCalls: number;
+}
+
+/** With the routine connections, `maxEmails` stays under Postfix's limit of 50 per client. */
+export const DEFAULT_SEND_LIMITS: SendLimits = { maxEmails: 40, maxCalls: 20 };
+export const ROUTINE_CONCURRENCY = 5;
+
+export function createTaskGroups(
+  context: Context,
+  senders: Senders,
+  limits = DEFAULT_SEND_LIMITS,
+): TaskGroup[] {
   const { alertMailer, routineMailer, gateway } = senders;
   return [
     {
@@ -31,12 +45,18 @@ export function createTaskGroups(context: Context, senders: Senders): TaskGroup[
       handlers: {
         ...createAlertDeadlineTasks(context),
         ...createTimerTasks(context),
-        ...createCheckInTasks(context),
       },
     },
     {
+      // Users choose round hours, so thousands of these jobs can be due in the same second.
+      name: 'check-ins',
+      concurrency: 2,
+      pollIntervalMs: 1000,
+      handlers: createCheckInTasks(context),
+    },
+    {
       name: 'emails',
-      concurrency: 100,
+      concurrency: limits.maxEmails,
       pollIntervalMs: 500,
       handlers: createAlertEmailTasks(context, alertMailer),
     },
@@ -48,13 +68,13 @@ export function createTaskGroups(context: Context, senders: Senders): TaskGroup[
     },
     {
       name: 'calls',
-      concurrency: 20,
+      concurrency: limits.maxCalls,
       pollIntervalMs: 500,
       handlers: createAlertCallTasks(context, gateway),
     },
     {
       name: 'routine',
-      concurrency: 5,
+      concurrency: ROUTINE_CONCURRENCY,
       pollIntervalMs: 1000,
       handlers: {
         ...createRoutineEmailTasks(context, routineMailer),

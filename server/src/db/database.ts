@@ -8,11 +8,20 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 /** A connection pool or an open transaction. */
 export type Database = Kysely<DB>;
 
-export function createPool(databaseUrl: string, maxConnections: number, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  maxConnections: number,
+  logger: Logger,
+  overrides: pg.PoolConfig = {},
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a database host that disappeared without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    ...overrides,
   });
   // An `error` event without a listener ends the process when PostgreSQL restarts.
   const logError = (error: Error): void => {

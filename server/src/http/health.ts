@@ -1,6 +1,8 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import type { Context } from '../context.js';
+import { isQueueStalled } from '../queue/queue-status.js';
+import { ApiError } from './api-error.js';
 import { describeRoute } from './openapi.js';
 
 export const healthRoutes = [
@@ -13,9 +15,15 @@ export const healthRoutes = [
   }),
 ];
 
-export function createHealthRouter({ pool }: Context): Router {
-  return Router().get('/health', async (_request, response) => {
-    await pool.query('select');
+export function createHealthRouter({ db }: Context): Router {
+  return Router().get('/health', async (request, response) => {
+    const isStalled = await isQueueStalled(db).catch((error: unknown) => {
+      request.log.error({ err: error }, 'Health query failed');
+      throw new ApiError(503, 'database_unreachable', 'The database can’t be reached.');
+    });
+    if (isStalled) {
+      throw new ApiError(503, 'queue_stalled', 'Messages that are due aren’t being sent.');
+    }
     response.json({ status: 'ok' });
   });
 }

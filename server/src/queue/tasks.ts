@@ -13,6 +13,8 @@ export interface TaskGroup {
   /** The longest time by which a scheduled job starts late. */
   pollIntervalMs: number;
   handlers: TaskHandlers;
+  /** By task name. Each runs once a day, on one instance. */
+  dailyTasks?: Record<string, () => Promise<void>>;
 }
 
 export function createTaskList(handlers: TaskHandlers): TaskList {

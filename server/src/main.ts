@@ -1,0 +1,16 @@
+import { readConfig } from './config.js';
+import { createLogger } from './logger.js';
+import { createConfiguredGateway } from './messaging/configured-gateway.js';
+import { drainOnSignal, startServer } from './server.js';
+import { exitWithError } from './startup-error.js';
+
+async function main(): Promise<void> {
+  const config = readConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const gateway = createConfiguredGateway();
+  const server = await startServer({ config, logger, gateway, purchaseVerifier: null });
+  drainOnSignal(server, logger);
+  logger.info({ host: config.HOST, port: server.port }, 'Server listening');
+}
+
+await main().catch(exitWithError);

@@ -1,0 +1,77 @@
+import type { Logger } from 'pino';
+import { createPool } from '../db/database.js';
+import { startHeartbeat } from './heartbeat.js';
+import { startRunner, type RunnerOptions } from './runner.js';
+import { sleepUnlessAborted } from './sleep.js';
+import type { TaskGroup } from './tasks.js';
+
+const SUPERVISION_INTERVAL_MS = 1000;
+/** Shared by the runners. Each runner also holds one connection for notifications. */
+const QUERY_CONNECTION_COUNT = 4;
+
+interface SupervisorOptions extends RunnerOptions {
+  stopSignal: AbortSignal;
+  getLostConnectionCount: () => number;
+}
+
+/**
+ * Keeps one runner taking the jobs of `group` until `stopSignal` is aborted.
+ *
+ * A runner is replaced after any lost connection, because it may have locked jobs that it never
+ * received. The heartbeat unlocks those once the replaced runner has finished.
+ */
+async function superviseGroup(group: TaskGroup, options: SupervisorOptions): Promise<void> {
+  const { logger, stopSignal, getLostConnectionCount } = options;
+  const runnerStops: Promise<void>[] = [];
+  while (!stopSignal.aborted) {
+    try {
+      const initialLostConnectionCount = getLostConnectionCount();
+      const runner = await startRunner(group, options);
+      do {
+        await sleepUnlessAborted(SUPERVISION_INTERVAL_MS, stopSignal);
+      } while (
+        !stopSignal.aborted &&
+        runner.isTakingJobs() &&
+        getLostConnectionCount() === initialLostConnectionCount
+      );
+      runnerStops.push(runner.stop());
+    } catch (error) {
+      logger.error({ err: error, taskGroup: group.name }, 'Job runner failed to start');
+      await sleepUnlessAborted(SUPERVISION_INTERVAL_MS, stopSignal);
+    }
+  }
+  await Promise.all(runnerStops);
+}
+
+export interface Queue {
+  /** Stops taking jobs. Resolves when the jobs in progress have finished. */
+  stop: () => Promise<void>;
+}
+
+export function startQueue(databaseUrl: string, groups: TaskGroup[], logger: Logger): Queue {
+  const heartbeat = startHeartbeat(databaseUrl, logger);
+  const pool = createPool(databaseUrl, groups.length + QUERY_CONNECTION_COUNT, logger);
+  let lostConnectionCount = 0;
+  pool.on('connect', client => client.once('error', () => (lostConnectionCount += 1)));
+
+  const stopController = new AbortController();
+  const supervisors = groups.map(group =>
+    superviseGroup(group, {
+      pool,
+      logger,
+      workerPoolIds: heartbeat.workerPoolIds,
+      stopSignal: stopController.signal,
+      getLostConnectionCount: () => lostConnectionCount,
+    }),
+  );
+
+  return {
+    stop: async () => {
+      stopController.abort();
+      await Promise.all(supervisors);
+      // The heartbeat stops last, or another instance would repeat the jobs in progress.
+      await heartbeat.stop();
+      await pool.end();
+    },
+  };
+}
