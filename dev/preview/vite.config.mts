@@ -63,6 +63,7 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 4_000,
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
       input: ['index.html', 'phone.html'].map(page => path.join(previewDirectory, page)),
     },
   },

@@ -1,0 +1,35 @@
+import { App } from '../../../src/App';
+import { createApplication } from '../../../src/createApplication';
+import { renderPage } from '../renderPage';
+import { compressPhoto } from './compressPhoto';
+import { createPreviewPhone } from './createPreviewPhone';
+import './phone.css';
+import { PreviewCamera } from './PreviewCamera';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { PreviewMap } from './PreviewMap';
+import { simulateNetwork } from './simulateNetwork';
+import { SystemBars } from './SystemBars';
+
+const phone = createPreviewPhone();
+const { hasStore, hasMap } = phone.getSettings();
+
+const application = createApplication({
+  ...phone.services,
+  apiUrl: `${window.location.origin}/api`,
+  billing: hasStore ? phone.services.billing : null,
+  photos: { compressPhoto },
+  views: {
+    CameraView: PreviewCamera,
+    MapView: hasMap ? PreviewMap : null,
+    DateTimePicker: PreviewDateTimePicker,
+  },
+});
+simulateNetwork(application.apiClient, () => phone.getSettings().network);
+window.phone = phone;
+
+renderPage(
+  <>
+    <App application={application} />
+    <SystemBars phone={phone} />
+  </>,
+);
