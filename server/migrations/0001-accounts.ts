@@ -36,9 +36,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       expires_at timestamptz not null
     );
 
-    -- The columns are those that rate-limiter-flexible expects.
+    -- The columns are those that rate-limiter-flexible expects. The "C" collation lets the
+    -- primary key serve a search by key prefix.
     create table rate_limits (
-      key varchar(255) primary key,
+      key varchar(255) collate "C" primary key,
       points integer not null default 0,
       expire bigint
     );
@@ -59,7 +60,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       user_id uuid primary key references users on delete cascade,
       plan plan not null default 'free',
       expires_at timestamptz,
-      source text not null default 'default'
+      source text not null default 'default',
+      started_at timestamptz,
+      is_reminder_sent boolean not null default false
     );
 
     create table contacts (
@@ -85,6 +88,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       address text not null,
       opt_out_token text not null unique,
       opted_out_at timestamptz,
+      introduced_at timestamptz,
       -- The channels on which the last delivery to this address failed permanently.
       has_sms_failed boolean not null default false,
       has_call_failed boolean not null default false,

@@ -10,6 +10,8 @@ export const passwordChangeSchema = z
   .object({ password: currentPasswordSchema, newPassword: newPasswordSchema })
   .meta({ id: 'PasswordChange' });
 
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
 export const accountRoutes = [
   describeRoute({
     method: 'put',

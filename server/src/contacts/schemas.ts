@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { channelSchema, dateTimeSchema, idSchema } from '../http/field-schemas.js';
-import { emailSchema, nameSchema, phoneInputSchema } from '../http/identity-schemas.js';
+import { nameSchema, optionalEmailSchema, phoneInputSchema } from '../http/identity-schemas.js';
 import { describeRoute } from '../http/openapi.js';
 
 export const contactSchema = z
@@ -26,16 +26,23 @@ export const contactInputSchema = z
   .object({
     name: nameSchema,
     phone: phoneInputSchema.nullish(),
-    email: emailSchema.nullish(),
+    email: optionalEmailSchema,
     useSms: z.boolean().optional(),
     useCall: z.boolean().optional(),
     useEmail: z.boolean().optional(),
     receivesCheckIn: z.boolean().optional(),
-    sendIntroduction: z.boolean().optional().describe('Email the contact what to expect.'),
+    sendIntroduction: z
+      .boolean()
+      .optional()
+      .describe('Email the contact what to expect, once per address.'),
   })
   .meta({ id: 'ContactInput' });
 
+export type ContactInput = z.infer<typeof contactInputSchema>;
+
 export const contactUpdateSchema = contactInputSchema.partial().meta({ id: 'ContactUpdate' });
+
+export type ContactUpdate = z.infer<typeof contactUpdateSchema>;
 
 export const contactOrderSchema = z.object({ ids: z.array(idSchema) }).meta({ id: 'ContactOrder' });
 
@@ -57,7 +64,7 @@ export const contactRoutes = [
   describeRoute({
     method: 'put',
     path: '/contacts/order',
-    summary: 'Set the order of the contacts',
+    summary: 'Set the order of the contacts. Those not in `ids` follow in their previous order.',
     body: contactOrderSchema,
     response: z.array(contactSchema),
   }),

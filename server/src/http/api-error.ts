@@ -1,3 +1,6 @@
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
 /** A refusal that the client receives as `{ code, message, fieldErrors }`. */
 export class ApiError extends Error {
   readonly status: number;
@@ -11,6 +14,19 @@ export class ApiError extends Error {
     this.status = status;
     this.code = code;
     this.fieldErrors = fieldErrors;
+  }
+}
+
+export class RateLimitError extends ApiError {
+  readonly retryAfterSec: number;
+
+  /** `reason` names the limit. The message adds how long to wait. */
+  constructor(reason: string, retryAfterMs: number) {
+    const wait = formatDistanceStrict(0, Math.max(retryAfterMs, millisecondsInMinute), {
+      roundingMethod: 'ceil',
+    });
+    super(429, 'rate_limited', `${reason} Try again in ${wait}.`);
+    this.retryAfterSec = Math.ceil(retryAfterMs / millisecondsInSecond);
   }
 }
 

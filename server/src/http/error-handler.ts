@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
 import { z, ZodError } from 'zod';
-import { ApiError } from './api-error.js';
+import { ApiError, RateLimitError } from './api-error.js';
 
 /** Express and its body parsers attach a 4xx `status` to the errors that the client caused. */
 const clientErrorSchema = z.object({ status: z.number().min(400).max(499) });
@@ -35,6 +35,9 @@ export const handleError: ErrorRequestHandler = (error: unknown, request, respon
   const { status, code, message, fieldErrors } = convertToApiError(error);
   if (status === 500) {
     request.log.error({ err: error }, 'Request failed');
+  }
+  if (error instanceof RateLimitError) {
+    response.set('Retry-After', String(error.retryAfterSec));
   }
   response.status(status).json({ code, message, fieldErrors });
 };

@@ -16,6 +16,11 @@ export type Photo = z.infer<typeof photoSchema>;
 const binarySchema = z.string().meta({ format: 'binary' });
 const uploadFormSchema = z.object({ photo: binarySchema, ageMs: ageMsSchema });
 
+/** A multipart form sends every field as text. An unreadable age never refuses the photo. */
+export const uploadFieldsSchema = z.object({
+  ageMs: z.coerce.number().pipe(ageMsSchema.unwrap()).catch(0),
+});
+
 export const photoRoutes: RouteConfig[] = [
   describeRoute({
     method: 'get',
@@ -39,5 +44,9 @@ export const photoRoutes: RouteConfig[] = [
       200: { description: 'Success', content: { 'image/jpeg': { schema: binarySchema } } },
     },
   },
-  describeRoute({ method: 'delete', path: '/photos/{id}', summary: 'Delete a photo' }),
+  describeRoute({
+    method: 'delete',
+    path: '/photos/{id}',
+    summary: 'Remove the photo for the next alert. A sent photo is deleted with its alert.',
+  }),
 ];

@@ -25,6 +25,8 @@ export const triggerDeviceInputSchema = z
   })
   .meta({ id: 'TriggerDeviceInput' });
 
+export type TriggerDeviceInput = z.infer<typeof triggerDeviceInputSchema>;
+
 export const triggerDeviceUpdateSchema = z
   .object({
     name: nameSchema,
@@ -33,6 +35,8 @@ export const triggerDeviceUpdateSchema = z
   })
   .partial()
   .meta({ id: 'TriggerDeviceUpdate' });
+
+export type TriggerDeviceUpdate = z.infer<typeof triggerDeviceUpdateSchema>;
 
 export const triggerDeviceRoutes = [
   describeRoute({
@@ -44,7 +48,7 @@ export const triggerDeviceRoutes = [
   describeRoute({
     method: 'post',
     path: '/trigger-devices',
-    summary: 'Pair a Bluetooth button',
+    summary: 'Pair a Bluetooth button, or update the one with the same `bleId`',
     body: triggerDeviceInputSchema,
     status: 201,
     response: triggerDeviceSchema,

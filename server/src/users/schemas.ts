@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dateTimeSchema, idSchema, messageSchema } from '../http/field-schemas.js';
 import { nameSchema, phoneInputSchema } from '../http/identity-schemas.js';
 import { describeRoute } from '../http/openapi.js';
+import { countryCodeSchema, emergencyNumberSchema, timeZoneSchema } from './region-schemas.js';
 
 export const userSchema = z
   .object({
@@ -26,12 +27,11 @@ export const userSchema = z
 
 export type User = z.infer<typeof userSchema>;
 
-export const regionInputSchema = z
-  .object({ countryCode: z.string(), emergencyNumber: z.string(), timeZone: z.string() })
-  .partial();
-
-export const userUpdateSchema = regionInputSchema
-  .extend({
+export const userUpdateSchema = z
+  .object({
+    countryCode: countryCodeSchema,
+    emergencyNumber: emergencyNumberSchema,
+    timeZone: timeZoneSchema,
     name: nameSchema,
     phone: phoneInputSchema.nullable(),
     homeAddress: messageSchema,
@@ -40,6 +40,8 @@ export const userUpdateSchema = regionInputSchema
   })
   .partial()
   .meta({ id: 'UserUpdate' });
+
+export type UserUpdate = z.infer<typeof userUpdateSchema>;
 
 export const userRoutes = [
   describeRoute({ method: 'get', path: '/me', summary: 'Get the profile', response: userSchema }),
