@@ -87,6 +87,10 @@ function applyDocument(nextDocument) {
 }
 
 async function pollPage() {
+  if (document.hidden) {
+    document.addEventListener('visibilitychange', pollPage, { once: true });
+    return;
+  }
   const nextDocument = await fetchDocument();
   setText(connectionStatus, nextDocument === null ? CONNECTION_LOST_MESSAGE : '');
   if (nextDocument !== null) {

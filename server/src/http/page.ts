@@ -24,6 +24,11 @@ export const PRIVACY_HEADERS = {
   'X-Robots-Tag': 'noindex, nofollow',
 };
 
+const ERROR_TEMPLATE_BY_STATUS: Record<number, string> = {
+  404: 'unknown-link',
+  410: 'expired-link',
+};
+
 const clientErrorSchema = z.object({ status: z.number().min(400).max(499) });
 
 const eta = new Eta({
@@ -51,5 +56,5 @@ export const handlePageError: ErrorRequestHandler = (error: unknown, request, re
   if (status === 500) {
     request.log.error({ err: error }, 'Page request failed');
   }
-  sendPage(response.status(status), status === 404 ? 'unknown-link' : 'error');
+  sendPage(response.status(status), ERROR_TEMPLATE_BY_STATUS[status] ?? 'error');
 };

@@ -34,13 +34,21 @@ function createPhotoFacts(input: AlertMessageInput): EmailFact[] {
   return url === null ? [] : [{ label: 'Photo', value: 'See the photo', url }];
 }
 
+/** Under duress the number is not a link, so that nobody calls it by reflex. */
+function createPhoneFacts({ user, alert }: AlertMessageInput): EmailFact[] {
+  const facts = createCallbackFacts(user);
+  return alert.reason === 'duress'
+    ? facts.map(({ label, value }) => ({ label, value, detail: 'calling may be unsafe' }))
+    : facts;
+}
+
 function composeSosBody(input: AlertMessageInput): EmailBody {
   const { user, alert, now } = input;
   return {
     quotes: listQuotes(input),
     buttons: listButtons(input),
     facts: [
-      ...createCallbackFacts(user),
+      ...createPhoneFacts(input),
       createLocationFact(alert.location, now),
       { label: 'When', value: formatDateTime(alert.triggeredAt, user.timeZone) },
       ...createPhotoFacts(input),
@@ -66,7 +74,7 @@ function composeBody(input: AlertMessageInput): EmailBody {
   }
   return {
     buttons: listButtons(input),
-    facts: [...createCallbackFacts(user), createLocationFact(alert.location, now)],
+    facts: [...createPhoneFacts(input), createLocationFact(alert.location, now)],
   };
 }
 

@@ -22,9 +22,7 @@ function composeCallLine({ user, alert, kind }: AlertMessageInput): OptionalLine
     const advice = `Call ${user.emergencyNumber}, not ${formatShortName(user)}`;
     return user.phone === null ? advice : `${advice} (${user.phone})`;
   }
-  return (
-    user.phone && `${kind === 'sos' && alert.reason !== 'test' ? 'Call' : 'Phone'}: ${user.phone}`
-  );
+  return user.phone && `Phone: ${user.phone}`;
 }
 
 function listBodyLines(input: AlertMessageInput): OptionalLine[] {

@@ -77,15 +77,14 @@ function outlineAllClear(input: AlertMessageInput): MessageOutline {
 }
 
 function outlineContactResolution(input: AlertMessageInput): MessageOutline {
-  const isTest = input.alert.reason === 'test';
   const heading = `${formatUserName(input.user)}: ${input.alert.resolvedByName} ended the alert`;
   return {
-    tone: isTest ? 'info' : 'warning',
-    label: isTest ? 'Test' : 'Ended by a contact',
-    subject: isTest ? `${heading}${WORDING_BY_REASON.test.subjectSuffix}` : heading,
+    tone: 'warning',
+    label: 'Ended by a contact',
+    subject: heading,
     heading,
     summary: describeEnding(input),
-    notice: isTest ? composeReasonNotice(input) : composeUnconfirmedNotice(input),
+    notice: composeUnconfirmedNotice(input),
     detail: null,
   };
 }

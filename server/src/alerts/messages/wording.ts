@@ -18,7 +18,7 @@ export interface Notice {
   text: string;
 }
 
-export interface Quote {
+export interface LabelledText {
   label: string;
   text: string;
 }
@@ -121,7 +121,7 @@ export function composeReasonNotice({ user, alert }: AlertSnapshot): Notice | un
   return undefined;
 }
 
-export function listQuotes({ user, alert }: AlertSnapshot): Quote[] {
+export function listQuotes({ user, alert }: AlertSnapshot): LabelledText[] {
   const name = formatShortName(user);
   return [
     { label: `${name}’s timer note`, text: alert.note },
@@ -160,7 +160,7 @@ export function describeEnding(snapshot: AlertSnapshot): string {
   const time = formatEventTime(alert.resolvedAt ?? now, snapshot);
   switch (alert.resolution) {
     case 'safe':
-      return `${name} pressed "I'm safe" and ended the alert at ${time}.`;
+      return `${name} pressed “I'm safe” and ended the alert at ${time}.`;
     case 'cancelled':
     case 'stopped':
       return `${name} ended the alert at ${time}. It was a false alarm.`;
