@@ -11,6 +11,10 @@ module.exports = {
       rules: {
         'no-void': ['error', { allowAsStatement: true }],
         '@typescript-eslint/consistent-type-imports': 'error',
+        '@typescript-eslint/no-empty-object-type': [
+          'error',
+          { allowInterfaces: 'with-single-extends' },
+        ],
         '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
         '@typescript-eslint/no-misused-promises': [
           'error',

@@ -4,9 +4,13 @@ const ESM_PACKAGES = [
   'standard-navigation',
   '@reduxjs',
   'react-redux',
+  'redux-persist',
   'immer',
   'uuid',
 ];
+
+// The tests' expected clock times are London's.
+process.env.TZ = 'Europe/London';
 
 module.exports = {
   preset: '@react-native/jest-preset',

@@ -1,3 +1,12 @@
 import { setUpTests } from 'react-native-reanimated';
+import { START_TIME } from './fixtures';
 
 setUpTests();
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(START_TIME) });
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});

@@ -1,0 +1,115 @@
+import type { AxiosRequestConfig } from 'axios';
+import type MockAdapter from 'axios-mock-adapter';
+import type {
+  Alert,
+  AlertInput,
+  AlertReason,
+  LocationInput,
+  UserResolution,
+} from '../../src/api/types';
+import { createAlert } from './fixtures';
+
+const CANCEL_WINDOW_MS = 5_000;
+const IMMEDIATE_REASONS: AlertReason[] = ['timer', 'missed_checkin', 'duress'];
+const RESOLUTION_BY_PATH = { cancel: 'cancelled', stop: 'stopped', safe: 'safe' } as const;
+
+export function parseBody<Body>(config: AxiosRequestConfig) {
+  return JSON.parse(config.data as string) as Body;
+}
+
+function subtractFromNow(ageMs?: number | null) {
+  return new Date(Date.now() - (ageMs ?? 0)).toISOString();
+}
+
+function storeLocation({ lat, lng, accuracyM, ageMs, isApproximate }: LocationInput) {
+  return {
+    lat,
+    lng,
+    accuracyM,
+    capturedAt: subtractFromNow(ageMs),
+    isApproximate: isApproximate ?? false,
+    batteryPercent: null,
+  };
+}
+
+function dispatchIfDue(alert: Alert) {
+  const isDue =
+    IMMEDIATE_REASONS.includes(alert.reason) ||
+    Date.now() >= Date.parse(alert.triggeredAt) + CANCEL_WINDOW_MS;
+  if (alert.state === 'pending' && isDue) {
+    const { state, dispatchedAt, recipients, deliveries } = createAlert();
+    Object.assign(alert, { state, dispatchedAt, recipients, deliveries });
+  }
+}
+
+function endAlert(alert: Alert, resolution: UserResolution) {
+  if (alert.resolvedAt !== null && alert.resolution !== 'contact') {
+    return;
+  }
+  const isDispatched = alert.dispatchedAt !== null;
+  const lateResolution = resolution === 'cancelled' ? 'stopped' : resolution;
+  alert.state = isDispatched ? 'resolved' : 'cancelled';
+  alert.resolution = isDispatched ? lateResolution : 'cancelled';
+  alert.resolvedAt = new Date().toISOString();
+  alert.resolvedByName = null;
+}
+
+function serializeAlert(alert: Alert) {
+  dispatchIfDue(alert);
+  return { ...alert, serverTime: new Date().toISOString() };
+}
+
+/** Answers the alert routes from the returned list, which a test may read and change. */
+export function mockAlertRoutes(api: MockAdapter, alerts: Alert[]) {
+  function replyWithAlert(
+    config: AxiosRequestConfig,
+    changeAlert?: (alert: Alert) => void,
+  ): [number, unknown] {
+    const alert = alerts.find(({ id }) => id === config.url?.split('/')[2]);
+    if (!alert) {
+      return [404, { code: 'not_found', message: 'We couldn’t find that alert.' }];
+    }
+    dispatchIfDue(alert);
+    changeAlert?.(alert);
+    return [200, serializeAlert(alert)];
+  }
+
+  api.onPost('/alerts').reply(config => {
+    const { id, reason, ageMs, location, resolution } = parseBody<AlertInput>(config);
+    alerts.forEach(dispatchIfDue);
+    let alert = alerts.find(candidate => candidate.id === id);
+    if (!alert) {
+      alert = createAlert({
+        id,
+        reason,
+        state: 'pending',
+        triggeredAt: subtractFromNow(ageMs),
+        location: location ? storeLocation(location) : null,
+        dispatchedAt: null,
+        recipients: [],
+        deliveries: [],
+      });
+      alerts.unshift(alert);
+    }
+    if (resolution) {
+      endAlert(alert, resolution);
+    }
+    return [200, serializeAlert(alert)];
+  });
+  api.onGet('/alerts').reply(config => {
+    const { filter } = config.params as { filter?: string };
+    const listed = alerts.filter(alert => filter !== 'active' || alert.resolvedAt === null);
+    return [200, { alerts: listed.map(serializeAlert), nextCursor: null }];
+  });
+  api.onGet(/^\/alerts\/[^/]+$/).reply(config => replyWithAlert(config));
+  api.onPost(/\/location$/).reply(config =>
+    replyWithAlert(config, alert => {
+      alert.location = storeLocation(parseBody<{ location: LocationInput }>(config).location);
+    }),
+  );
+  for (const [path, resolution] of Object.entries(RESOLUTION_BY_PATH)) {
+    api
+      .onPost(new RegExp(`/${path}$`))
+      .reply(config => replyWithAlert(config, alert => endAlert(alert, resolution)));
+  }
+}

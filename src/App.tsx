@@ -1,0 +1,47 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ErrorBoundary, ToastHost } from './components/common';
+import type { Application } from './createApplication';
+import { AppNavigation } from './navigation/AppNavigation';
+import { ServicesProvider } from './services/ServicesContext';
+import { useAppSelector } from './store/hooks';
+import { selectThemePreference } from './store/preferences/preferencesSlice';
+import { ThemeProvider } from './theme';
+
+interface AppProps {
+  application: Application;
+  initialMetrics?: Metrics | null;
+}
+
+function ThemedApp(): ReactElement {
+  const themePreference = useAppSelector(selectThemePreference);
+
+  return (
+    <ThemeProvider preference={themePreference}>
+      <ErrorBoundary>
+        <AppNavigation />
+      </ErrorBoundary>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}
+
+export function App({ application, initialMetrics }: AppProps): ReactElement {
+  const [hasStarted, setHasStarted] = useState(false);
+
+  useEffect(() => {
+    void application.startup.then(() => setHasStarted(true));
+  }, [application]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialMetrics}>
+        <ServicesProvider services={application.services}>
+          <Provider store={application.store}>{hasStarted && <ThemedApp />}</Provider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+export function LastAlertCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReadinessBanner(): null {
+  return null;
+}

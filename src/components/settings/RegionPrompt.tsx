@@ -1,0 +1,3 @@
+export function RegionPrompt(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimerCard(): null {
+  return null;
+}

@@ -1,0 +1,41 @@
+import {
+  CommonActions,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { PinGate } from '../components/pin/PinGate';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { screenRequestHandled, selectScreenRequest } from '../store/navigation/navigationSlice';
+import { selectAppStage } from '../store/session/sessionSlice';
+import { createNavigationTheme, useTheme } from '../theme';
+import { RootNavigator } from './RootNavigator';
+
+/** Mounts the navigator and carries out the store's screen requests. */
+export function AppNavigation(): ReactElement {
+  const dispatch = useAppDispatch();
+  const theme = useTheme();
+  const navigationRef = useNavigationContainerRef();
+  const request = useAppSelector(selectScreenRequest);
+  const stage = useAppSelector(selectAppStage);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (request && isReady && stage === 'main') {
+      navigationRef.dispatch(CommonActions.navigate(request.name, request.params, { pop: true }));
+      dispatch(screenRequestHandled());
+    }
+  }, [dispatch, isReady, navigationRef, request, stage]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={createNavigationTheme(theme)}
+      onReady={() => setIsReady(true)}
+    >
+      <PinGate>
+        <RootNavigator />
+      </PinGate>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,104 @@
+import type { Alert } from '../../api/types';
+import type { OutboxEntry, Refusal } from '../outbox/OutboxEntry';
+import {
+  createTrackedAlert,
+  getAlertPhase,
+  getCancelDeadlineMs,
+  getSharingDeadlineMs,
+  type TrackedAlert,
+} from './TrackedAlert';
+
+/** An alert that the phone learns of later than this doesn't open the dialer. */
+const MAX_AUTODIAL_DELAY_MS = 60_000;
+
+export interface AlertsState {
+  byId: Record<string, TrackedAlert>;
+}
+
+/** Responses can arrive out of order, and an ending is final. */
+function isOutdated(alert: Alert, known: Alert | null): boolean {
+  if (known === null || alert.resolvedAt !== null) {
+    return false;
+  }
+  return known.resolvedAt !== null || alert.serverTime < known.serverTime;
+}
+
+/** For an alert that the server, an extension or another phone raised. */
+function trackServerAlert(
+  { id, reason, triggeredAt, serverTime }: Alert,
+  receivedAtMs: number,
+): TrackedAlert {
+  const ageMs = Date.parse(serverTime) - Date.parse(triggeredAt);
+  return {
+    ...createTrackedAlert({ id, reason, triggeredAtMs: receivedAtMs - ageMs }),
+    hasOpenedDialer: ageMs > MAX_AUTODIAL_DELAY_MS,
+  };
+}
+
+export function applyResponse(state: AlertsState, alert: Alert, receivedAtMs: number): void {
+  if (alert.resolvedAt === null) {
+    state.byId[alert.id] ??= trackServerAlert(alert, receivedAtMs);
+  }
+  const tracked = state.byId[alert.id];
+  if (!tracked || isOutdated(alert, tracked.confirmed)) {
+    return;
+  }
+  if (tracked.confirmed === null) {
+    tracked.refusal = null;
+  }
+  tracked.confirmed = alert;
+  tracked.clockOffsetMs = receivedAtMs - Date.parse(alert.serverTime);
+  tracked.isCancelWindowOpen &&= alert.state === 'pending';
+  applyDeadlines(tracked, receivedAtMs);
+}
+
+export function applyDeadlines(alert: TrackedAlert, nowMs: number): void {
+  alert.isCancelWindowOpen &&= nowMs < getCancelDeadlineMs(alert);
+  alert.isSharingPeriodOver = nowMs >= getSharingDeadlineMs(alert);
+}
+
+export function applyQueuedEntry(state: AlertsState, entry: OutboxEntry): void {
+  if (entry.type === 'alert') {
+    state.byId[entry.id] ??= createTrackedAlert(entry);
+  }
+  const tracked = state.byId[entry.id];
+  if (tracked && 'ending' in entry && entry.ending) {
+    tracked.requestedResolution = entry.ending.resolution;
+    tracked.refusal = null;
+  }
+}
+
+export function applyRefusal(state: AlertsState, entry: OutboxEntry, refusal: Refusal): void {
+  const tracked = state.byId[entry.id];
+  if (!tracked || (entry.type !== 'alert' && entry.type !== 'ending')) {
+    return;
+  }
+  tracked.refusal = refusal;
+  if (!entry.ending || refusal.isRetryable) {
+    return;
+  }
+  if (tracked.confirmed && refusal.code !== 'not_found') {
+    tracked.requestedResolution = null;
+    tracked.isDismissed = false;
+  } else {
+    delete state.byId[entry.id];
+  }
+}
+
+/**
+ * The outbox and this slice are written separately, so a crash can leave them inconsistent. The
+ * outbox decides what is unconfirmed, and the next refresh restores what the server has.
+ */
+export function reconcileWithOutbox(state: AlertsState, entries: OutboxEntry[]): void {
+  for (const tracked of Object.values(state.byId)) {
+    if (
+      tracked.confirmed === null &&
+      !entries.some(({ type, id }) => type === 'alert' && id === tracked.id)
+    ) {
+      delete state.byId[tracked.id];
+    } else if (getAlertPhase(tracked) === 'ending') {
+      tracked.requestedResolution = null;
+    }
+  }
+  entries.forEach(entry => applyQueuedEntry(state, entry));
+}

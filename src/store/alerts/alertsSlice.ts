@@ -1,0 +1,83 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Alert } from '../../api/types';
+import { entryQueued, entryRefused, outboxRestored } from '../outbox/outboxSlice';
+import {
+  applyDeadlines,
+  applyQueuedEntry,
+  applyRefusal,
+  applyResponse,
+  reconcileWithOutbox,
+  type AlertsState,
+} from './alertTransitions';
+import { getAlertPhase } from './TrackedAlert';
+
+interface AlertResponse {
+  alert: Alert;
+  receivedAtMs: number;
+}
+
+const initialState: AlertsState = { byId: {} };
+
+export const alertsSlice = createSlice({
+  name: 'alerts',
+  initialState,
+  reducers: {
+    alertReceived: {
+      prepare: (alert: Alert) => ({ payload: { alert, receivedAtMs: Date.now() } }),
+      reducer: (state, { payload }: PayloadAction<AlertResponse>) => {
+        applyResponse(state, payload.alert, payload.receivedAtMs);
+      },
+    },
+    /** The server answers a duplicate trigger with the active alert, which replaces the request's. */
+    alertConfirmed: (state, { payload }: PayloadAction<AlertResponse & { requestId: string }>) => {
+      if (payload.requestId !== payload.alert.id) {
+        delete state.byId[payload.requestId];
+      }
+      applyResponse(state, payload.alert, payload.receivedAtMs);
+    },
+    alertRemoved: (state, action: PayloadAction<string>) => {
+      delete state.byId[action.payload];
+    },
+    alertDeadlineReached: (state, action: PayloadAction<number>) => {
+      Object.values(state.byId).forEach(alert => applyDeadlines(alert, action.payload));
+    },
+    dialerOpened: state => {
+      for (const alert of Object.values(state.byId)) {
+        alert.hasOpenedDialer ||= !alert.isCancelWindowOpen;
+      }
+    },
+    composerOpened: state => {
+      for (const alert of Object.values(state.byId)) {
+        alert.hasOpenedComposer ||= !alert.isCancelWindowOpen;
+      }
+    },
+    /** A dismissed alert is kept until the next dismissal, so that a late response can't revive it. */
+    alertsDismissed: (state, { payload: ids }: PayloadAction<string[]>) => {
+      for (const alert of Object.values(state.byId)) {
+        if (ids.includes(alert.id)) {
+          alert.isDismissed = true;
+        } else if (alert.isDismissed && getAlertPhase(alert) === 'ended') {
+          delete state.byId[alert.id];
+        }
+      }
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(entryQueued, (state, { payload }) => applyQueuedEntry(state, payload))
+      .addCase(entryRefused, (state, { payload }) =>
+        applyRefusal(state, payload.entry, payload.refusal),
+      )
+      .addCase(outboxRestored, (state, { payload }) => reconcileWithOutbox(state, payload));
+  },
+});
+
+export const {
+  alertReceived,
+  alertConfirmed,
+  alertRemoved,
+  alertDeadlineReached,
+  dialerOpened,
+  composerOpened,
+  alertsDismissed,
+} = alertsSlice.actions;

@@ -1,0 +1,74 @@
+import type { AlertReason } from '../../api/types';
+import type { LocalNotification } from '../../services/notifications/NotificationsService';
+import { selectIsForeground } from '../device/deviceSlice';
+import { selectEmergencyNumber } from '../session/sessionSlice';
+import { selectIsAutodialOn } from '../settings/settingsSlice';
+import type { AppStore, AppThunk, RootState, ThunkDependencies } from '../types';
+import { watchState } from '../watchState';
+import { selectIsDiscreet, selectOpenAlerts } from './alertSelectors';
+import { openEmergencyDialer, openSosComposer } from './telephonyThunks';
+import { getAlertPhase, type TrackedAlert } from './TrackedAlert';
+
+const NOTIFICATION_ID = 'alert-telephony';
+const REASONS_WITHOUT_AUTODIAL: AlertReason[] = ['missed_checkin', 'test', 'duress'];
+
+function selectIsDialerDue(state: RootState, alert: TrackedAlert): boolean {
+  return (
+    selectIsAutodialOn(state) &&
+    !REASONS_WITHOUT_AUTODIAL.includes(alert.reason) &&
+    !alert.isCancelWindowOpen &&
+    !alert.hasOpenedDialer
+  );
+}
+
+function isComposerDue(alert: TrackedAlert): boolean {
+  return (
+    getAlertPhase(alert) === 'offline_sms' && alert.reason !== 'duress' && !alert.hasOpenedComposer
+  );
+}
+
+function selectDueAlert(state: RootState): TrackedAlert | undefined {
+  return selectOpenAlerts(state).find(
+    alert => selectIsDialerDue(state, alert) || isComposerDue(alert),
+  );
+}
+
+/** With both due, the composer stays due and opens on the return from the dialer. */
+function openDueApp(alert: TrackedAlert): AppThunk {
+  return async (dispatch, getState) => {
+    const isDialerOpen =
+      selectIsDialerDue(getState(), alert) && (await dispatch(openEmergencyDialer()));
+    if (!isDialerOpen && isComposerDue(alert)) {
+      await dispatch(openSosComposer(alert));
+    }
+  };
+}
+
+function createNotification(state: RootState, alert: TrackedAlert): LocalNotification {
+  const base = { id: NOTIFICATION_ID, target: 'alert' } as const;
+  if (selectIsDiscreet(state, alert.reason)) {
+    return { ...base, title: 'Holdfast', body: 'Tap to continue.', isSilent: true };
+  }
+  return isComposerDue(alert)
+    ? { ...base, title: 'Your SOS isn’t sent yet', body: 'Tap to send it as a text.' }
+    : { ...base, title: `Call ${selectEmergencyNumber(state)}`, body: 'Tap to open the dialer.' };
+}
+
+/** Opens the dialer and the SMS composer. Both need the foreground; a notification asks for it. */
+export function watchTelephony(store: AppStore, { services }: ThunkDependencies): void {
+  watchState(
+    store,
+    state => ({ alertId: selectDueAlert(state)?.id, isForeground: selectIsForeground(state) }),
+    ({ isForeground }) => {
+      const alert = selectDueAlert(store.getState());
+      if (alert && !isForeground) {
+        void services.notifications.showNotification(createNotification(store.getState(), alert));
+        return;
+      }
+      void services.notifications.cancelNotification(NOTIFICATION_ID);
+      if (alert) {
+        void store.dispatch(openDueApp(alert));
+      }
+    },
+  );
+}

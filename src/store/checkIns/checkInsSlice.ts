@@ -1,0 +1,8 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const checkInsSlice = createSlice({
+  name: 'checkIns',
+  initialState: {},
+  reducers: {},
+  selectors: {},
+});

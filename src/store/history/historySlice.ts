@@ -1,0 +1,8 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const historySlice = createSlice({
+  name: 'history',
+  initialState: {},
+  reducers: {},
+  selectors: {},
+});

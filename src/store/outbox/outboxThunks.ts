@@ -1,0 +1,71 @@
+import { ApiError } from '../../api/ApiError';
+import type { AppThunk, RootState } from '../types';
+import type { OutboxEntry, OutboxRequest } from './OutboxEntry';
+import { entryConfirmed, entryQueued, entryRefused, selectOutboxEntries } from './outboxSlice';
+import { saveOutbox } from './outboxStorage';
+import { sendRequest } from './sendRequest';
+
+function isDuressAlert(entry: OutboxEntry): boolean {
+  return entry.type === 'alert' && entry.reason === 'duress' && !entry.ending;
+}
+
+function canCauseAllClear(entry: OutboxEntry): boolean {
+  switch (entry.type) {
+    case 'alert':
+      return entry.ending !== undefined;
+    case 'timer':
+      return entry.state === 'cancelled';
+    case 'ending':
+    case 'checkIn':
+      return true;
+  }
+}
+
+/** The server withholds an all-clear only once it has the duress alert. */
+function selectCanSend(state: RootState, entry: OutboxEntry): boolean {
+  const entries = selectOutboxEntries(state);
+  const isQueued = entries.some(({ entryId }) => entryId === entry.entryId);
+  return isQueued && !(canCauseAllClear(entry) && entries.some(isDuressAlert));
+}
+
+function attemptEntry(entry: OutboxEntry): AppThunk {
+  return async (dispatch, getState) => {
+    if (!selectCanSend(getState(), entry)) {
+      return;
+    }
+    try {
+      await dispatch(sendRequest(entry));
+      dispatch(entryConfirmed(entry));
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+      if (!error.isRefusal) {
+        return;
+      }
+      const { code, message, isRetryable } = error;
+      dispatch(entryRefused({ entry, refusal: { code, message, isRetryable } }));
+    }
+    await dispatch(saveOutbox());
+
+    if (isDuressAlert(entry) && !selectOutboxEntries(getState()).some(isDuressAlert)) {
+      await dispatch(flushOutbox());
+    }
+  };
+}
+
+/** Attempts every entry at once, so that no entry delays another. */
+export function flushOutbox(): AppThunk {
+  return async (dispatch, getState) => {
+    await Promise.all(selectOutboxEntries(getState()).map(entry => dispatch(attemptEntry(entry))));
+  };
+}
+
+/** Stores `request` and makes its first attempt. A failed attempt doesn't reject: it is retried. */
+export function submitRequest(request: OutboxRequest): AppThunk {
+  return async dispatch => {
+    const { payload: entry } = dispatch(entryQueued(request));
+    await dispatch(saveOutbox());
+    await dispatch(attemptEntry(entry));
+  };
+}

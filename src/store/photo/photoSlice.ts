@@ -1,0 +1,8 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const photoSlice = createSlice({
+  name: 'photo',
+  initialState: {},
+  reducers: {},
+  selectors: {},
+});

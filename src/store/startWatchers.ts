@@ -1,0 +1,32 @@
+import { watchAlerts } from './alerts/watchAlerts';
+import { watchTelephony } from './alerts/watchTelephony';
+import { watchCheckIns } from './checkIns/watchCheckIns';
+import { watchDevice } from './device/watchDevice';
+import { watchLocation } from './location/watchLocation';
+import { watchOutbox } from './outbox/watchOutbox';
+import { watchPin } from './pin/watchPin';
+import { watchRegion } from './region/watchRegion';
+import { watchSession } from './session/watchSession';
+import { watchTimer } from './timer/watchTimer';
+import { watchTriggers } from './triggers/watchTriggers';
+import type { AppStore, ThunkDependencies } from './types';
+import { watchBackgroundWork } from './watchBackgroundWork';
+import { watchPushMessages, watchServerData } from './watchServerData';
+
+/** Starts the work that follows from the store's state. It runs with or without a mounted screen. */
+export function startWatchers(store: AppStore, dependencies: ThunkDependencies): void {
+  watchDevice(store, dependencies);
+  watchSession(store, dependencies);
+  watchPin(store, dependencies);
+  watchAlerts(store);
+  watchOutbox(store);
+  watchServerData(store);
+  watchPushMessages(store, dependencies);
+  watchTelephony(store, dependencies);
+  watchTimer(store, dependencies);
+  watchCheckIns(store, dependencies);
+  watchTriggers(store, dependencies);
+  watchRegion(store, dependencies);
+  watchLocation(store, dependencies);
+  watchBackgroundWork(store, dependencies);
+}

@@ -1,0 +1,5 @@
+import type { AppThunk } from '../types';
+
+export function refreshTriggerDevices(): AppThunk {
+  return () => Promise.resolve();
+}

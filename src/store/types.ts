@@ -1,0 +1,24 @@
+import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { AxiosInstance } from 'axios';
+import type { TokenStore } from '../api/createTokenStore';
+import type { AppServices } from '../services/AppServices';
+import type { RootState } from './rootReducer';
+
+export type { RootState };
+
+export interface ThunkDependencies {
+  services: AppServices;
+  apiClient: AxiosInstance;
+  tokenStore: TokenStore;
+}
+
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
+
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
