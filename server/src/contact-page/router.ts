@@ -1,6 +1,19 @@
 import { Router } from 'express';
 import type { Context } from '../context.js';
+import { createNotFoundError } from '../http/api-error.js';
+import { handlePageError, servePageAssets } from '../http/page.js';
+import { createAlertPageRouter } from './alert-router.js';
+import { createOptOutRouter } from './opt-out-router.js';
 
-export function createContactPageRouter(_context: Context): Router {
-  return Router();
+const PAGE_PATH_PREFIXES = ['/a', '/opt-out'];
+
+export function createContactPageRouter(context: Context): Router {
+  const router = Router();
+  router.use('/assets', servePageAssets);
+  router.use(createAlertPageRouter(context), createOptOutRouter(context));
+  router.use(PAGE_PATH_PREFIXES, () => {
+    throw createNotFoundError('link');
+  });
+  router.use(PAGE_PATH_PREFIXES, handlePageError);
+  return router;
 }
