@@ -67,6 +67,7 @@ body,
   border: 0;
   border-radius: 24px;
   background: light-dark(#fff, #1e293b);
+  color-scheme: light;
 }
 
 .picker.dark {

@@ -15,7 +15,7 @@ export interface LocationService {
    * fix, so callers check `timestampMs`.
    */
   getFreshFix: (timeoutMs: number) => Promise<LocationFix | null>;
-  /** Returns the system's cached fix, of any age. */
+  /** Returns the system's cached fix, of any age. It can take half a second on Android. */
   getLastKnownFix: () => Promise<LocationFix | null>;
   /**
    * Reports fixes as often as once a second, in the background too (on Android, while the
