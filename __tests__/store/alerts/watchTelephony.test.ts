@@ -1,0 +1,103 @@
+import { cancelAlert } from '../../../src/store/alerts/endAlerts';
+import { sendTestAlert } from '../../../src/store/alerts/sendTestAlert';
+import { sendSos, startThunk, triggerSos } from '../../support/alerts';
+import { createSettings } from '../../support/fixtures';
+import {
+  advanceTime,
+  restartApplication,
+  startApplication,
+  type StartOptions,
+} from '../../support/startApplication';
+
+function startWithAutodial(options?: StartOptions) {
+  return startApplication({ settings: createSettings({ autodial: true }), ...options });
+}
+
+it('opens the dialer when dispatch starts', async () => {
+  const app = await startWithAutodial();
+
+  await sendSos(app);
+
+  expect(app.services.telephony.dialedNumbers).toEqual(['999']);
+});
+
+it('opens no dialer with autodial off', async () => {
+  const app = await startApplication();
+
+  await sendSos(app);
+
+  expect(app.services.telephony.dialedNumbers).toEqual([]);
+});
+
+it('opens no dialer for a cancelled alert', async () => {
+  const app = await startWithAutodial();
+  await triggerSos(app);
+
+  await startThunk(app, cancelAlert());
+  await advanceTime(5_000);
+
+  expect(app.services.telephony.dialedNumbers).toEqual([]);
+});
+
+it('opens no dialer for a test alert', async () => {
+  const app = await startWithAutodial();
+
+  await startThunk(app, sendTestAlert());
+  await advanceTime(5_000);
+
+  expect(app.services.telephony.dialedNumbers).toEqual([]);
+});
+
+it('opens the dialer without contacts', async () => {
+  const app = await startWithAutodial({ contacts: [] });
+
+  await triggerSos(app);
+
+  expect(app.services.telephony.dialedNumbers).toEqual(['999']);
+});
+
+it('does not open the dialer again after a restart', async () => {
+  const app = await startWithAutodial();
+  await sendSos(app);
+
+  const restartedApp = await restartApplication(app);
+
+  expect(restartedApp.services.telephony.dialedNumbers).toEqual([]);
+});
+
+describe('offline, with autodial on', () => {
+  async function startOffline() {
+    const app = await startWithAutodial();
+    app.server.network = 'offline';
+    return app;
+  }
+
+  it('opens the dialer first', async () => {
+    const app = await startOffline();
+
+    await sendSos(app);
+
+    expect(app.services.telephony).toMatchObject({ dialedNumbers: ['999'], composedMessages: [] });
+  });
+
+  it('opens the composer on the return from the dialer', async () => {
+    const app = await startOffline();
+    await sendSos(app);
+
+    app.services.appState.setForeground(false);
+    app.services.appState.setForeground(true);
+
+    expect(app.services.telephony.composedMessages).toHaveLength(1);
+  });
+
+  it('asks for the foreground by notification', async () => {
+    const app = await startOffline();
+    app.services.appState.setForeground(false);
+
+    await sendSos(app);
+
+    expect(app.services.notifications.listDisplayed()).toContainEqual(
+      expect.objectContaining({ title: 'Your SOS isn’t sent yet' }),
+    );
+  });
+});
