@@ -1,0 +1,105 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
+import { listContacts } from '../contacts/list-contacts.js';
+import type { Context } from '../context.js';
+import type { Database } from '../db/database.js';
+import { createNotFoundError, RateLimitError } from '../http/api-error.js';
+import { createStoredLocation } from '../http/location-schemas.js';
+import { runWithUserLock } from '../users/lock-user.js';
+import { enqueueCheckInEmails } from './check-in-email.js';
+import { assertHasCheckInRecipient, selectCheckInRecipients } from './check-in-recipients.js';
+import { describeCheckIn, type CheckInRow } from './list-check-ins.js';
+import { endMissedCheckInAlerts } from './missed-check-ins.js';
+import { getSchedule } from './schedule-rows.js';
+import { listAwaitedDueTimes } from './schedule.js';
+import type { CheckIn, CheckInInput } from './schemas.js';
+
+const MAX_CHECK_INS_PER_HOUR = 30;
+const RETENTION_MS = 30 * millisecondsInDay;
+
+async function assertWithinHourlyLimit(db: Database, userId: string, now: Date): Promise<void> {
+  const hourAgo = subMilliseconds(now, millisecondsInHour);
+  const oldestAtLimit = await db
+    .selectFrom('checkIns')
+    .select('createdAt')
+    .where('userId', '=', userId)
+    .where('createdAt', '>', hourAgo)
+    .orderBy('createdAt', 'desc')
+    .offset(MAX_CHECK_INS_PER_HOUR - 1)
+    .limit(1)
+    .executeTakeFirst();
+  if (oldestAtLimit !== undefined) {
+    throw new RateLimitError(
+      `You can check in up to ${MAX_CHECK_INS_PER_HOUR} times an hour.`,
+      oldestAtLimit.createdAt.getTime() - hourAgo.getTime(),
+    );
+  }
+}
+
+/** Returns whether `checkIn`, which is not stored yet, is the first to count for a deadline. */
+async function isCheckInAwaited(db: Database, checkIn: CheckInRow): Promise<boolean> {
+  const schedule = await getSchedule(db, checkIn.userId);
+  return listAwaitedDueTimes(schedule, checkIn.createdAt).some(
+    dueTime => checkIn.checkedInAt >= dueTime.windowOpensAt,
+  );
+}
+
+/** Stores `checkIn`, and deletes the user's check-ins that are older than `RETENTION_MS`. */
+async function storeCheckIn(transaction: Database, checkIn: CheckInRow): Promise<void> {
+  await transaction
+    .insertInto('checkIns')
+    .values(checkIn)
+    // Under the user's lock, only another user's check-in can hold the id.
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => createNotFoundError('check-in'));
+  await transaction
+    .deleteFrom('checkIns')
+    .where('userId', '=', checkIn.userId)
+    .where('createdAt', '<', subMilliseconds(checkIn.createdAt, RETENTION_MS))
+    .execute();
+}
+
+async function createCheckIn(
+  transaction: Database,
+  userId: string,
+  { id, location, ageMs }: CheckInInput,
+  publicUrl: string,
+): Promise<CheckInRow> {
+  const now = new Date();
+  const checkIn = {
+    id,
+    userId,
+    location: location && createStoredLocation(location, now),
+    checkedInAt: subMilliseconds(now, ageMs),
+    createdAt: now,
+  };
+  const contacts = await listContacts(transaction, userId);
+  const endedAlertCount = await endMissedCheckInAlerts(transaction, checkIn);
+  // A check-in that ends or prevents an alert is never refused.
+  if (endedAlertCount === 0 && !(await isCheckInAwaited(transaction, checkIn))) {
+    assertHasCheckInRecipient(contacts);
+    await assertWithinHourlyLimit(transaction, userId, now);
+  }
+  await storeCheckIn(transaction, checkIn);
+  await enqueueCheckInEmails(transaction, checkIn, selectCheckInRecipients(contacts), publicUrl);
+  return checkIn;
+}
+
+/** Records a check-in and queues its emails. A repeated id returns the first check-in. */
+export function recordCheckIn(
+  { db, publicUrl }: Context,
+  userId: string,
+  input: CheckInInput,
+): Promise<CheckIn> {
+  return runWithUserLock(db, userId, async transaction => {
+    const stored = await transaction
+      .selectFrom('checkIns')
+      .selectAll()
+      .where('id', '=', input.id)
+      .where('userId', '=', userId)
+      .executeTakeFirst();
+    const checkIn = stored ?? (await createCheckIn(transaction, userId, input, publicUrl));
+    return describeCheckIn(transaction, checkIn);
+  });
+}
