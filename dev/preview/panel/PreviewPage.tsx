@@ -38,13 +38,19 @@ export function PreviewPage(): ReactElement {
   const [phone, setPhone] = useState<PreviewPhone>();
   const forceRender = usePolling();
 
+  function attachPhone(phoneWindow: Window | null): void {
+    setPhone(phoneWindow?.phone);
+    // During a restart, the controls would otherwise act on the fakes of the unloaded page.
+    phoneWindow?.addEventListener('beforeunload', () => setPhone(undefined));
+  }
+
   return (
     <>
       <main className="phone-frame">
         <iframe
           title="Phone"
           src="./phone.html"
-          onLoad={event => setPhone(event.currentTarget.contentWindow?.phone)}
+          onLoad={event => attachPhone(event.currentTarget.contentWindow)}
         />
         {phone && !phone.services.appState.isForeground() && (
           <div className="background-overlay">
