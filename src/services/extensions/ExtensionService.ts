@@ -1,3 +1,5 @@
+import type { Unsubscribe } from '../Unsubscribe';
+
 export const EXTENSION_REASONS = ['voice', 'widget', 'message_ext'] as const;
 
 export type ExtensionReason = (typeof EXTENSION_REASONS)[number];
@@ -38,7 +40,7 @@ export interface SosRequest {
   text: string | null;
 }
 
-/** Triggers outside the app's screens. Each `on...` method returns a function that unsubscribes. */
+/** Triggers outside the app's screens. */
 export interface ExtensionService {
   /** Until this is called, the iOS intents and extensions treat the user as signed out. */
   shareContext(context: ExtensionContext): Promise<void>;
@@ -49,12 +51,12 @@ export interface ExtensionService {
   /** If the alert is confirmed or cancelled after it was listed, it is listed again. */
   removeSavedAlert(alert: SavedAlert): Promise<void>;
   /** The iMessage extension has its own process, so its alerts raise no event. */
-  onSavedAlertsChange(listener: () => void): () => void;
+  onSavedAlertsChange(listener: () => void): Unsubscribe;
   /**
    * Receives Android's widget, tile and launcher shortcut. Call it once, while the bundle loads.
    * The app and its timers keep running until the handler settles, for 60 s at most.
    */
   registerTriggerHandler(handler: (reason: ExtensionReason) => Promise<void>): void;
   /** A request that arrived before the subscription is delivered too. Supports one listener. */
-  onSosRequest(listener: (request: SosRequest) => void): () => void;
+  onSosRequest(listener: (request: SosRequest) => void): Unsubscribe;
 }

@@ -9,7 +9,7 @@ export type NativeSosRequest = {
 export interface Spec extends TurboModule {
   /** Returns the most recent request once, then null. */
   takePendingRequest(): Promise<NativeSosRequest | null>;
-  /** Emitted only after the first call to `takePendingRequest`. */
+  /** Android emits this only after the first call to `takePendingRequest`. */
   readonly onRequestReceived: CodegenTypes.EventEmitter<void>;
 }
 

@@ -117,6 +117,6 @@
         <service
             android:name="com.asterinet.react.bgactions.RNBackgroundActionsTask"
             android:exported="false"
-            android:foregroundServiceType="location|connectedDevice" />
+            android:foregroundServiceType="location|connectedDevice|shortService" />
     </application>
 </manifest>
