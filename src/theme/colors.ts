@@ -81,12 +81,13 @@ export const overlayColors = {
 
 /** Has no red, which is reserved for an SOS, a failure or a deletion. */
 export const avatarColors = [
-  '#2563EB',
-  '#7C3AED',
-  '#0E7490',
   '#4F46E5',
-  '#0F766E',
   '#A21CAF',
+  '#0E7490',
+  '#0369A1',
+  '#7C3AED',
+  '#0F766E',
+  '#2563EB',
 ] as const;
 
 export type ColorRole = Tone | 'text' | 'textSecondary' | 'primary' | 'onPrimary' | 'onSolid';

@@ -16,7 +16,10 @@ export function getInitials(name: string): string {
 }
 
 function getAvatarColor(name: string): string | undefined {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = [...name].reduce(
+    (sum, character, index) => sum + character.charCodeAt(0) * (index + 1),
+    0,
+  );
   return avatarColors[checksum % avatarColors.length];
 }
 

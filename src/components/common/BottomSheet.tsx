@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
+import { FadeInView } from './FadeInView';
 import { IconButton } from './IconButton';
 
 interface BottomSheetProps {
@@ -41,7 +42,7 @@ export function BottomSheet({
         ]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
+        <FadeInView
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom, backgroundColor: colors.surface }]}
         >
@@ -64,7 +65,7 @@ export function BottomSheet({
             </View>
             {children}
           </ScrollView>
-        </View>
+        </FadeInView>
       </KeyboardAvoidingView>
     </Modal>
   );

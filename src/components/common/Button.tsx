@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** Above this scale, two buttons in a footer leave a small screen no room for its body. */
+const MAX_FONT_SCALE = 2;
+
 export type ButtonVariant =
   'primary' | 'secondary' | 'danger' | 'dangerOutline' | 'success' | 'onSolid' | 'ghost' | 'link';
 
@@ -70,6 +73,7 @@ export function Button({
       <AppText
         variant={isTextOnly ? 'bodyStrong' : 'rowTitle'}
         align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.label, size === 'large' && typography.heading, { color: text }]}
       >
         {label}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { sizes, spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -7,8 +7,13 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
+/** `trailing` wraps when it would leave the text less than this many points. */
+const MIN_TEXT_WIDTH = 96;
+
 export interface ListRowProps extends ViewProps {
   title: string;
+  /** A chip next to the title. */
+  titleBadge?: ReactNode;
   subtitle?: string;
   icon?: IconName;
   iconTone?: Tone;
@@ -26,6 +31,7 @@ export interface ListRowProps extends ViewProps {
 
 export function ListRow({
   title,
+  titleBadge,
   subtitle,
   icon,
   iconTone,
@@ -40,14 +46,22 @@ export function ListRow({
   style,
   ...viewProps
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : iconTone} />)}
       <View style={styles.content}>
-        <View style={styles.text}>
-          <AppText variant="rowTitle" color={isDestructive ? 'danger' : 'text'}>
-            {title}
-          </AppText>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <View style={styles.titleRow}>
+            <AppText
+              variant="rowTitle"
+              color={isDestructive ? 'danger' : 'text'}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {titleBadge}
+          </View>
           {subtitle ? (
             <AppText variant="caption" color="textSecondary">
               {subtitle}
@@ -97,5 +111,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -10,11 +10,21 @@ function renderToast(
   tone: Tone,
   { isVisible, text1, text2 }: ToastConfigParams<unknown>,
 ): ReactElement | null {
-  // The library keeps a hidden toast mounted, where a screen reader would still find it.
-  if (!isVisible || !text1) {
+  if (!text1) {
     return null;
   }
-  return <Banner isAnnounced tone={tone} title={text1} body={text2} style={styles.toast} />;
+  // The library keeps a dismissed toast mounted, where a screen reader would still find it.
+  return (
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      <Banner
+        isAnnounced={isVisible}
+        tone={tone}
+        title={text1}
+        body={text2}
+        style={shadows.raised}
+      />
+    </View>
+  );
 }
 
 const TOAST_CONFIG: ToastConfig = {
@@ -31,5 +41,5 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { alignSelf: 'stretch', marginHorizontal: spacing.lg, ...shadows.raised },
+  toast: { alignSelf: 'stretch', marginHorizontal: spacing.lg },
 });
