@@ -39,9 +39,9 @@ export const signUpInputSchema = z
   .object({
     email: emailSchema,
     password: newPasswordSchema,
-    countryCode: dropIfInvalid(countryCodeSchema.optional()).optional(),
-    emergencyNumber: dropIfInvalid(emergencyNumberSchema.optional()).optional(),
-    timeZone: dropIfInvalid(timeZoneSchema.optional()).optional(),
+    countryCode: dropIfInvalid(countryCodeSchema.optional()),
+    emergencyNumber: dropIfInvalid(emergencyNumberSchema.optional()),
+    timeZone: dropIfInvalid(timeZoneSchema.optional()),
   })
   .meta({ id: 'SignUpInput' });
 

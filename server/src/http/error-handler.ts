@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import { z, ZodError } from 'zod';
 import { ApiError, RateLimitError } from './api-error.js';
 
@@ -14,7 +14,7 @@ function convertZodError(error: ZodError): ApiError {
   return new ApiError(400, 'invalid_input', message, fieldErrors);
 }
 
-function convertToApiError(error: unknown): ApiError {
+export function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
@@ -31,13 +31,19 @@ function convertToApiError(error: unknown): ApiError {
   return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.');
 }
 
-export const handleError: ErrorRequestHandler = (error: unknown, request, response, _next) => {
-  const { status, code, message, fieldErrors } = convertToApiError(error);
-  if (status === 500) {
-    request.log.error({ err: error }, 'Request failed');
-  }
+export function setErrorStatus(response: Response, error: ApiError): void {
+  response.status(error.status);
   if (error instanceof RateLimitError) {
     response.set('Retry-After', String(error.retryAfterSec));
   }
-  response.status(status).json({ code, message, fieldErrors });
+}
+
+export const handleError: ErrorRequestHandler = (error: unknown, request, response, _next) => {
+  const apiError = convertToApiError(error);
+  const { status, code, message, fieldErrors } = apiError;
+  if (status === 500) {
+    request.log.error({ err: error }, 'Request failed');
+  }
+  setErrorStatus(response, apiError);
+  response.json({ code, message, fieldErrors });
 };

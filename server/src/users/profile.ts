@@ -1,7 +1,11 @@
 import type { Database } from '../db/database.js';
 import { parsePhoneField } from '../http/phone-number.js';
 import { getUser, type UserRow } from './get-user.js';
+import { runWithUserLock } from './lock-user.js';
 import type { User, UserUpdate } from './schemas.js';
+
+/** Runs in the transaction that has written the new time zone and holds the user's lock. */
+export type TimeZoneListener = (transaction: Database, userId: string) => Promise<void>;
 
 export function serializeUser(user: UserRow): User {
   return {
@@ -21,21 +25,29 @@ export function serializeUser(user: UserRow): User {
   };
 }
 
-export async function updateProfile(
+export function updateProfile(
   db: Database,
   userId: string,
   update: UserUpdate,
+  onTimeZoneChange: TimeZoneListener,
 ): Promise<UserRow> {
-  const user = await getUser(db, userId);
   if (Object.keys(update).length === 0) {
-    return user;
+    return getUser(db, userId);
   }
-  const countryCode = update.countryCode ?? user.countryCode;
-  const phone = update.phone === undefined ? undefined : parsePhoneField(update.phone, countryCode);
-  return db
-    .updateTable('users')
-    .set({ ...update, phone })
-    .where('id', '=', userId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return runWithUserLock(db, userId, async transaction => {
+    const previous = await getUser(transaction, userId);
+    const countryCode = update.countryCode ?? previous.countryCode;
+    const phone =
+      update.phone === undefined ? previous.phone : parsePhoneField(update.phone, countryCode);
+    const user = await transaction
+      .updateTable('users')
+      .set({ ...update, phone })
+      .where('id', '=', userId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    if (user.timeZone !== previous.timeZone) {
+      await onTimeZoneChange(transaction, userId);
+    }
+    return user;
+  });
 }

@@ -2,10 +2,10 @@ import { Router } from 'express';
 import type { Context } from '../context.js';
 import { requireSession } from '../http/sessions.js';
 import { getUser } from './get-user.js';
-import { serializeUser, updateProfile } from './profile.js';
+import { serializeUser, updateProfile, type TimeZoneListener } from './profile.js';
 import { userUpdateSchema } from './schemas.js';
 
-export function createUserRouter({ db }: Context): Router {
+export function createUserRouter({ db }: Context, onTimeZoneChange: TimeZoneListener): Router {
   const router = Router();
 
   router.get('/me', async (request, response) => {
@@ -15,8 +15,8 @@ export function createUserRouter({ db }: Context): Router {
 
   router.patch('/me', async (request, response) => {
     const { userId } = await requireSession(db, request);
-    const user = await updateProfile(db, userId, userUpdateSchema.parse(request.body));
-    response.json(serializeUser(user));
+    const update = userUpdateSchema.parse(request.body);
+    response.json(serializeUser(await updateProfile(db, userId, update, onTimeZoneChange)));
   });
 
   return router;
