@@ -1,0 +1,57 @@
+export const DEFAULT_EMERGENCY_NUMBER = '112';
+
+/**
+ * The general emergency number from a mobile phone, or the police's where there is none, with the
+ * ISO 3166-1 codes that use it. Countries that use the default are omitted.
+ */
+const COUNTRY_CODES_BY_NUMBER: [number: string, countryCodes: string][] = [
+  ['000', 'AU CC CX NF'],
+  ['019', 'SL'],
+  ['02', 'TM'],
+  ['15', 'PK'],
+  ['17', 'BF BL DJ DZ GF GP KM MF ML NC NE PF PM SN TD WF'],
+  ['19', 'EH MA'],
+  ['100', 'IL NP PS'],
+  ['102', 'AM BY KG MN UZ'],
+  ['104', 'IQ'],
+  ['105', 'PE'],
+  ['106', 'CU'],
+  ['110', 'BO CI CN GT ID IR JP NR TW'],
+  ['111', 'NZ'],
+  ['113', 'AO BT ER VN'],
+  ['114', 'HT'],
+  ['115', 'SR'],
+  ['117', 'BI BJ CF CG CM GM GW KH MG MR TG'],
+  ['118', 'NI'],
+  ['119', 'AF JM LK MV MZ'],
+  ['122', 'BA EG GN'],
+  ['123', 'CO'],
+  ['132', 'CV'],
+  ['133', 'CL'],
+  ['190', 'BR'],
+  ['191', 'GH LA TH'],
+  ['192', 'KI'],
+  ['193', 'LY'],
+  ['194', 'YE'],
+  ['197', 'TN'],
+  ['199', 'MM'],
+  ['211', 'BB'],
+  ['888', 'SO'],
+  ['911', 'AG AI AR AS AW BM BQ BS BZ CA CR CW DO EC FJ FM GD GU GY HN JO KN KY'],
+  ['911', 'LR MH MP MX PA PH PR PW PY SA SV SX TC TO TV US UY VC VE VG VI WS'],
+  ['991', 'ET ZM'],
+  ['993', 'BN'],
+  ['997', 'MW'],
+  ['999', 'AC AE BD BH BW CK DM FK GB GG HK IM JE KE LC MO'],
+  ['999', 'MS MU MY NU QA SB SC SD SG SH SS SZ TT UG ZW'],
+  ['1730', 'GA'],
+  ['9999', 'OM'],
+  ['10111', 'NA'],
+];
+
+export function getEmergencyNumber(countryCode: string | null): string {
+  const entry = COUNTRY_CODES_BY_NUMBER.find(([, countryCodes]) =>
+    countryCodes.split(' ').some(code => code === countryCode),
+  );
+  return entry?.[0] ?? DEFAULT_EMERGENCY_NUMBER;
+}

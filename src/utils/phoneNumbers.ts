@@ -1,0 +1,43 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { normalizeTypedNumber } from './typedText';
+
+const E164_PATTERN = /^\+[1-9]\d{7,14}$/;
+
+interface ParsedPhone {
+  /** E.164. Null when the text is blank or invalid. */
+  phone: string | null;
+  errorMessage?: string;
+}
+
+/** Reads `text` as the server does: a national number belongs to `countryCode`. */
+export function parsePhone(text: string, countryCode: string | null): ParsedPhone {
+  const number = normalizeTypedNumber(text).replace(/^tel:/i, '');
+  if (number === '') {
+    return { phone: null };
+  }
+  if (!/^\+?\d+$/.test(number)) {
+    return {
+      phone: null,
+      errorMessage: 'Enter one phone number, without letters or an extension.',
+    };
+  }
+  const country = countryCode !== null && isSupportedCountry(countryCode) ? countryCode : undefined;
+  const parsed = parsePhoneNumberFromString(number, country);
+  // People write 00 for + also where the international prefix is another one, as in the US.
+  if (number.startsWith('00') && !parsed?.isPossible()) {
+    return parsePhone(number.replace('00', '+'), countryCode);
+  }
+  if (country === undefined && !number.startsWith('+')) {
+    return { phone: null, errorMessage: 'Start the number with its country code, like +44.' };
+  }
+  // Only the length decides validity, so a calling code that the library lacks is accepted.
+  const phone = parsed?.number ?? number;
+  return E164_PATTERN.test(phone)
+    ? { phone }
+    : { phone: null, errorMessage: 'Enter a phone number with 8 to 15 digits.' };
+}
+
+/** Returns, for example, `+44 7700 900123` for the E.164 number `+447700900123`. */
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
