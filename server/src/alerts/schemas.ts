@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { ageMsSchema, dropIfInvalid, idSchema } from '../http/field-schemas.js';
+import {
+  ageMsSchema,
+  cleanText,
+  dropIfInvalid,
+  idSchema,
+  MAX_MESSAGE_LENGTH,
+} from '../http/field-schemas.js';
 import { locationInputSchema, optionalLocationInputSchema } from '../http/location-schemas.js';
 import { describeRoute } from '../http/openapi.js';
 import { alertPageSchema, alertReasonSchema, alertSchema } from './response-schemas.js';
@@ -8,19 +14,33 @@ const userResolutionSchema = z
   .enum(['cancelled', 'stopped', 'safe'])
   .meta({ id: 'UserResolution' });
 
+export type UserResolution = z.infer<typeof userResolutionSchema>;
+
+/** Overlong text is cut and a value of another type is dropped, so that the alert is never refused. */
+const clampedTextSchema = dropIfInvalid(
+  z
+    .string()
+    .overwrite(text => [...cleanText(text)].slice(0, MAX_MESSAGE_LENGTH).join(''))
+    .optional(),
+);
+
 export const alertInputSchema = z
   .object({
     id: idSchema,
     reason: alertReasonSchema,
     location: optionalLocationInputSchema,
     ageMs: dropIfInvalid(ageMsSchema),
-    message: z.string().optional().describe('Defaults to the message in the alert settings.'),
-    note: z.string().optional().describe('The note of a timer that the phone fired.'),
-    photoUrl: z.string().optional(),
-    resolution: userResolutionSchema.optional(),
+    message: clampedTextSchema.describe('Defaults to the message in the alert settings.'),
+    note: clampedTextSchema.describe('The note of a timer that the phone fired.'),
+    photoUrl: dropIfInvalid(z.string().optional()).describe(
+      'Has no effect: the server attaches the photo that is pending at dispatch.',
+    ),
+    resolution: dropIfInvalid(z.union([userResolutionSchema, z.null()]).default(null)),
     resolutionAgeMs: dropIfInvalid(ageMsSchema),
   })
   .meta({ id: 'AlertInput' });
+
+export type AlertInput = z.infer<typeof alertInputSchema>;
 
 export const endingInputSchema = z.object({ ageMs: ageMsSchema }).meta({ id: 'EndingInput' });
 
@@ -32,6 +52,8 @@ export const alertQuerySchema = z.object({
   cursor: z.string().optional(),
   filter: z.enum(['all', 'active']).default('all'),
 });
+
+export type AlertQuery = z.infer<typeof alertQuerySchema>;
 
 export const alertRoutes = [
   describeRoute({

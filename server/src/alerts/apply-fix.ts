@@ -1,0 +1,64 @@
+import type { Database } from '../db/database.js';
+import type { StoredLocation } from '../db/stored-location.js';
+import { isLocationApproximate } from '../messaging/format.js';
+import { runWithUserLock } from '../users/lock-user.js';
+import { listActiveAlerts } from './active-alerts.js';
+import { getOwnAlert } from './find-alert.js';
+import { sendFirstFreshFix } from './live-updates.js';
+import type { AlertRow } from './rows.js';
+
+/** A phone without a fresh fix reports its last known one again, at a time that network delay shifts. */
+function isNewerFix(fix: StoredLocation, current: StoredLocation | null): boolean {
+  if (current === null) {
+    return true;
+  }
+  const isRepeat = fix.isApproximate && fix.lat === current.lat && fix.lng === current.lng;
+  return !isRepeat && new Date(fix.capturedAt) >= new Date(current.capturedAt);
+}
+
+function hasFreshFix({ initialLocation, createdAt }: AlertRow): boolean {
+  return initialLocation !== null && !isLocationApproximate(initialLocation, createdAt);
+}
+
+/** Stores `fix` on an active alert, unless the alert has a newer one. */
+export async function applyFix(
+  transaction: Database,
+  alert: AlertRow,
+  fix: StoredLocation | null,
+): Promise<void> {
+  if (fix === null || !isNewerFix(fix, alert.location)) {
+    return;
+  }
+  const isDispatched = alert.dispatchedAt !== null;
+  const isFirstFreshFix = !fix.isApproximate && !hasFreshFix(alert);
+  await transaction
+    .updateTable('alerts')
+    .set({
+      location: fix,
+      initialLocation: hasFreshFix(alert) ? alert.initialLocation : fix,
+      hasUnreportedFix: isDispatched && !isFirstFreshFix,
+    })
+    .where('id', '=', alert.id)
+    .execute();
+  if (isDispatched && isFirstFreshFix && alert.reason !== 'test') {
+    await sendFirstFreshFix(transaction, alert);
+  }
+}
+
+/**
+ * Applies `fix` to all of the user's active alerts and returns the named one, which may have
+ * ended: the app does not name a duress alert that it is hiding.
+ */
+export function receiveFix(
+  db: Database,
+  userId: string,
+  alertId: string,
+  fix: StoredLocation,
+): Promise<AlertRow> {
+  return runWithUserLock(db, userId, async transaction => {
+    for (const alert of await listActiveAlerts(transaction, userId)) {
+      await applyFix(transaction, alert, fix);
+    }
+    return getOwnAlert(transaction, userId, alertId);
+  });
+}

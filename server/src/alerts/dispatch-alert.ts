@@ -1,0 +1,85 @@
+import { listContacts, type ListedContact } from '../contacts/list-contacts.js';
+import type { Database } from '../db/database.js';
+import { createRandomToken } from '../db/random-token.js';
+import { getAlertSettings } from '../settings/alert-settings.js';
+import type { AlertSettings } from '../settings/schemas.js';
+import { runWithActiveAlert } from './active-alerts.js';
+import { scheduleExpiry } from './expire-alert.js';
+import { scheduleLiveUpdate } from './live-updates.js';
+import { startRound } from './rounds.js';
+import type { AlertRow, RecipientRow } from './rows.js';
+
+async function insertRecipients(
+  transaction: Database,
+  alert: AlertRow,
+  contacts: ListedContact[],
+): Promise<RecipientRow[]> {
+  if (contacts.length === 0) {
+    return [];
+  }
+  const recipients = contacts.map(({ id, name, phone, email }, sortOrder) => ({
+    alertId: alert.id,
+    contactId: id,
+    sortOrder,
+    name,
+    phone,
+    email,
+    linkToken: createRandomToken(),
+    isAllClearOwed: alert.reason !== 'test',
+  }));
+  return transaction.insertInto('recipients').values(recipients).returningAll().execute();
+}
+
+/** Returns the id of the photo, which goes with no later alert. */
+async function consumePendingPhoto(transaction: Database, userId: string): Promise<string | null> {
+  const photo = await transaction
+    .updateTable('photos')
+    .set({ isPending: false })
+    .where('userId', '=', userId)
+    .where('isPending', '=', true)
+    .returning('id')
+    .executeTakeFirst();
+  return photo?.id ?? null;
+}
+
+/** Queues the first round of messages, to the contacts as they are now, and the later deadlines. */
+export async function dispatchAlert(
+  transaction: Database,
+  pendingAlert: AlertRow,
+  settings: AlertSettings,
+): Promise<void> {
+  const { id, userId, reason } = pendingAlert;
+  const isTest = reason === 'test';
+  const photoId =
+    settings.includePhoto && !isTest ? await consumePendingPhoto(transaction, userId) : null;
+  const alert = await transaction
+    .updateTable('alerts')
+    .set({ dispatchedAt: new Date(), photoId })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  const contacts = await listContacts(transaction, userId);
+  const recipients = await insertRecipients(transaction, alert, contacts);
+  await startRound(transaction, alert, { recipients, contacts, queuedDeliveries: [] });
+
+  await scheduleExpiry(transaction, alert);
+  if (isTest) {
+    await transaction
+      .updateTable('users')
+      .set({ lastTestAlertAt: alert.dispatchedAt })
+      .where('id', '=', userId)
+      .execute();
+  } else {
+    await scheduleLiveUpdate(transaction, alert, settings);
+  }
+}
+
+/** Runs at the end of the cancel window. */
+export function dispatchPendingAlert(db: Database, alertId: string): Promise<void> {
+  return runWithActiveAlert(db, alertId, async (transaction, alert) => {
+    if (alert.dispatchedAt === null) {
+      await dispatchAlert(transaction, alert, await getAlertSettings(transaction, alert.userId));
+    }
+  });
+}

@@ -1,0 +1,65 @@
+import type { Database } from '../db/database.js';
+import type { AlertReason } from '../db/schema.generated.js';
+import { listActiveAlerts } from './active-alerts.js';
+import type { AlertRow } from './rows.js';
+
+const DUPLICATE_WINDOW_MS = 30_000;
+const REASONS_NEVER_MERGED: AlertReason[] = ['timer', 'missed_checkin', 'test', 'duress'];
+
+type Trigger = Pick<AlertRow, 'id' | 'userId' | 'reason' | 'triggeredAt'>;
+
+/** Compares trigger times, not arrival times, because either request can arrive late. */
+function isDuplicate(trigger: Trigger, alert: AlertRow): boolean {
+  const intervalMs = Math.abs(trigger.triggeredAt.getTime() - alert.triggeredAt.getTime());
+  return (
+    intervalMs < DUPLICATE_WINDOW_MS &&
+    !REASONS_NEVER_MERGED.includes(trigger.reason) &&
+    !REASONS_NEVER_MERGED.includes(alert.reason)
+  );
+}
+
+/** Returns the active alert that `trigger` was merged into, or undefined if it is no duplicate. */
+export async function mergeDuplicateTrigger(
+  transaction: Database,
+  trigger: Trigger,
+): Promise<AlertRow | undefined> {
+  const activeAlerts = await listActiveAlerts(transaction, trigger.userId);
+  const alert = activeAlerts.findLast(activeAlert => isDuplicate(trigger, activeAlert));
+  if (alert !== undefined) {
+    await transaction
+      .insertInto('duplicateTriggers')
+      .values({ id: trigger.id, alertId: alert.id, triggeredAt: trigger.triggeredAt })
+      .onConflict(conflict => conflict.column('id').doNothing())
+      .execute();
+  }
+  return alert;
+}
+
+/**
+ * A trigger time is late by the network delay of the request that reported it, so the earliest
+ * report is the most accurate. Keeping it means that a slow retry never outdates an ending.
+ */
+export async function keepEarliestTriggerTime(
+  transaction: Database,
+  trigger: Trigger,
+): Promise<void> {
+  await transaction
+    .updateTable('duplicateTriggers')
+    .set({ triggeredAt: trigger.triggeredAt })
+    .where('id', '=', trigger.id)
+    .where('triggeredAt', '>', trigger.triggeredAt)
+    .execute();
+}
+
+/** Returns the trigger that raised `alert` and those that were merged into it. */
+export async function listTriggers(
+  db: Database,
+  alert: AlertRow,
+): Promise<Pick<Trigger, 'id' | 'triggeredAt'>[]> {
+  const duplicates = await db
+    .selectFrom('duplicateTriggers')
+    .select(['id', 'triggeredAt'])
+    .where('alertId', '=', alert.id)
+    .execute();
+  return [alert, ...duplicates];
+}
