@@ -1,4 +1,4 @@
-/* global AbortSignal, DOMParser, Node, document, fetch, location, setTimeout */
+/* global AbortController, DOMParser, Node, document, fetch, location, setTimeout */
 
 const POLL_INTERVAL_MS = 2000;
 const REQUEST_TIMEOUT_MS = 8000;
@@ -68,9 +68,11 @@ function patchNode(node, nextNode) {
 
 /** Returns null if the server is unreachable or failing, or if a proxy answers in its place. */
 async function fetchDocument() {
+  // `AbortSignal.timeout` is missing before iOS 16, and a contact can have any phone.
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    const response = await fetch(location.href, { signal });
+    const response = await fetch(location.href, { signal: controller.signal });
     const nextDocument = new DOMParser().parseFromString(await response.text(), 'text/html');
     return response.status < 500 && nextDocument.getElementById('page') ? nextDocument : null;
   } catch {

@@ -10,30 +10,35 @@
   --on-primary: #ffffff;
   --error: #b91c1c;
 }
+
 .info {
   --tone: #1d4ed8;
   --tone-fill: #eff6ff;
   --tone-border: #dbeafe;
   --tone-solid: #1d4ed8;
 }
+
 .success {
   --tone: #047857;
   --tone-fill: #ecfdf5;
   --tone-border: #a7f3d0;
   --tone-solid: #047857;
 }
+
 .warning {
   --tone: #b45309;
   --tone-fill: #fffbeb;
   --tone-border: #fde68a;
   --tone-solid: #b45309;
 }
+
 .danger {
   --tone: #b91c1c;
   --tone-fill: #fef2f2;
   --tone-border: #fecaca;
   --tone-solid: #b91c1c;
 }
+
 .neutral {
   --tone: #475569;
   --tone-fill: #f1f5f9;
@@ -53,26 +58,31 @@
     --on-primary: #0f172a;
     --error: #fca5a5;
   }
+
   .info {
     --tone: #93c5fd;
     --tone-fill: #172a4d;
     --tone-border: #1e3a8a;
   }
+
   .success {
     --tone: #6ee7b7;
     --tone-fill: #0f302f;
     --tone-border: #065f46;
   }
+
   .warning {
     --tone: #fcd34d;
     --tone-fill: #332a1a;
     --tone-border: #78350f;
   }
+
   .danger {
     --tone: #fca5a5;
     --tone-fill: #3a1a25;
     --tone-border: #7f1d1d;
   }
+
   .neutral {
     --tone: #cbd5e1;
     --tone-fill: #283548;
@@ -87,6 +97,7 @@
   min-width: 0;
   margin: 0;
 }
+
 body {
   display: flex;
   flex-direction: column;
@@ -98,8 +109,10 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
   -webkit-text-size-adjust: 100%;
 }
+
 #page {
   display: flex;
   flex: 1;
@@ -108,9 +121,11 @@ body {
   max-width: 36rem;
   margin-inline: auto;
 }
+
 main {
   padding: 16px;
 }
+
 footer {
   display: flex;
   align-items: center;
@@ -121,46 +136,58 @@ footer {
   font-size: 0.875rem;
   font-weight: 600;
 }
+
 h1 {
   font-size: clamp(1.5rem, 7vw, 2rem);
   line-height: 1.2;
   letter-spacing: -0.025em;
   text-wrap: balance;
 }
+
 h2,
 strong {
   font-size: 1rem;
   font-weight: 600;
 }
+
 ol,
 ul {
   padding-left: 1.375em;
 }
-li + li {
+
+li + li,
+ul + p {
   margin-top: 4px;
 }
+
 a {
   color: var(--primary);
 }
+
 :focus-visible {
   outline: 3px solid var(--primary);
   outline-offset: 2px;
 }
+
 .secondary {
   color: var(--secondary);
 }
+
 .caption,
 dt {
   color: var(--secondary);
   font-size: 0.8125rem;
   font-weight: 400;
 }
+
 .sentence-case::first-letter {
   text-transform: uppercase;
 }
+
 .user-text {
   white-space: pre-line;
 }
+
 .visually-hidden {
   position: absolute;
   width: 1px;
@@ -168,6 +195,7 @@ dt {
   overflow: hidden;
   clip-path: inset(50%);
 }
+
 .icon {
   flex: none;
   fill: none;
@@ -183,23 +211,33 @@ dt {
   display: grid;
   gap: 12px;
 }
+
 .row {
   display: flex;
   align-items: center;
   gap: 12px;
 }
+
 .row > div {
   flex: 1;
 }
+
 .actions {
   display: flex;
   flex-wrap: wrap;
   gap: 12px;
 }
+
 .actions > * {
   display: flex;
-  flex: 1 1 10rem;
+  flex: 1 1 content;
+  min-width: calc(50% - 6px);
 }
+
+.actions:not(:has(*)) {
+  display: none;
+}
+
 .banner {
   display: grid;
   gap: 6px;
@@ -208,12 +246,14 @@ dt {
   background: var(--tone-solid);
   color: #ffffff;
 }
+
 .banner-label {
   font-size: 0.8125rem;
   font-weight: 600;
   letter-spacing: 0.02em;
   text-transform: uppercase;
 }
+
 .status {
   display: grid;
   gap: 12px;
@@ -223,10 +263,12 @@ dt {
   padding: 40px 20px;
   text-align: center;
 }
+
 .status > .stack {
   margin-top: 12px;
   text-align: start;
 }
+
 .status-icon {
   display: grid;
   place-items: center;
@@ -238,6 +280,7 @@ dt {
   background: var(--tone-fill);
   color: var(--tone);
 }
+
 .status-icon .icon {
   width: 48px;
   height: 48px;
@@ -263,24 +306,30 @@ dt {
   background: var(--surface);
   font-size: 0.9375rem;
 }
+
 .card {
   box-shadow: 0 1px 2px rgb(15 23 42 / 5%);
 }
+
 .card.stack {
   gap: 12px;
 }
+
 .notice {
   border-color: var(--tone-border);
   background: var(--tone-fill);
 }
+
 .notice h2 {
   display: flex;
   gap: 8px;
   color: var(--tone);
 }
+
 .notice .icon {
   margin-top: 1px;
 }
+
 .button {
   display: flex;
   align-items: center;
@@ -288,7 +337,7 @@ dt {
   gap: 8px;
   width: 100%;
   min-height: 52px;
-  padding: 10px 12px;
+  padding: 10px 8px;
   border: 1px solid var(--control-border);
   border-radius: 12px;
   background: var(--surface);
@@ -301,33 +350,40 @@ dt {
   text-decoration: none;
   cursor: pointer;
 }
+
 .button:hover {
   filter: brightness(0.96);
 }
+
 .button:active {
   opacity: 0.75;
 }
+
 .button.primary {
   border-color: transparent;
   background: var(--primary);
   color: var(--on-primary);
 }
+
 .button.danger,
 .button.success {
   border-color: transparent;
   background: var(--tone-solid);
   color: #ffffff;
 }
+
 .button.outline {
   border-color: var(--tone-border);
   background: none;
   color: var(--tone);
 }
+
 .button.plain {
   border-color: transparent;
   background: none;
   color: var(--secondary);
 }
+
 .confirmation {
   align-items: center;
   justify-content: center;
@@ -340,6 +396,7 @@ dt {
   font-size: 0.9375rem;
   font-weight: 600;
 }
+
 .tile,
 .avatar {
   display: grid;
@@ -351,6 +408,7 @@ dt {
   background: var(--tone-fill);
   color: var(--tone);
 }
+
 .avatar {
   border-radius: 50%;
   background: var(--primary);
@@ -358,6 +416,7 @@ dt {
   font-size: 15px;
   font-weight: 600;
 }
+
 .chip {
   padding: 3px 10px;
   border-radius: 1rem;
@@ -366,6 +425,7 @@ dt {
   font-size: 0.75rem;
   font-weight: 600;
 }
+
 .chip.success::before {
   content: '';
   display: inline-block;
@@ -375,10 +435,12 @@ dt {
   border-radius: 50%;
   background: currentColor;
 }
+
 .quote {
   font-size: 1.125rem;
   font-weight: 500;
 }
+
 .position {
   display: flex;
   flex-wrap: wrap;
@@ -386,34 +448,42 @@ dt {
   justify-content: space-between;
   gap: 2px 8px;
 }
+
 .position strong {
   user-select: all;
 }
+
 .readings {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px 16px;
+  gap: 8px;
 }
+
 .readings > div {
   flex: 1 1 auto;
 }
+
 .readings > div:first-child {
-  min-width: 7.5rem;
+  flex-basis: 7.75rem;
 }
+
 .readings dd {
   font-weight: 600;
   font-variant-numeric: tabular-nums;
 }
+
 .photo {
   display: block;
   width: 100%;
   border-radius: 12px;
   background: var(--background);
 }
+
 a > .photo {
-  aspect-ratio: 4 / 3;
+  aspect-ratio: 1;
   object-fit: contain;
 }
+
 #connection-status {
   position: sticky;
   top: 0;
@@ -424,12 +494,20 @@ a > .photo {
   font-weight: 600;
   text-align: center;
 }
+
 #connection-status:not(:empty) {
   padding: 10px 16px;
 }
+
 /* A page that has lost its connection must not claim to be live. */
 #connection-status:not(:empty) ~ #page .chip.success {
   visibility: hidden;
+}
+
+@media (max-width: 22rem) {
+  .tile {
+    display: none;
+  }
 }
 
 /* Forms */
@@ -438,10 +516,12 @@ a > .photo {
   display: grid;
   gap: 6px;
 }
+
 .field label {
   font-size: 0.875rem;
   font-weight: 600;
 }
+
 .field input {
   min-height: 52px;
   padding: 0 16px;
@@ -452,9 +532,11 @@ a > .photo {
   font: inherit;
   font-size: 1rem;
 }
+
 .field input[aria-invalid='true'] {
   border-color: var(--error);
 }
+
 .field-error {
   color: var(--error);
   font-size: 0.875rem;

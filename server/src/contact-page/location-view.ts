@@ -14,6 +14,8 @@ export interface LocationView {
   mapUrl: string;
   movement: string | null;
   isApproximate: boolean;
+  /** False until a second fix arrives, since live updates can be off. */
+  hasUpdated: boolean;
   age: string;
   accuracy: string;
   battery: string | null;
@@ -29,6 +31,7 @@ export function createLocationView({ alert, now }: AlertLink): LocationView | nu
     mapUrl: formatMapUrl(location),
     movement: describeMovement(initialLocation, location),
     isApproximate: isLocationApproximate(location, now),
+    hasUpdated: location.capturedAt !== initialLocation?.capturedAt,
     age: `${formatDuration(getLocationAgeMs(location, now))} ago`,
     accuracy: formatDistance(location.accuracyM),
     battery: location.batteryPercent === null ? null : `${Math.round(location.batteryPercent)}%`,

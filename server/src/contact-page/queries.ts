@@ -22,7 +22,7 @@ export function listResponders(db: Database, { alert }: AlertLink): Promise<Resp
 
 /**
  * Returns true if another real alert of the user is active, or outlasted this one and then ended
- * without the user's confirmation. In both cases this alert's ending does not show that they are safe.
+ * without the user's confirmation. This alert's ending is then no evidence that they are safe.
  */
 export async function hasOtherOpenAlert(db: Database, { alert, now }: AlertLink): Promise<boolean> {
   const otherAlert = await db

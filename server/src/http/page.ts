@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { Eta } from 'eta';
 import express, { type ErrorRequestHandler, type Response } from 'express';
-import { z } from 'zod';
+import { convertToApiError } from './error-handler.js';
 
 const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
 
@@ -29,8 +29,6 @@ const ERROR_TEMPLATE_BY_STATUS: Record<number, string> = {
   410: 'expired-link',
 };
 
-const clientErrorSchema = z.object({ status: z.number().min(400).max(499) });
-
 const eta = new Eta({
   views: path.join(SERVER_DIRECTORY, 'templates'),
   cache: true,
@@ -52,7 +50,7 @@ export function sendPage(response: Response, template: string, data: object = {}
 
 /** Answers with a page where the API's error handler would answer with JSON. */
 export const handlePageError: ErrorRequestHandler = (error: unknown, request, response, _next) => {
-  const status = clientErrorSchema.safeParse(error).data?.status ?? 500;
+  const { status } = convertToApiError(error);
   if (status === 500) {
     request.log.error({ err: error }, 'Page request failed');
   }

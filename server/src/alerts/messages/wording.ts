@@ -137,10 +137,15 @@ export function listAdvice({ user, alert }: AlertSnapshot): string[] {
   switch (alert.reason) {
     case 'duress':
       return [`Don’t call or text ${name}.`, `Call ${emergencyCall}.`];
+    case 'earphone':
+      return [
+        `${name} may not be able to talk freely. If you call, ask questions that need only a yes or no.`,
+        `If there’s no answer, call ${emergencyCall}.`,
+      ];
     case 'missed_checkin':
       return [
         `${name} may just have forgotten, so call them first.`,
-        'If there’s no answer, visit or ask someone nearby to.',
+        'If there’s no answer, visit them or ask someone nearby to check.',
         `If you’re worried, call ${emergencyCall}.`,
       ];
     case 'test':
