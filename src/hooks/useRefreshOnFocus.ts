@@ -7,7 +7,8 @@ import { getErrorMessage } from './showError';
 interface RefreshStatus {
   /** Null unless the latest refresh failed. */
   errorMessage: string | null;
-  retryRefresh: () => void;
+  /** Never rejects. */
+  retryRefresh: () => Promise<void>;
 }
 
 /** Refreshes a screen's data each time it gains focus. `createRefresh` must be a stable function. */
@@ -17,9 +18,15 @@ export function useRefreshOnFocus(createRefresh: () => AppThunk): RefreshStatus 
 
   const runRefresh = useCallback(() => {
     setErrorMessage(null);
-    dispatch(createRefresh()).catch((error: unknown) => setErrorMessage(getErrorMessage(error)));
+    return dispatch(createRefresh()).catch((error: unknown) =>
+      setErrorMessage(getErrorMessage(error)),
+    );
   }, [createRefresh, dispatch]);
 
-  useFocusEffect(runRefresh);
+  useFocusEffect(
+    useCallback(() => {
+      void runRefresh();
+    }, [runRefresh]),
+  );
   return { errorMessage, retryRefresh: runRefresh };
 }

@@ -2,7 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/es/stateReconciler/autoMergeLevel2';
 import { rootReducer, type RootState } from './rootReducer';
-import type { AppStore, ThunkDependencies } from './types';
+import type { AppStore, ThunkDependencies, ThunkExtra } from './types';
 
 /** The outbox has its own storage key, because a trigger must be able to await its write. */
 const UNPERSISTED_SLICES: (keyof RootState)[] = ['device', 'navigation', 'outbox'];
@@ -29,15 +29,19 @@ export function createStore(dependencies: ThunkDependencies): {
     },
     rootReducer,
   );
+  const extraArgument: ThunkExtra = { ...dependencies, flushState: () => persistor.flush() };
   const store = configureStore({
     reducer,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: dependencies },
+        thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
       }),
   });
-  const rehydration = new Promise<void>(resolve => persistStore(store, null, resolve));
+  const persistor = persistStore(store);
+  const rehydration = new Promise<void>(resolve => {
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
+  });
   return { store, rehydration };
 }

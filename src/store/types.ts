@@ -12,13 +12,18 @@ export interface ThunkDependencies {
   tokenStore: TokenStore;
 }
 
+export interface ThunkExtra extends ThunkDependencies {
+  /** Resolves when the persisted slices have been written. */
+  flushState: () => Promise<unknown>;
+}
+
 export type AppThunk<Result = Promise<void>> = ThunkAction<
   Result,
   RootState,
-  ThunkDependencies,
+  ThunkExtra,
   UnknownAction
 >;
 
-export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };

@@ -8,10 +8,12 @@ export type ThemePreference = 'light' | 'dark' | 'system';
 export interface Theme {
   colors: ThemeColors;
   isDark: boolean;
+  isDiscreet: boolean;
 }
 
-const lightTheme: Theme = { colors: lightColors, isDark: false };
-const darkTheme: Theme = { colors: darkColors, isDark: true };
+const lightTheme: Theme = { colors: lightColors, isDark: false, isDiscreet: false };
+const darkTheme: Theme = { colors: darkColors, isDark: true, isDiscreet: false };
+const discreetTheme: Theme = { colors: discreetColors, isDark: true, isDiscreet: true };
 
 const ThemeContext = createContext(lightTheme);
 
@@ -26,6 +28,21 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
   const scheme = preference === 'system' ? systemScheme : preference;
 
   return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
+}
+
+interface DiscreetThemeProviderProps {
+  isEnabled: boolean;
+  children: ReactNode;
+}
+
+/** Replaces the surrounding theme with the discreet one while `isEnabled`. */
+export function DiscreetThemeProvider({
+  isEnabled,
+  children,
+}: DiscreetThemeProviderProps): ReactElement {
+  const theme = useTheme();
+
+  return <ThemeContext value={isEnabled ? discreetTheme : theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {

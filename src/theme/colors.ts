@@ -63,6 +63,31 @@ export const darkColors: ThemeColors = {
   neutral: { text: '#CBD5E1', fill: '#283548', border: '#334155', solid: '#334155' },
 };
 
+const discreetTone: ToneColors = {
+  text: '#9AA4B2',
+  fill: '#161B24',
+  border: '#232A36',
+  solid: '#161B24',
+};
+
+/** Dim and without hue, so that nothing on the screen draws attention. */
+export const discreetColors: ThemeColors = {
+  ...darkColors,
+  background: '#05070B',
+  surface: '#0D1118',
+  border: '#232A36',
+  text: '#AEB7C4',
+  textSecondary: '#8A94A3',
+  primary: '#232A36',
+  onPrimary: '#AEB7C4',
+  onSolid: '#AEB7C4',
+  info: discreetTone,
+  success: discreetTone,
+  warning: discreetTone,
+  danger: discreetTone,
+  neutral: discreetTone,
+};
+
 /** Start and end colours, the same in both themes. */
 export const gradients = {
   sos: ['#DC2626', '#B91C1C'],

@@ -29,12 +29,14 @@ function selectCanSend(state: RootState, entry: OutboxEntry): boolean {
 }
 
 function attemptEntry(entry: OutboxEntry): AppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { flushState }) => {
     if (!selectCanSend(getState(), entry)) {
       return;
     }
     try {
       await dispatch(sendRequest(entry));
+      // The response is stored before the entry is removed, so that a crash can't lose both.
+      await flushState();
       dispatch(entryConfirmed(entry));
     } catch (error) {
       if (!(error instanceof ApiError)) {
