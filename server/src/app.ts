@@ -4,6 +4,7 @@ import { createAccountRouter } from './account/router.js';
 import { createAlertRouter } from './alerts/router.js';
 import { createAuthRouter } from './auth/router.js';
 import { createCheckInRouter } from './check-ins/router.js';
+import { applyTimeZoneChange } from './check-ins/update-schedule.js';
 import { createContactPageRouter } from './contact-page/router.js';
 import { createContactRouter } from './contacts/router.js';
 import type { Context } from './context.js';
@@ -13,6 +14,7 @@ import { createNotFoundError } from './http/api-error.js';
 import { handleError } from './http/error-handler.js';
 import { createHealthRouter } from './http/health.js';
 import { createRequestLogger } from './http/request-logger.js';
+import { createKannelCallbackRouter } from './kannel-callbacks/router.js';
 import { createPhotoRouter } from './photos/router.js';
 import { createSettingsRouter } from './settings/router.js';
 import { createTimerRouter } from './timers/router.js';
@@ -25,10 +27,17 @@ export interface AppDependencies {
   purchaseVerifier: PurchaseVerifier | null;
   /** The proxies whose `X-Forwarded-For` header gives the client's address. */
   trustedProxies?: string[];
+  /** Without it, Kannel's callback routes do not exist. */
+  kannelCallbackSecret?: string;
 }
 
 export function createApp(dependencies: AppDependencies): Express {
-  const { context, purchaseVerifier, trustedProxies = ['loopback'] } = dependencies;
+  const {
+    context,
+    purchaseVerifier,
+    kannelCallbackSecret,
+    trustedProxies = ['loopback'],
+  } = dependencies;
   const app = express();
   app.set('trust proxy', trustedProxies);
   app.use(createRequestLogger(context.logger), helmet(), express.json({ limit: '32kb' }));
@@ -37,7 +46,7 @@ export function createApp(dependencies: AppDependencies): Express {
     createTimerRouter(context),
     createCheckInRouter(context),
     createAuthRouter(context),
-    createUserRouter(context),
+    createUserRouter(context, applyTimeZoneChange),
     createAccountRouter(context),
     createContactRouter(context),
     createSettingsRouter(context),
@@ -47,6 +56,9 @@ export function createApp(dependencies: AppDependencies): Express {
     createContactPageRouter(context),
     createHealthRouter(context),
   );
+  if (kannelCallbackSecret !== undefined) {
+    app.use(createKannelCallbackRouter(context, kannelCallbackSecret));
+  }
   app.use(() => {
     throw createNotFoundError('page');
   });

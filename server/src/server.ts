@@ -11,7 +11,7 @@ import { createMailer } from './messaging/mailer.js';
 import type { MessageGateway } from './messaging/message-gateway.js';
 import { startQueue } from './queue/start-queue.js';
 import { exitWithError, StartupError } from './startup-error.js';
-import { createTaskGroups, DEFAULT_SEND_LIMITS, ROUTINE_CONCURRENCY } from './task-groups.js';
+import { createTaskGroups, ROUTINE_CONCURRENCY } from './task-groups.js';
 
 /** For requests and job handlers. The queue has connections of its own. */
 const DATABASE_CONNECTION_COUNT = 10;
@@ -49,7 +49,12 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   const { config, logger, gateway, purchaseVerifier } = dependencies;
   const context = await createContext(config, logger);
 
-  const app = createApp({ context, purchaseVerifier, trustedProxies: config.TRUSTED_PROXIES });
+  const app = createApp({
+    context,
+    purchaseVerifier,
+    trustedProxies: config.TRUSTED_PROXIES,
+    kannelCallbackSecret: config.kannel?.callbackSecret,
+  });
   const httpServer = await startHttpServer(app, config.HOST, config.PORT);
 
   const smtp = { smtpUrl: config.SMTP_URL, from: config.MAIL_FROM };
@@ -58,7 +63,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   const taskGroups = createTaskGroups(
     context,
     { alertMailer, routineMailer, gateway },
-    { maxEmails: config.SMTP_MAX_CONNECTIONS, maxCalls: DEFAULT_SEND_LIMITS.maxCalls },
+    { maxEmails: config.SMTP_MAX_CONNECTIONS, maxCalls: config.SIP_MAX_CALLS },
   );
   const queue = startQueue(config.DATABASE_URL, taskGroups, logger);
 

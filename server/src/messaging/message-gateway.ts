@@ -27,6 +27,6 @@ export interface CallResult extends SendResult {
 /** Sends texts and calls. Each operation enforces its own timeout and rejects with a `SendError`. */
 export interface MessageGateway {
   sendText: (message: TextMessage) => Promise<SendResult>;
-  /** Resolves when the call has ended. */
-  placeCall: (call: VoiceCall) => Promise<CallResult>;
+  /** Resolves when the call has ended. Calls `onAcknowledged` as soon as key 1 is pressed. */
+  placeCall: (call: VoiceCall, onAcknowledged?: () => void) => Promise<CallResult>;
 }
