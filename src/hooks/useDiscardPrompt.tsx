@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '../components/common';
+import { useCloseScreen } from './useCloseScreen';
 
 interface DiscardPrompt {
   /** Render it anywhere in the screen. */
@@ -13,6 +14,7 @@ interface DiscardPrompt {
 /** Asks before the back arrow, the back gesture or Android's back button discards typed text. */
 export function useDiscardPrompt(hasUnsavedChanges: boolean): DiscardPrompt {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeavingRef = useRef(false);
 
@@ -27,7 +29,7 @@ export function useDiscardPrompt(hasUnsavedChanges: boolean): DiscardPrompt {
 
   function leaveScreen(): void {
     isLeavingRef.current = true;
-    navigation.goBack();
+    closeScreen();
   }
 
   function discardChanges(): void {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useCountryCode } from '../../hooks/useCountryCode';
 import { formatPhone, parsePhone } from '../../utils/phoneNumbers';
 import { FormTextField, type TextFieldProps } from '../common';
-import { useCountryCode } from '../../hooks/useCountryCode';
 
 interface PhoneFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;

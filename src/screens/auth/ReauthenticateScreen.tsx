@@ -1,6 +1,52 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useEffect, type ReactElement } from 'react';
+import { FormIntro } from '../../components/auth/FormIntro';
+import { PromptLink } from '../../components/auth/PromptLink';
+import { SignInForm } from '../../components/auth/SignInForm';
+import { useSignOut } from '../../components/auth/useSignOut';
+import { Banner, Screen } from '../../components/common';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useAppSelector } from '../../store/hooks';
+import { selectUnsentSummary } from '../../store/outbox/selectUnsentSummary';
+import { selectHasValidSession, selectUser } from '../../store/session/sessionSlice';
 
 export function ReauthenticateScreen(): ReactElement {
-  return <Screen title="Reauthenticate" />;
+  const email = useAppSelector(selectUser)?.email;
+  const hasValidSession = useAppSelector(selectHasValidSession);
+  const unsentSummary = useAppSelector(selectUnsentSummary);
+  const { requestSignOut, signOutPrompt, isSigningOut } = useSignOut();
+  const closeScreen = useCloseScreen();
+
+  // A password reset on the screen above this one also restores the session.
+  useEffect(() => {
+    if (hasValidSession) {
+      closeScreen();
+    }
+  }, [closeScreen, hasValidSession]);
+
+  return (
+    <Screen title="Sign in again">
+      <FormIntro
+        icon="lock-person"
+        title="You were signed out"
+        body="This happens when your password changes or you sign out from another device. Holdfast can’t send your alerts until you sign in."
+      />
+      {unsentSummary !== null && (
+        <Banner
+          tone="warning"
+          icon="schedule-send"
+          title={unsentSummary}
+          body="Sending starts as soon as you sign in."
+          isAnnounced
+        />
+      )}
+      <SignInForm accountEmail={email} />
+      <PromptLink
+        prompt="Not your account?"
+        label="Sign out"
+        isLoading={isSigningOut}
+        onPress={requestSignOut}
+      />
+      {signOutPrompt}
+    </Screen>
+  );
 }

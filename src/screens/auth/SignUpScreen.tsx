@@ -1,6 +1,54 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+import { AuthLayout } from '../../components/auth/AuthLayout';
+import { EmailField } from '../../components/auth/EmailField';
+import { PasswordField } from '../../components/auth/PasswordField';
+import { PromptLink } from '../../components/auth/PromptLink';
+import { AppText, Button } from '../../components/common';
+import { showFormError } from '../../hooks/showError';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppDispatch } from '../../store/hooks';
+import { signUp } from '../../store/session/authThunks';
+import { emailSchema, newPasswordSchema } from '../../utils/fieldSchemas';
 
-export function SignUpScreen(): ReactElement {
-  return <Screen title="SignUp" />;
+const signUpSchema = object({ email: emailSchema, password: newPasswordSchema });
+
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const form = useForm({
+    resolver: yupResolver(signUpSchema),
+    defaultValues: { email: '', password: '' },
+  });
+
+  const submitForm = form.handleSubmit(values =>
+    dispatch(signUp(values)).catch((error: unknown) => showFormError(error, form)),
+  );
+
+  return (
+    <AuthLayout title="Create your account">
+      <EmailField
+        control={form.control}
+        name="email"
+        autoComplete="email"
+        textContentType="username"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        kind="new"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+      <Button label="Create account" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      <AppText variant="caption" color="textSecondary" align="center">
+        Holdfast alerts the people you choose.{'\n'}It doesn’t contact emergency services.
+      </AppText>
+      <PromptLink prompt="Have an account?" label="Sign in" onPress={() => navigation.goBack()} />
+    </AuthLayout>
+  );
 }

@@ -1,6 +1,75 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button, IconButton, Screen } from '../../components/common';
+import { ContactFields } from '../../components/contacts/ContactFields';
+import { ContactOptions } from '../../components/contacts/ContactOptions';
+import { useContactDeletion } from '../../components/contacts/useContactDeletion';
+import { showFormError } from '../../hooks/showError';
+import { useCountryCode } from '../../hooks/useCountryCode';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import type { ScreenProps } from '../../navigation/types';
+import { selectContacts } from '../../store/contacts/contactsSlice';
+import { addContact, updateContact } from '../../store/contacts/contactsThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  createContactFormValues,
+  createContactInput,
+  createContactSchema,
+  type ContactFormValues,
+} from '../../utils/contactForm';
 
-export function ContactFormScreen(): ReactElement {
-  return <Screen title="ContactForm" />;
+export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const countryCode = useCountryCode();
+  const contacts = useAppSelector(selectContacts);
+  // A snapshot, so that the screen doesn't turn into "Add contact" as it closes after a deletion.
+  const [contact] = useState(contacts.find(({ id }) => id === route.params?.contactId));
+  const form = useForm<ContactFormValues>({
+    resolver: yupResolver(createContactSchema(countryCode)),
+    defaultValues: createContactFormValues(contact),
+  });
+  const { isDirty, isSubmitting } = form.formState;
+  const { discardPrompt, leaveScreen } = useDiscardPrompt(isDirty);
+  const { requestDeletion, deletionPrompt, deletingId } = useContactDeletion(leaveScreen);
+
+  const submitForm = form.handleSubmit(async values => {
+    const input = createContactInput(values, contact);
+    try {
+      await dispatch(contact ? updateContact(contact.id, input) : addContact(input));
+      leaveScreen();
+    } catch (error) {
+      showFormError(error, form);
+    }
+  });
+
+  return (
+    <Screen
+      title={contact ? 'Edit contact' : 'Add contact'}
+      headerAction={
+        contact && (
+          <IconButton
+            icon="delete"
+            label="Delete contact"
+            variant="danger"
+            isDisabled={deletingId !== null || isSubmitting}
+            onPress={() => requestDeletion(contact)}
+          />
+        )
+      }
+      footer={
+        <Button
+          label="Save contact"
+          isLoading={isSubmitting}
+          isDisabled={deletingId !== null}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ContactFields form={form} />
+      <ContactOptions form={form} savedContact={contact} />
+      {discardPrompt}
+      {deletionPrompt}
+    </Screen>
+  );
 }

@@ -1,6 +1,46 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useState, type ReactElement } from 'react';
+import type { OnboardingPermission } from '../../components/onboarding/permissionContent';
+import { PermissionStep } from '../../components/onboarding/PermissionStep';
+import { ProfileStep } from '../../components/onboarding/ProfileStep';
+import { useAppDispatch } from '../../store/hooks';
+import { completeOnboarding } from '../../store/session/authThunks';
+
+type Step = 'profile' | OnboardingPermission;
+
+const ALL_STEPS: Step[] = ['profile', 'location', 'backgroundLocation', 'notifications'];
 
 export function OnboardingScreen(): ReactElement {
-  return <Screen title="Onboarding" />;
+  const dispatch = useAppDispatch();
+  const [steps, setSteps] = useState(ALL_STEPS);
+  const [stepIndex, setStepIndex] = useState(0);
+  const step = steps[stepIndex] ?? 'profile';
+  const progress = { stepIndex, stepCount: steps.length };
+
+  function advanceStep(): void {
+    if (stepIndex === steps.length - 1) {
+      dispatch(completeOnboarding());
+    } else {
+      setStepIndex(stepIndex + 1);
+    }
+  }
+
+  function skipPermission(): void {
+    // The system grants background location only on top of foreground location.
+    if (step === 'location') {
+      setSteps(ALL_STEPS.filter(name => name !== 'backgroundLocation'));
+    }
+    advanceStep();
+  }
+
+  return step === 'profile' ? (
+    <ProfileStep progress={progress} onContinue={advanceStep} />
+  ) : (
+    <PermissionStep
+      key={step}
+      name={step}
+      progress={progress}
+      onContinue={advanceStep}
+      onSkip={skipPermission}
+    />
+  );
 }

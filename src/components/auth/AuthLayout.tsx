@@ -1,0 +1,96 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow';
+import { gradients, radii, spacing, useTheme } from '../../theme';
+import { AppText, FocusedStatusBar, Gradient, Logo } from '../common';
+
+function Brand(): ReactElement {
+  const isTall = useIsTallWindow();
+
+  return (
+    <View style={isTall ? styles.tallBrand : styles.compactBrand}>
+      <Logo size={isTall ? 84 : 32} variant="onSolid" />
+      <AppText variant="title" color="onSolid" style={isTall && styles.largeWordmark}>
+        Holdfast
+      </AppText>
+      {isTall && (
+        <AppText color="onSolid" align="center">
+          One press tells the people you trust.
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+interface AuthLayoutProps {
+  title: string;
+  children: ReactNode;
+}
+
+/** The brand above a sheet that holds a form. The keyboard scrolls the brand out of view. */
+export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+  const sheetOffsetRef = useRef(0);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollTo({ y: sheetOffsetRef.current }),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.surface }]}
+    >
+      <FocusedStatusBar barStyle="light-content" />
+      <View style={{ height: insets.top, backgroundColor: gradients.brand[0] }} />
+      <ScrollView
+        ref={scrollRef}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+      >
+        <Gradient name="brand" style={styles.hero}>
+          <Brand />
+        </Gradient>
+        <View
+          onLayout={({ nativeEvent }) => {
+            sheetOffsetRef.current = nativeEvent.layout.y;
+          }}
+          style={[styles.sheet, { backgroundColor: colors.surface }]}
+        >
+          <AppText variant="titleSmall">{title}</AppText>
+          {children}
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1 },
+  hero: { flexGrow: 1, justifyContent: 'center', paddingBottom: radii.sheet },
+  tallBrand: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
+  compactBrand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+  largeWordmark: { marginTop: spacing.md, fontSize: 34, lineHeight: 42 },
+  sheet: {
+    gap: spacing.md,
+    marginTop: -radii.sheet,
+    padding: spacing.xl,
+    paddingBottom: spacing.sm,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+});

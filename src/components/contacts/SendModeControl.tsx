@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Plan, SendMode } from '../../api/types';
+import { showError } from '../../hooks/showError';
+import { selectPlan } from '../../store/entitlement/entitlementSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settings/settingsSlice';
+import { updateSettings } from '../../store/settings/settingsThunks';
+import { spacing } from '../../theme';
+import { SEND_MODE_LABELS } from '../../utils/labels';
+import { formatCount } from '../../utils/text';
+import { AppText, SegmentedControl } from '../common';
+
+const SEND_MODES: SendMode[] = ['simultaneous', 'sequential'];
+const OPTIONS = SEND_MODES.map(value => ({ value, label: SEND_MODE_LABELS[value].label }));
+
+function describeSendMode(mode: SendMode, waitSec: number, plan: Plan): string {
+  if (plan === 'free') {
+    return 'On the free plan, alerts go by email, to everyone at once. Texts and calls need a paid plan.';
+  }
+  if (mode === 'simultaneous') {
+    return 'Everyone gets their text, call and email straight away.';
+  }
+  const wait =
+    waitSec % 60 === 0 ? formatCount(waitSec / 60, 'minute') : formatCount(waitSec, 'second');
+  return `Texts and calls go in this order, ${wait} apart. Everyone gets the email straight away.`;
+}
+
+export function SendModeControl(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  const plan = useAppSelector(selectPlan);
+  const [pendingMode, setPendingMode] = useState<SendMode | null>(null);
+
+  async function saveMode(mode: SendMode): Promise<void> {
+    setPendingMode(mode);
+    await dispatch(updateSettings({ mode })).catch(showError);
+    setPendingMode(null);
+  }
+
+  if (!settings) {
+    return null;
+  }
+  const shownMode = pendingMode ?? settings.mode;
+  return (
+    <View style={styles.container}>
+      <SegmentedControl label="Send mode" options={OPTIONS} value={shownMode} onChange={saveMode} />
+      <AppText variant="caption" color="textSecondary" style={styles.description}>
+        {describeSendMode(shownMode, settings.sequentialWaitSec, plan)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md },
+  description: { paddingHorizontal: spacing.xs },
+});

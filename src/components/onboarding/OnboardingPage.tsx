@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow';
+import { radii, sizes, spacing, useTheme } from '../../theme';
+import {
+  AppText,
+  Button,
+  FadeInView,
+  HaloIcon,
+  Screen,
+  useAnnouncement,
+  type ButtonProps,
+  type IconName,
+} from '../common';
+
+export interface StepProgress {
+  stepIndex: number;
+  stepCount: number;
+}
+
+function StepDots({ stepIndex, stepCount }: StepProgress): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View aria-hidden style={styles.dots}>
+      {Array.from({ length: stepCount }, (_, index) => (
+        <View
+          key={index}
+          style={[
+            styles.dot,
+            index === stepIndex && styles.currentDot,
+            { backgroundColor: index === stepIndex ? colors.primary : colors.border },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface OnboardingPageProps {
+  progress: StepProgress;
+  icon: IconName;
+  title: string;
+  body: string;
+  action: ButtonProps;
+  onSkip?: () => void;
+  children: ReactNode;
+}
+
+export function OnboardingPage({
+  progress,
+  icon,
+  title,
+  body,
+  action,
+  onSkip,
+  children,
+}: OnboardingPageProps): ReactElement {
+  const isTall = useIsTallWindow();
+  const stepLabel = `Step ${progress.stepIndex + 1} of ${progress.stepCount}`;
+  useAnnouncement(`${stepLabel}. ${title}`);
+
+  const footer = (
+    <>
+      <Button {...action} />
+      <View style={styles.skipSlot}>
+        {onSkip && (
+          <Button label="Not now" variant="ghost" isDisabled={action.isLoading} onPress={onSkip} />
+        )}
+      </View>
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <FadeInView style={styles.intro}>
+        <HaloIcon icon={icon} size={isTall ? 120 : 44} />
+        <AppText
+          variant="overline"
+          color="textSecondary"
+          align="center"
+          style={isTall && styles.stepLabel}
+        >
+          {stepLabel}
+        </AppText>
+        <AppText variant={isTall ? 'title' : 'titleSmall'} align="center">
+          {title}
+        </AppText>
+        <AppText variant={isTall ? 'bodyLarge' : 'body'} color="textSecondary" align="center">
+          {body}
+        </AppText>
+      </FadeInView>
+      {children}
+      {isTall && <StepDots {...progress} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  stepLabel: { marginTop: spacing.lg },
+  // Keeps the primary button in the same position on a step that can't be skipped.
+  skipSlot: { minHeight: sizes.touchTarget },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, marginTop: spacing.md },
+  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
+  currentDot: { width: spacing.xl },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { showFormError } from '../../hooks/showError';
+import { useProfileForm } from '../../hooks/useProfileForm';
+import { useAppDispatch } from '../../store/hooks';
+import { updateUser } from '../../store/session/userThunks';
+import { OnboardingPage, type StepProgress } from './OnboardingPage';
+import { ProfileFields } from './ProfileFields';
+
+interface ProfileStepProps {
+  progress: StepProgress;
+  onContinue: () => void;
+}
+
+/** Can be skipped, so that a lost connection doesn't keep the user from the SOS button. */
+export function ProfileStep({ progress, onContinue }: ProfileStepProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const form = useProfileForm();
+
+  const submitForm = form.handleSubmit(async values => {
+    try {
+      await dispatch(updateUser(values));
+      onContinue();
+    } catch (error) {
+      showFormError(error, form);
+    }
+  });
+
+  return (
+    <OnboardingPage
+      progress={progress}
+      icon="person"
+      title="What’s your name?"
+      body="Every alert starts with it, so your contacts know at once who needs help."
+      action={{ label: 'Continue', isLoading: form.formState.isSubmitting, onPress: submitForm }}
+      onSkip={onContinue}
+    >
+      <ProfileFields form={form} onSubmit={submitForm} />
+    </OnboardingPage>
+  );
+}
