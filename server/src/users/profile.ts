@@ -5,7 +5,11 @@ import { runWithUserLock } from './lock-user.js';
 import type { User, UserUpdate } from './schemas.js';
 
 /** Runs in the transaction that has written the new time zone and holds the user's lock. */
-export type TimeZoneListener = (transaction: Database, userId: string) => Promise<void>;
+export type TimeZoneListener = (
+  transaction: Database,
+  userId: string,
+  previousTimeZone: string,
+) => Promise<void>;
 
 export function serializeUser(user: UserRow): User {
   return {
@@ -46,7 +50,7 @@ export function updateProfile(
       .returningAll()
       .executeTakeFirstOrThrow();
     if (user.timeZone !== previous.timeZone) {
-      await onTimeZoneChange(transaction, userId);
+      await onTimeZoneChange(transaction, userId, previous.timeZone);
     }
     return user;
   });
