@@ -1,6 +1,36 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { EmptyState, Screen } from '../../components/common';
+import { RunningTimerView } from '../../components/timer/RunningTimerView';
+import { TimerRequestNotices } from '../../components/timer/TimerNotices';
+import { TimerSetupView } from '../../components/timer/TimerSetupView';
+import type { ScreenProps } from '../../navigation/types';
+import { selectHasNoContacts } from '../../store/contacts/contactsSlice';
+import { useAppSelector } from '../../store/hooks';
+import { selectRunningTimer } from '../../store/timer/timerSelectors';
 
-export function TimerScreen(): ReactElement {
-  return <Screen title="Timer" />;
+export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement {
+  const timer = useAppSelector(selectRunningTimer);
+  const hasNoContacts = useAppSelector(selectHasNoContacts);
+
+  if (timer) {
+    return <RunningTimerView timer={timer} />;
+  }
+  if (hasNoContacts) {
+    return (
+      <Screen title="Timer">
+        <TimerRequestNotices />
+        <EmptyState
+          icon="timer"
+          title="Add a contact first"
+          body="A timer alerts your contacts if you don’t cancel it in time."
+          action={{
+            label: 'Add a contact',
+            icon: 'add',
+            onPress: () => navigation.navigate('ContactForm'),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return <TimerSetupView />;
 }

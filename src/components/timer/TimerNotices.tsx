@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useIsPast } from '../../hooks/useIsPast';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectCancellingTimer, type TrackedTimer } from '../../store/timer/timerSelectors';
+import { selectTimerNotice, timerNoticeDismissed } from '../../store/timer/timerSlice';
+import { describeTimerNotice, describeUnconfirmedCancel } from '../../utils/timerMessages';
+import { Banner } from '../common';
+import { NotificationNotice } from './NotificationNotice';
+
+function UnconfirmedCancelBanner({ timer }: { timer: TrackedTimer }): ReactElement {
+  const isOverdue = useIsPast(timer.alertsAtMs);
+  return <Banner isAnnounced {...describeUnconfirmedCancel(timer, { isOverdue })} />;
+}
+
+/** Reports each request that is waiting, was refused or arrived too late. */
+export function TimerRequestNotices(): ReactElement {
+  const dispatch = useAppDispatch();
+  const cancellingTimer = useAppSelector(selectCancellingTimer);
+  const notice = useAppSelector(selectTimerNotice);
+  const message = describeTimerNotice(notice);
+
+  return (
+    <>
+      {cancellingTimer && <UnconfirmedCancelBanner timer={cancellingTimer} />}
+      {notice?.type === 'delayed' && (
+        <Banner tone="danger" title="Still trying" body={notice.message} />
+      )}
+      {message && (
+        <Banner
+          isAnnounced
+          {...message}
+          action={{ label: 'OK', onPress: () => dispatch(timerNoticeDismissed()) }}
+        />
+      )}
+    </>
+  );
+}
+
+export function TimerWarningNotice(): ReactElement {
+  return (
+    <NotificationNotice
+      disabledBody="You won’t get a warning before the SOS goes out."
+      inexactBody="Your warning may be late. The SOS still goes out on time."
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectTimerNotice } from '../../store/timer/timerSlice';
+import { startTimer } from '../../store/timer/timerThunks';
+import { spacing } from '../../theme';
+import { MAX_TEXT_LENGTH } from '../../utils/fieldSchemas';
+import { createDurationFields, parseDurationSec, timerFormSchema } from '../../utils/timerForm';
+import { Button, FormTextField, Screen, SectionHeader } from '../common';
+import { DurationPicker } from './DurationPicker';
+import { ExpiryPreview } from './ExpiryPreview';
+import { TimerRequestNotices, TimerWarningNotice } from './TimerNotices';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+
+const DEFAULT_TIMER = { durationSec: 30 * 60, note: '' };
+
+export function TimerSetupView(): ReactElement {
+  const dispatch = useAppDispatch();
+  const notice = useAppSelector(selectTimerNotice);
+  const initial = notice?.type === 'refused' ? notice : DEFAULT_TIMER;
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(timerFormSchema),
+    defaultValues: { duration: createDurationFields(initial.durationSec), note: initial.note },
+  });
+  const [duration, note] = useWatch({ control, name: ['duration', 'note'] });
+  const { discardPrompt } = useDiscardPrompt(note !== initial.note);
+  const isGuarded = useDoubleTapGuard();
+
+  const submitForm = handleSubmit(values =>
+    dispatch(startTimer(parseDurationSec(values.duration), values.note)),
+  );
+
+  return (
+    <Screen
+      title="Timer"
+      footer={
+        <Button
+          icon="timer"
+          label="Start timer"
+          isDisabled={isGuarded}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      <TimerRequestNotices />
+      <ExpiryPreview durationSec={parseDurationSec(duration)} />
+      <SectionHeader title="How long do you need?" />
+      <DurationPicker control={control} />
+      <TimerWarningNotice />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="Where you’re going, and who with"
+        hint="Contacts see it only if the timer runs out."
+        characterLimit={MAX_TEXT_LENGTH}
+        multiline
+        containerStyle={styles.note}
+      />
+      {discardPrompt}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { marginTop: spacing.sm },
+});

@@ -1,0 +1,13 @@
+import { useState } from 'react';
+import { useIsPast } from '../../hooks/useIsPast';
+
+const DOUBLE_TAP_WINDOW_MS = 500;
+
+/**
+ * Returns true just after mounting. Start and Cancel replace each other in the same position, so a
+ * double tap on one would also press the other.
+ */
+export function useDoubleTapGuard(): boolean {
+  const [mountedAtMs] = useState(() => Date.now());
+  return !useIsPast(mountedAtMs + DOUBLE_TAP_WINDOW_MS);
+}
