@@ -1,6 +1,58 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CheckInButton } from '../../components/checkIn/CheckInButton';
+import { CheckInContactSheet } from '../../components/checkIn/CheckInContactSheet';
+import { CheckInProblemBanner } from '../../components/checkIn/CheckInProblemBanner';
+import { CheckInSummary } from '../../components/checkIn/CheckInSummary';
+import { DueTimeBanner } from '../../components/checkIn/DueTimeBanner';
+import { ScheduleOverview } from '../../components/checkIn/ScheduleOverview';
+import { PermissionNotice, Screen } from '../../components/common';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { selectPermissions } from '../../store/device/deviceSlice';
+import { enablePermission } from '../../store/device/permissionThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { locateDevice } from '../../store/location/locationThunks';
+import { spacing } from '../../theme';
 
 export function CheckInScreen(): ReactElement {
-  return <Screen title="CheckIn" />;
+  const dispatch = useAppDispatch();
+  const { location = 'granted' } = useAppSelector(selectPermissions);
+  const [isChoosingContact, setIsChoosingContact] = useState(false);
+  const openContactSheet = (): void => setIsChoosingContact(true);
+  // A fix is then usually ready by the time of the press.
+  useRefreshOnFocus(locateDevice);
+
+  return (
+    <Screen title="Check in">
+      <View style={styles.hero}>
+        <CheckInButton />
+        <CheckInSummary />
+      </View>
+      <CheckInProblemBanner onChooseContact={openContactSheet} />
+      <DueTimeBanner />
+      <ScheduleOverview onChooseContact={openContactSheet} />
+      {location !== 'granted' && (
+        <PermissionNotice
+          icon="location-off"
+          title="Location is off"
+          body="Your check-ins won’t say where you are."
+          onOpenSettings={() => void dispatch(enablePermission('location'))}
+        />
+      )}
+      <CheckInContactSheet
+        isVisible={isChoosingContact}
+        onClose={() => setIsChoosingContact(false)}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+});

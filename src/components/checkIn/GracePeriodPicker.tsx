@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { getWarningLeadMin } from '../../utils/checkInNotifications';
+import { formatGracePeriod } from '../../utils/scheduleText';
+import { AppText, ChoiceChipGroup, SectionHeader } from '../common';
+
+const OPTIONS = [15, 30, 60, 120, 180, 240].map(graceMin => ({
+  value: graceMin,
+  label: graceMin < 60 ? `${graceMin} min` : formatGracePeriod(graceMin),
+}));
+
+interface GracePeriodPickerProps {
+  graceMin: number;
+  onChange: (graceMin: number) => void;
+}
+
+export function GracePeriodPicker({ graceMin, onChange }: GracePeriodPickerProps): ReactElement {
+  return (
+    <>
+      <SectionHeader title="How late can you be?" />
+      <ChoiceChipGroup
+        label="How late can you be?"
+        options={OPTIONS}
+        value={graceMin}
+        onChange={onChange}
+      />
+      <AppText color="textSecondary">
+        {`If you’re ${formatGracePeriod(graceMin)} late, all your contacts are alerted, even if your phone is off. ` +
+          `You get a warning ${getWarningLeadMin(graceMin)} minutes before.`}
+      </AppText>
+    </>
+  );
+}

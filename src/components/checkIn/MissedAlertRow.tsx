@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import type { CheckInSchedule, CheckInScheduleUpdate } from '../../api/types';
+import { useAction } from '../../hooks/useAction';
+import { selectHasNoCheckInContacts } from '../../store/checkIns/checkInSelectors';
+import { updateSchedule } from '../../store/checkIns/checkInsThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { formatGracePeriod, formatSchedule } from '../../utils/scheduleText';
+import { Banner, ConfirmSheet, SwitchRow } from '../common';
+import { GracePeriodPicker } from './GracePeriodPicker';
+
+interface MissedAlertRowProps {
+  schedule: CheckInSchedule;
+  onChooseContact: () => void;
+}
+
+/** Turning the alert on asks first, because a stray tap would lead to a false alarm. */
+export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const hasNoContacts = useAppSelector(selectHasNoCheckInContacts);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [graceMin, setGraceMin] = useState(schedule.graceMin);
+  const saving = useAction((update: CheckInScheduleUpdate) => dispatch(updateSchedule(update)));
+
+  function handleChange(isEnabled: boolean): void {
+    if (!isEnabled) {
+      void saving.run({ missedAlertEnabled: false });
+    } else if (hasNoContacts) {
+      onChooseContact();
+    } else {
+      setGraceMin(schedule.graceMin);
+      setIsConfirming(true);
+    }
+  }
+
+  function enableAlert(): void {
+    setIsConfirming(false);
+    void saving.run({ missedAlertEnabled: true, remindersEnabled: true, graceMin });
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon="notification-important"
+        iconTone="warning"
+        title="Tell contacts if I miss one"
+        subtitle={`After ${formatGracePeriod(schedule.graceMin)} without a check-in`}
+        value={schedule.missedAlertEnabled}
+        isDisabled={saving.isRunning}
+        onValueChange={handleChange}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Tell contacts if you miss a check-in?"
+        confirmLabel="Turn on"
+        cancelLabel="Not now"
+        onConfirm={enableAlert}
+        onCancel={() => setIsConfirming(false)}
+      >
+        <Banner
+          icon="notifications"
+          title={formatSchedule(schedule)}
+          body="Holdfast reminds you to check in."
+        />
+        <GracePeriodPicker graceMin={graceMin} onChange={setGraceMin} />
+      </ConfirmSheet>
+    </>
+  );
+}

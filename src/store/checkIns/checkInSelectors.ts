@@ -1,0 +1,54 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { CheckIn } from '../../api/types';
+import { createDueTime } from '../../utils/checkInDueTimes';
+import { canReceiveCheckIns } from '../../utils/contactChannels';
+import { selectAreContactsLoaded, selectContacts } from '../contacts/contactsSlice';
+import { selectOutboxEntries } from '../outbox/outboxSlice';
+import type { RootState } from '../types';
+import { selectClockOffsetMs, selectConfirmedCheckIn, selectSchedule } from './checkInsSlice';
+
+export interface LastCheckIn {
+  /** On the phone's clock. */
+  checkedInAtMs: number;
+  state: CheckIn['state'];
+  /** False while it is queued on the phone rather than on the server. */
+  isConfirmed: boolean;
+}
+
+function selectQueuedAtMs(state: RootState): number | undefined {
+  return selectOutboxEntries(state)
+    .filter(entry => entry.type === 'checkIn')
+    .at(-1)?.checkedInAtMs;
+}
+
+export const selectLastCheckIn = createSelector(
+  [selectConfirmedCheckIn, selectQueuedAtMs, selectClockOffsetMs],
+  (confirmed, queuedAtMs, clockOffsetMs): LastCheckIn | null => {
+    if (queuedAtMs !== undefined) {
+      return { checkedInAtMs: queuedAtMs, state: 'queued', isConfirmed: false };
+    }
+    return (
+      confirmed && {
+        checkedInAtMs: Date.parse(confirmed.checkedInAt) + clockOffsetMs,
+        state: confirmed.state,
+        isConfirmed: true,
+      }
+    );
+  },
+);
+
+export const selectDueTimes = createSelector(
+  [selectSchedule, selectConfirmedCheckIn, selectQueuedAtMs, selectClockOffsetMs],
+  (schedule, confirmed, queuedAtMs, clockOffsetMs) =>
+    (schedule?.upcoming ?? []).map(entry =>
+      createDueTime(entry, { clockOffsetMs, confirmedAt: confirmed?.checkedInAt, queuedAtMs }),
+    ),
+);
+
+export const selectCheckInContacts = createSelector([selectContacts], contacts =>
+  contacts.filter(canReceiveCheckIns),
+);
+
+export function selectHasNoCheckInContacts(state: RootState): boolean {
+  return selectAreContactsLoaded(state) && selectCheckInContacts(state).length === 0;
+}
