@@ -2,22 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { endAlert } from '../alerts/end-alert.js';
 import { raiseAlert } from '../alerts/raise-alert.js';
 import type { Database } from '../db/database.js';
+import { findUser } from '../users/get-user.js';
 import { runWithUserLock } from '../users/lock-user.js';
 import { getNextDueTime, type DueTime } from './due-times.js';
 import { findLastCheckIn, type CheckInRow } from './list-check-ins.js';
 import { getSchedule, saveSchedule } from './schedule-rows.js';
 import { getDeadline, isCheckedIn, listPendingDueTimes, type Schedule } from './schedule.js';
-
-/** Deletion waits for active alerts, so a new alert each day would postpone it for ever. */
-async function isAccountOpen(db: Database, userId: string): Promise<boolean> {
-  const user = await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('deletionRequestedAt', 'is', null)
-    .executeTakeFirst();
-  return user !== undefined;
-}
 
 async function raiseMissedCheckInAlert(
   transaction: Database,
@@ -43,7 +33,8 @@ async function raiseMissedCheckInAlert(
 /** Alerts the contacts if a deadline has passed without a check-in, and schedules the next one. */
 export function detectMissedCheckIn(db: Database, userId: string): Promise<void> {
   return runWithUserLock(db, userId, async transaction => {
-    if (!(await isAccountOpen(transaction, userId))) {
+    // The account may have been deleted while this job waited for the lock.
+    if ((await findUser(transaction, userId)) === undefined) {
       return;
     }
     const schedule = await getSchedule(transaction, userId);

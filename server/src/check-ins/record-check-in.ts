@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour } from 'date-fns/constants';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { listContacts } from '../contacts/list-contacts.js';
 import type { Context } from '../context.js';
@@ -15,7 +15,6 @@ import { listAwaitedDueTimes } from './schedule.js';
 import type { CheckIn, CheckInInput } from './schemas.js';
 
 const MAX_CHECK_INS_PER_HOUR = 30;
-const RETENTION_MS = 30 * millisecondsInDay;
 
 async function assertWithinHourlyLimit(db: Database, userId: string, now: Date): Promise<void> {
   const hourAgo = subMilliseconds(now, millisecondsInHour);
@@ -44,8 +43,7 @@ async function isCheckInAwaited(db: Database, checkIn: CheckInRow): Promise<bool
   );
 }
 
-/** Stores `checkIn`, and deletes the user's check-ins that are older than `RETENTION_MS`. */
-async function storeCheckIn(transaction: Database, checkIn: CheckInRow): Promise<void> {
+async function insertCheckIn(transaction: Database, checkIn: CheckInRow): Promise<void> {
   await transaction
     .insertInto('checkIns')
     .values(checkIn)
@@ -53,11 +51,6 @@ async function storeCheckIn(transaction: Database, checkIn: CheckInRow): Promise
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => createNotFoundError('check-in'));
-  await transaction
-    .deleteFrom('checkIns')
-    .where('userId', '=', checkIn.userId)
-    .where('createdAt', '<', subMilliseconds(checkIn.createdAt, RETENTION_MS))
-    .execute();
 }
 
 async function createCheckIn(
@@ -81,7 +74,7 @@ async function createCheckIn(
     assertHasCheckInRecipient(contacts);
     await assertWithinHourlyLimit(transaction, userId, now);
   }
-  await storeCheckIn(transaction, checkIn);
+  await insertCheckIn(transaction, checkIn);
   await enqueueCheckInEmails(transaction, checkIn, selectCheckInRecipients(contacts), publicUrl);
   return checkIn;
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { cleanUpDatabase } from '../../src/clean-up.js';
 import { sendAlert } from '../support/alerts.js';
 import { anonymousApi } from '../support/api-client.js';
 import { advanceClock, runDueJobs } from '../support/clock.js';
-import { db, smtp } from '../support/server.js';
+import { context, db, smtp } from '../support/server.js';
 import { createContact, createUser } from '../support/users.js';
 import {
   createUserWithContact,
@@ -192,14 +193,16 @@ describe('records', () => {
     ]);
   });
 
-  it('deletes check-ins older than 30 days at the next check-in', async () => {
+  it('deletes check-ins older than 30 days in the daily clean-up', async () => {
     const { user } = await createUserWithContact();
     await sendCheckIn(user);
-    await advanceClock(31 * 24 * HOUR_MS);
-
+    await advanceClock(2 * 24 * HOUR_MS);
     await sendCheckIn(user);
+    await advanceClock(29 * 24 * HOUR_MS);
 
-    expect(await listCheckIns(user)).toMatchObject([{ checkedInAt: '2027-02-15T21:00:00.000Z' }]);
+    await cleanUpDatabase(context);
+
+    expect(await listCheckIns(user)).toMatchObject([{ checkedInAt: '2027-01-17T21:00:00.000Z' }]);
   });
 
   it('answers 404 for the id of another user’s check-in', async () => {
