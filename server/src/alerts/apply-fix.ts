@@ -7,7 +7,7 @@ import { getOwnAlert } from './find-alert.js';
 import { sendFirstFreshFix } from './live-updates.js';
 import type { AlertRow } from './rows.js';
 
-/** A phone without a fresh fix reports its last known one again, at a time that network delay shifts. */
+/** A phone with no fresh fix posts its last known one again, and network delay shifts its time. */
 function isNewerFix(fix: StoredLocation, current: StoredLocation | null): boolean {
   if (current === null) {
     return true;

@@ -4,8 +4,12 @@ import { createRandomToken } from '../db/random-token.js';
 import { getAlertSettings } from '../settings/alert-settings.js';
 import type { AlertSettings } from '../settings/schemas.js';
 import { runWithActiveAlert } from './active-alerts.js';
-import { scheduleExpiry } from './expire-alert.js';
-import { scheduleLiveUpdate } from './live-updates.js';
+import {
+  getExpiryTime,
+  getNextRoundTime,
+  getNextUpdateTime,
+  updateAndScheduleAlert,
+} from './deadlines.js';
 import { startRound } from './rounds.js';
 import type { AlertRow, RecipientRow } from './rows.js';
 
@@ -48,30 +52,28 @@ export async function dispatchAlert(
   pendingAlert: AlertRow,
   settings: AlertSettings,
 ): Promise<void> {
-  const { id, userId, reason } = pendingAlert;
+  const { userId, reason } = pendingAlert;
   const isTest = reason === 'test';
   const photoId =
     settings.includePhoto && !isTest ? await consumePendingPhoto(transaction, userId) : null;
-  const alert = await transaction
-    .updateTable('alerts')
-    .set({ dispatchedAt: new Date(), photoId })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const alert = await updateAndScheduleAlert(transaction, pendingAlert, {
+    dispatchedAt: new Date(),
+    photoId,
+    nextRoundAt: getNextRoundTime(pendingAlert),
+    nextUpdateAt: getNextUpdateTime(pendingAlert, settings),
+    expiresAt: getExpiryTime(pendingAlert),
+  });
 
   const contacts = await listContacts(transaction, userId);
   const recipients = await insertRecipients(transaction, alert, contacts);
   await startRound(transaction, alert, { recipients, contacts, queuedDeliveries: [] });
 
-  await scheduleExpiry(transaction, alert);
   if (isTest) {
     await transaction
       .updateTable('users')
       .set({ lastTestAlertAt: alert.dispatchedAt })
       .where('id', '=', userId)
       .execute();
-  } else {
-    await scheduleLiveUpdate(transaction, alert, settings);
   }
 }
 

@@ -2,6 +2,7 @@ import type { Database } from '../db/database.js';
 import type { AlertResolution } from '../db/schema.generated.js';
 import { ApiError } from '../http/api-error.js';
 import { runWithUserLock } from '../users/lock-user.js';
+import { runWithActiveAlert } from './active-alerts.js';
 import { sendAllClearIfDue } from './all-clear.js';
 import { ENDING_KINDS } from './deliveries/kinds.js';
 import { listTriggers } from './duplicate-triggers.js';
@@ -65,7 +66,10 @@ export async function applyUserEnding(
   alert: AlertRow,
   ending: UserEnding,
 ): Promise<void> {
-  if (!canUserEnd(alert)) {
+  const isLateCancel = ending.resolution === 'cancelled' && alert.dispatchedAt !== null;
+  // Cancel needs no PIN, so cancelling a duplicate must not stop the alert that has gone out.
+  const cancelsDuplicateOnly = isLateCancel && ending.triggerId !== alert.id;
+  if (cancelsDuplicateOnly || !canUserEnd(alert)) {
     return;
   }
   // The named trigger came before its own ending, whatever network delay does to the two times.
@@ -81,7 +85,6 @@ export async function applyUserEnding(
       'You sent another SOS after that, so the alert is still active.',
     );
   }
-  const isLateCancel = ending.resolution === 'cancelled' && alert.dispatchedAt !== null;
   await recordEnding(transaction, alert, isLateCancel ? 'stopped' : ending.resolution);
 }
 
@@ -109,4 +112,10 @@ export async function endAlert(
   if (alert?.userId === userId && canUserEnd(alert)) {
     await recordEnding(transaction, alert, resolution);
   }
+}
+
+export function expireAlert(db: Database, alertId: string): Promise<void> {
+  return runWithActiveAlert(db, alertId, (transaction, alert) =>
+    recordEnding(transaction, alert, 'expired'),
+  );
 }

@@ -1,21 +1,13 @@
 import type { Database } from '../db/database.js';
-import { enqueueJobs } from '../queue/jobs.js';
 import { getAlertSettings } from '../settings/alert-settings.js';
-import type { AlertSettings } from '../settings/schemas.js';
 import { runWithActiveAlert } from './active-alerts.js';
+import { getNextUpdateTime, updateAndScheduleAlert } from './deadlines.js';
 import {
   createDeliveries,
   excludeDestinations,
   type Destination,
 } from './deliveries/create-deliveries.js';
 import type { AlertRow } from './rows.js';
-import { SEND_LIVE_UPDATE_TASK } from './task-names.js';
-
-const LIVE_UPDATE_DURATION_MS = 2 * 60 * 60 * 1000;
-
-function getStopTimeMs({ dispatchedAt, createdAt }: AlertRow): number {
-  return (dispatchedAt ?? createdAt).getTime() + LIVE_UPDATE_DURATION_MS;
-}
 
 /** Returns the email addresses and text numbers to which the SOS has gone or is going. */
 function listDestinations(db: Database, alertId: string): Promise<Destination[]> {
@@ -76,48 +68,18 @@ async function sendUpdateEmails(
   );
 }
 
-/** The job runs with live updates off too, so that turning them on applies to an active alert. */
-export async function scheduleLiveUpdate(
-  transaction: Database,
-  alert: AlertRow,
-  settings: AlertSettings,
-): Promise<void> {
-  const { id, userId } = alert;
-  const runAt = new Date(
-    Math.min(Date.now() + settings.updateIntervalMin * 60_000, getStopTimeMs(alert)),
-  );
-  await transaction
-    .updateTable('alerts')
-    .set({ nextUpdateAt: runAt })
-    .where('id', '=', id)
-    .execute();
-  await enqueueJobs(transaction, [{ task: SEND_LIVE_UPDATE_TASK, rowId: id, userId, runAt }]);
-}
-
 export function sendLiveUpdate(db: Database, alertId: string): Promise<void> {
   return runWithActiveAlert(db, alertId, async (transaction, alert) => {
     if (alert.nextUpdateAt === null || alert.nextUpdateAt > new Date()) {
       return;
     }
     const settings = await getAlertSettings(transaction, alert.userId);
-    const isLastUpdate = Date.now() >= getStopTimeMs(alert);
+    const nextUpdateAt = getNextUpdateTime(alert, settings);
     if (settings.liveUpdates) {
-      await sendUpdateEmails(
-        transaction,
-        alert,
-        isLastUpdate ? 'updates_stopped' : 'location_update',
-      );
+      const kind = nextUpdateAt === null ? 'updates_stopped' : 'location_update';
+      await sendUpdateEmails(transaction, alert, kind);
     }
-    await transaction
-      .updateTable('alerts')
-      .set({
-        nextUpdateAt: null,
-        hasUnreportedFix: alert.hasUnreportedFix && !settings.liveUpdates,
-      })
-      .where('id', '=', alertId)
-      .execute();
-    if (!isLastUpdate) {
-      await scheduleLiveUpdate(transaction, alert, settings);
-    }
+    const hasUnreportedFix = alert.hasUnreportedFix && !settings.liveUpdates;
+    await updateAndScheduleAlert(transaction, alert, { nextUpdateAt, hasUnreportedFix });
   });
 }

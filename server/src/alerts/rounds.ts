@@ -3,6 +3,7 @@ import type { Database } from '../db/database.js';
 import type { Channel, DeliveryError } from '../db/schema.generated.js';
 import { channelSchema } from '../http/field-schemas.js';
 import { runWithActiveAlert } from './active-alerts.js';
+import { getNextRoundTime, updateAndScheduleAlert } from './deadlines.js';
 import {
   createDeliveries,
   excludeDestinations,
@@ -10,7 +11,6 @@ import {
 } from './deliveries/create-deliveries.js';
 import { isOnFreePlan } from './plan-limits.js';
 import type { AlertRow, DeliveryRow, RecipientRow } from './rows.js';
-import { scheduleNextRound } from './schedule-next-round.js';
 import { startNextTurn } from './sequence.js';
 
 interface RoundInput {
@@ -75,8 +75,6 @@ export async function startRound(
   await createDeliveries(transaction, alert, deliveries);
   if (deliveries.some(delivery => delivery.waitsForTurn)) {
     await startNextTurn(transaction, alert);
-  } else {
-    await scheduleNextRound(transaction, alert);
   }
 }
 
@@ -96,12 +94,9 @@ export function escalateAlert(db: Database, alertId: string): Promise<void> {
     if (!isDue || hasResponse) {
       return;
     }
-    const escalatedAlert = await transaction
-      .updateTable('alerts')
-      .set({ round: alert.round + 1, nextRoundAt: null })
-      .where('id', '=', alertId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const round = alert.round + 1;
+    const nextRoundAt = getNextRoundTime({ ...alert, round });
+    const escalatedAlert = await updateAndScheduleAlert(transaction, alert, { round, nextRoundAt });
     const queuedDeliveries = await transaction
       .selectFrom('deliveries')
       .selectAll()

@@ -16,7 +16,7 @@ const userResolutionSchema = z
 
 export type UserResolution = z.infer<typeof userResolutionSchema>;
 
-/** Overlong text is cut and a value of another type is dropped, so that the alert is never refused. */
+/** Cuts overlong text and drops a value of another type, so that the alert is never refused. */
 const clampedTextSchema = dropIfInvalid(
   z
     .string()

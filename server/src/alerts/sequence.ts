@@ -3,9 +3,9 @@ import type { Database } from '../db/database.js';
 import { enqueueJobs } from '../queue/jobs.js';
 import { getAlertSettings } from '../settings/alert-settings.js';
 import { findActiveAlert, runWithActiveAlert } from './active-alerts.js';
+import { getNextRoundTime, updateAndScheduleAlert } from './deadlines.js';
 import { createSendJob } from './deliveries/create-deliveries.js';
 import type { AlertRow, RecipientRow } from './rows.js';
-import { scheduleNextRound } from './schedule-next-round.js';
 import { START_NEXT_TURN_TASK } from './task-names.js';
 
 function listWaitingRecipients(db: Database, alertId: string): Promise<RecipientRow[]> {
@@ -72,17 +72,15 @@ export async function startNextTurn(transaction: Database, alert: AlertRow): Pro
   if (recipient === undefined) {
     return;
   }
-  await transaction
-    .updateTable('alerts')
-    .set({ turnSortOrder: recipient.sortOrder })
-    .where('id', '=', alert.id)
-    .execute();
+  const isLastTurn = laterRecipients.length === 0;
+  await updateAndScheduleAlert(transaction, alert, {
+    turnSortOrder: recipient.sortOrder,
+    nextRoundAt: isLastTurn ? getNextRoundTime(alert) : null,
+  });
   await setTurnTime(transaction, recipient.id, null);
   await releaseDeliveries(transaction, alert.userId, recipient.id);
-  if (laterRecipients.length > 0) {
+  if (!isLastTurn) {
     await scheduleTurns(transaction, alert, laterRecipients);
-  } else {
-    await scheduleNextRound(transaction, alert);
   }
 }
 
@@ -95,7 +93,7 @@ export function startDueTurn(db: Database, alertId: string): Promise<void> {
   });
 }
 
-/** Starts the next turn at once if every text and call of the current one has failed or was skipped. */
+/** Starts the next turn at once if the current one has only failed or skipped texts and calls. */
 export async function skipFailedTurn(transaction: Database, alertId: string): Promise<void> {
   const alert = await findActiveAlert(transaction, alertId);
   if (alert === undefined || alert.turnSortOrder === null) {

@@ -7,7 +7,7 @@ import { redialCall } from './deliveries/redial-call.js';
 import { sendDelivery } from './deliveries/send-delivery.js';
 import { createCallSender, createEmailSender, createTextSender } from './deliveries/senders.js';
 import { dispatchPendingAlert } from './dispatch-alert.js';
-import { expireAlert } from './expire-alert.js';
+import { expireAlert } from './end-alert.js';
 import { sendLiveUpdate } from './live-updates.js';
 import { escalateAlert } from './rounds.js';
 import { startDueTurn } from './sequence.js';

@@ -1,4 +1,5 @@
 import { assert, describe, expect, it } from 'vitest';
+import { sendDelivery } from '../../src/alerts/deliveries/send-delivery.js';
 import { applyTextReport } from '../../src/alerts/text-reports.js';
 import { enqueueJobs } from '../../src/queue/jobs.js';
 import { findDelivery, getAlert, sendAlert, triggerAlert } from '../support/alerts.js';
@@ -207,6 +208,20 @@ describe('a text delivery report', () => {
     }
 
     expect(await getAlert(user, id)).toMatchObject({ deliveries: [expected] });
+  });
+
+  it('is kept when it overtakes the provider’s acceptance', async () => {
+    const user = await createUserWithContacts({ plan: 'monthly', contacts: [TEXT_CONTACT] });
+    const alert = await triggerAlert(user, { ageMs: 5000 });
+    const delivery = findDelivery(alert, 'sms');
+    assert(delivery);
+
+    await sendDelivery(context, delivery.id, async () => {
+      await applyTextReport(context, delivery.id, 'delivered');
+      return { state: 'sent', providerId: null };
+    });
+
+    expect(await getAlert(user, alert.id)).toMatchObject({ deliveries: [{ state: 'delivered' }] });
   });
 
   it('stops the retries of a text whose acceptance was never heard', async () => {

@@ -9,7 +9,13 @@ import {
   triggerAlert,
 } from '../support/alerts.js';
 import { advanceClock, advanceClockWithoutJobs } from '../support/clock.js';
-import { createUserWithContacts, HOUR_MS, SOS_SUBJECT, takeSubjects } from './fixtures.js';
+import {
+  createUserWithContacts,
+  HOUR_MS,
+  SOS_SUBJECT,
+  startAlert,
+  takeSubjects,
+} from './fixtures.js';
 
 describe('the 30 s rule', () => {
   it('makes one alert from 20 concurrent triggers', async () => {
@@ -172,6 +178,17 @@ describe('ending an alert that has a duplicate', () => {
     });
 
     expect(alert).toMatchObject({ id: alertId, state: 'cancelled' });
+  });
+
+  it('leaves a dispatched alert active when only its duplicate is cancelled', async () => {
+    const user = await createUserWithContacts();
+    const { id } = await startAlert(user);
+    const duplicateId = randomUUID();
+    await triggerAlert(user, { id: duplicateId });
+
+    const alert = await sendAlert(user, { id: duplicateId, resolution: 'cancelled' });
+
+    expect(alert).toMatchObject({ id, state: 'sent', resolvedAt: null });
   });
 
   it('sends nothing when the duplicate is retried after the ending', async () => {

@@ -1,9 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { assert, describe, expect, it } from 'vitest';
 import { recordResponse, recordTextResponse } from '../../src/alerts/contact-responses.js';
+import { sendDelivery } from '../../src/alerts/deliveries/send-delivery.js';
+import { createCallSender } from '../../src/alerts/deliveries/senders.js';
 import { enqueueJobs } from '../../src/queue/jobs.js';
-import { endAlert, getAlert, sendAlert } from '../support/alerts.js';
+import { endAlert, findDelivery, getAlert, sendAlert, triggerAlert } from '../support/alerts.js';
 import { advanceClock, runDueJobs } from '../support/clock.js';
-import { db, gateway, takeMessages } from '../support/server.js';
+import { context, db, gateway, takeMessages } from '../support/server.js';
 import {
   ANA,
   createUserWithContacts,
@@ -143,6 +145,23 @@ describe('calls', () => {
     const alert = await startAlert(user);
 
     expect(alert.recipients).toMatchObject([{ respondedAt: '2027-01-15T21:00:05.000Z' }]);
+  });
+
+  it('shows key 1 as a response before the call has ended', async () => {
+    const user = await createUserWithContacts({ plan: 'monthly', contacts: [CALL_CONTACT] });
+    const alert = await triggerAlert(user, { ageMs: 5000 });
+    const delivery = findDelivery(alert, 'call');
+    assert(delivery);
+    const sender = createCallSender(context, {
+      sendText: gateway.sendText,
+      placeCall: (_call, onAcknowledged) => new Promise(() => onAcknowledged?.()),
+    });
+
+    void sendDelivery(context, delivery.id, sender);
+
+    await expect
+      .poll(() => getAlert(user, alert.id), { timeout: 30_000 })
+      .not.toMatchObject({ recipients: [{ respondedAt: null }] });
   });
 
   it('goes on escalating when voicemail answers and no key is pressed', async () => {

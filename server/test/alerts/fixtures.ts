@@ -31,7 +31,7 @@ export async function createUserWithContacts({
   for (const contact of contacts) {
     await createContact(user, contact);
   }
-  await user.api.patch('/settings', { liveUpdates: false, ...settings });
+  await user.api.patch('/settings', { liveUpdates: false, updateIntervalMin: 60, ...settings });
   return user;
 }
 
@@ -72,7 +72,7 @@ export async function insertPendingPhoto(user: TestUser) {
   return id;
 }
 
-/** Starts the due email of `alertId` and keeps it in flight until the returned function is called. */
+/** Starts the due email of `alertId` and keeps it in flight until the returned function runs. */
 export async function holdEmailInFlight(user: TestUser, alertId: string) {
   const resumeReplies = smtp.pauseReplies();
   const jobsFinished = runDueJobs();

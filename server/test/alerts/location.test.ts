@@ -192,6 +192,7 @@ describe('live updates', () => {
     await advanceClock(3 * HOUR_MS);
 
     expect(takeSubjects()).toEqual([SAFE_SUBJECT]);
+    expect(gateway.takeTexts()).toHaveLength(1);
   });
 
   it('stops when the setting is turned off', async () => {

@@ -49,7 +49,9 @@ it('never redials or escalates', async () => {
 });
 
 it('sends no location updates', async () => {
-  const user = await createUserWithContacts({ settings: { liveUpdates: true } });
+  const user = await createUserWithContacts({
+    settings: { liveUpdates: true, updateIntervalMin: 5 },
+  });
   const { id } = await startAlert(user, { reason: 'test', location: null });
 
   await user.api.post(`/alerts/${id}/location`, { location: LOCATION });

@@ -18,38 +18,36 @@ export interface LoadedDelivery extends DeliveryRow {
   hasAddressFailed: boolean;
 }
 
-const address = sql<string>`case channel when 'email' then recipients.email else recipients.phone end`;
+type JoinedRow = Omit<LoadedDelivery, 'user' | 'alert'> & MessageUser & MessageAlert;
 
-/** Runs before every attempt, so it is a single query. */
+/** Runs before every attempt. It is plain SQL because building it with Kysely slows a burst. */
 export async function loadDelivery(
   db: Database,
   deliveryId: string,
 ): Promise<LoadedDelivery | undefined> {
-  const row = await db
-    .selectFrom('deliveries')
-    .innerJoin('recipients', 'recipients.id', 'deliveries.recipientId')
-    .innerJoin('alerts', 'alerts.id', 'deliveries.alertId')
-    .innerJoin('users', 'users.id', 'alerts.userId')
-    .leftJoin('contactAddresses', join =>
-      join.onRef('contactAddresses.userId', '=', 'users.id').on('address', '=', address),
-    )
-    .leftJoin('smsOptOuts', join =>
-      join.onRef('smsOptOuts.phone', '=', 'recipients.phone').on('channel', '=', 'sms'),
-    )
-    .selectAll('deliveries')
-    .select(['alerts.userId', 'contactId', 'linkToken', 'optOutToken', address.as('address')])
-    .select(['users.name', 'users.email', 'users.phone', 'timeZone', 'emergencyNumber'])
-    .select(['reason', 'message', 'note', 'location', 'photoId', 'triggeredAt'])
-    .select(['resolvedAt', 'resolution', 'resolvedByName'])
-    .select(
-      sql<boolean>`opted_out_at is not null or sms_opt_outs.phone is not null`.as('isOptedOut'),
-    )
-    .select(
-      sql<boolean>`(has_sms_failed or has_call_failed or has_email_failed) is true`.as(
-        'hasAddressFailed',
-      ),
-    )
-    .where('deliveries.id', '=', deliveryId)
-    .executeTakeFirst();
+  const { rows } = await sql<JoinedRow>`
+    select
+      deliveries.*,
+      recipients.contact_id, recipients.link_token,
+      alerts.user_id, alerts.reason, alerts.message, alerts.note, alerts.location, alerts.photo_id,
+      alerts.triggered_at, alerts.resolved_at, alerts.resolution, alerts.resolved_by_name,
+      users.name, users.email, users.phone, users.time_zone, users.emergency_number,
+      destination.address, opt_out_token,
+      opted_out_at is not null or (
+        channel = 'sms' and exists (select from sms_opt_outs where phone = destination.address)
+      ) as is_opted_out,
+      (has_sms_failed or has_call_failed or has_email_failed) is true as has_address_failed
+    from deliveries
+    join recipients on recipients.id = deliveries.recipient_id
+    join alerts on alerts.id = deliveries.alert_id
+    join users on users.id = alerts.user_id
+    cross join lateral (
+      select case channel when 'email' then recipients.email else recipients.phone end as address
+    ) as destination
+    left join contact_addresses
+      on contact_addresses.user_id = users.id and contact_addresses.address = destination.address
+    where deliveries.id = ${deliveryId}
+  `.execute(db);
+  const [row] = rows;
   return row && { ...row, user: row, alert: row };
 }

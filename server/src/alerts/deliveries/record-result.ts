@@ -6,6 +6,7 @@ import { enqueueJobs } from '../../queue/jobs.js';
 import { runWithUserLock } from '../../users/lock-user.js';
 import { skipFailedTurn } from '../sequence.js';
 import { createSendJob } from './create-deliveries.js';
+import { advanceState } from './delivery-state.js';
 import type { LoadedDelivery } from './load-delivery.js';
 import { scheduleRedial } from './redial-call.js';
 
@@ -16,14 +17,6 @@ const LATE_RETRY_DELAY_MS = 60_000;
 
 /** The failures that say something about the address, and not about the moment or the server. */
 const ADDRESS_ERRORS: DeliveryError[] = ['address_rejected', 'undelivered'];
-
-/** States only move forward, because a provider's reports can overtake each other and the send. */
-const PREVIOUS_STATES: Record<Exclude<DeliveryState, 'queued'>, DeliveryState[]> = {
-  skipped: ['queued'],
-  sent: ['queued'],
-  delivered: ['queued', 'sent'],
-  failed: ['queued', 'sent'],
-};
 
 export interface DeliveryFailure {
   state: 'failed' | 'skipped';
@@ -53,13 +46,7 @@ export async function recordSuccess(
   delivery: LoadedDelivery,
   { state, providerId }: SendResult,
 ): Promise<void> {
-  const { numUpdatedRows } = await context.db
-    .updateTable('deliveries')
-    .set({ state, providerId: providerId ?? undefined, error: null, isInFlight: false })
-    .where('id', '=', delivery.id)
-    .where('state', 'in', PREVIOUS_STATES[state])
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) {
+  if (!(await advanceState(context.db, delivery.id, { state, providerId }))) {
     return;
   }
   logResult(context, delivery, state);
@@ -75,13 +62,7 @@ export function recordFailure(
   { state, error }: DeliveryFailure,
 ): Promise<void> {
   return runWithUserLock(context.db, delivery.userId, async transaction => {
-    const { numUpdatedRows } = await transaction
-      .updateTable('deliveries')
-      .set({ state, error, isInFlight: false })
-      .where('id', '=', delivery.id)
-      .where('state', 'in', PREVIOUS_STATES[state])
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) {
+    if (!(await advanceState(transaction, delivery.id, { state, error }))) {
       return;
     }
     logResult(context, delivery, state, error);

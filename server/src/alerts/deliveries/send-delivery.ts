@@ -5,6 +5,7 @@ import { SendError } from '../../messaging/send-error.js';
 import { ALL_CLEAR_LIFETIME_MS } from '../all-clear.js';
 import { isOnFreePlan } from '../plan-limits.js';
 import { deferAllClearIfNeeded } from './defer-all-clear.js';
+import { recordAttempt } from './delivery-state.js';
 import { ENDING_KINDS } from './kinds.js';
 import { loadDelivery, type LoadedDelivery } from './load-delivery.js';
 import {
@@ -47,18 +48,6 @@ async function findBlockingFailure(
   return needsPaidPlan && (await isOnFreePlan(db, userId))
     ? { state: 'skipped', error: 'plan_restricted' }
     : null;
-}
-
-/** Returns false if the ending of the alert, or another job, changed the delivery first. */
-async function recordAttempt(db: Database, { id, attemptCount }: LoadedDelivery): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable('deliveries')
-    .set({ attemptCount: attemptCount + 1, attemptedAt: new Date(), isInFlight: true })
-    .where('id', '=', id)
-    .where('state', '=', 'queued')
-    .where('attemptCount', '=', attemptCount)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
 }
 
 async function runAttempt(context: Context, delivery: LoadedDelivery, send: Sender): Promise<void> {
