@@ -6,6 +6,7 @@ import {
   createAlertTextTasks,
 } from './alerts/tasks.js';
 import { createCheckInTasks } from './check-ins/tasks.js';
+import { cleanUpDatabase } from './clean-up.js';
 import type { Context } from './context.js';
 import { createEntitlementTasks } from './entitlements/tasks.js';
 import type { Mailer } from './messaging/mailer.js';
@@ -81,6 +82,7 @@ export function createTaskGroups(
         ...createEntitlementTasks(context),
         ...createAccountTasks(context),
       },
+      dailyTasks: { clean_up_database: () => cleanUpDatabase(context) },
     },
   ];
 }
