@@ -2,7 +2,10 @@ import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { SendError } from './send-error.js';
 
+/** For each step of a send. It also closes a pooled connection that has been idle this long. */
 const SMTP_TIMEOUT_MS = 10_000;
+/** For a whole send, so that a server that answers each step slowly cannot hold a worker. */
+const SEND_TIMEOUT_MS = 30_000;
 
 export interface Email {
   to: string;
@@ -26,18 +29,25 @@ export interface MailerOptions {
 }
 
 const smtpErrorSchema = z
-  .object({ code: z.string(), command: z.string(), responseCode: z.number() })
+  .object({ code: z.string(), command: z.string(), response: z.string(), responseCode: z.number() })
   .partial()
   .catch({});
+
+/**
+ * Replies to RCPT TO that refuse the sender, not the recipient: authentication required (530),
+ * a policy refusal (5.7.x), a bad sender address (5.1.7, 5.1.8) and relaying denied.
+ */
+const SENDER_REFUSAL_PATTERN = /^530|^\d{3}[ -]5\.(7\.\d+|1\.[78])\b|relay(ing)? (not|denied)/i;
 
 /**
  * Only a 5xx reply about this recipient or this message is permanent. A refused login or sender
  * is a fault that the operator can correct while the alert is active.
  */
 function classifySmtpError(error: unknown): SendError {
-  const { code, command, responseCode = 0 } = smtpErrorSchema.parse(error);
+  const { code, command, response = '', responseCode = 0 } = smtpErrorSchema.parse(error);
+  // `response` stays out of the message, because servers quote the recipient's address in it.
   const message = `SMTP send failed: code=${code} command=${command} responseCode=${responseCode}`;
-  if (responseCode >= 500 && command === 'RCPT TO') {
+  if (responseCode >= 500 && command === 'RCPT TO' && !SENDER_REFUSAL_PATTERN.test(response)) {
     return new SendError('address_rejected', message);
   }
   if (responseCode >= 500 && command === 'DATA') {
@@ -60,6 +70,10 @@ export function createMailer({ smtpUrl, from, maxConnections }: MailerOptions): 
     url: smtpUrl,
     pool: true,
     maxConnections,
+    // The caller retries. The pool's own retry could start after the alert has ended.
+    maxRequeues: 0,
+    // Without this, a server that offers no STARTTLS receives the password in plain text.
+    requireTLS: new URL(smtpUrl).password !== '',
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
@@ -68,7 +82,16 @@ export function createMailer({ smtpUrl, from, maxConnections }: MailerOptions): 
     sendEmail: async ({ to, subject, text, html, optOutUrl }) => {
       try {
         const headers = createOptOutHeaders(optOutUrl);
-        const { messageId } = await transport.sendMail({ from, to, subject, text, html, headers });
+        const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
+        const { messageId } = await transport.sendMail({
+          from,
+          to,
+          subject,
+          text,
+          html,
+          headers,
+          signal,
+        });
         return messageId;
       } catch (error) {
         throw classifySmtpError(error);
