@@ -1,4 +1,4 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/es/stateReconciler/autoMergeLevel2';
 import { rootReducer, type RootState } from './rootReducer';
@@ -37,7 +37,7 @@ export function createStore(dependencies: ThunkDependencies): {
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).prepend(createListenerMiddleware().middleware),
   });
   const persistor = persistStore(store);
   const rehydration = new Promise<void>(resolve => {

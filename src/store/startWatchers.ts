@@ -17,7 +17,7 @@ import { watchPushMessages, watchServerData } from './watchServerData';
 export function startWatchers(store: AppStore, dependencies: ThunkDependencies): void {
   watchDevice(store, dependencies);
   watchSession(store, dependencies);
-  watchPin(store, dependencies);
+  watchPin(store);
   watchAlerts(store);
   watchOutbox(store);
   watchServerData(store);

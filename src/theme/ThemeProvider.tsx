@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { darkColors, lightColors, type ThemeColors } from './colors';
+import { darkColors, discreetColors, lightColors, type ThemeColors } from './colors';
 
 export type ThemePreference = 'light' | 'dark' | 'system';
 

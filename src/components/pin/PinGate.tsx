@@ -1,5 +1,30 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { selectIsDiscreet, selectOpenAlerts } from '../../store/alerts/alertSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsPinPromptOpen } from '../../store/pin/pinSlice';
+import { DiscreetThemeProvider } from '../../theme';
+import { PinPrompt } from './PinPrompt';
 
-export function PinGate({ children }: { children: ReactNode }): ReactNode {
-  return children;
+/** Covers `children` with the PIN prompt. It is no `Modal`: iOS can't open one as a sheet closes. */
+export function PinGate({ children }: { children: ReactNode }): ReactElement {
+  const isPromptOpen = useAppSelector(selectIsPinPromptOpen);
+  const isDiscreet = useAppSelector(state =>
+    selectOpenAlerts(state).some(alert => selectIsDiscreet(state, alert.reason)),
+  );
+
+  return (
+    <>
+      <View aria-hidden={isPromptOpen} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      <DiscreetThemeProvider isEnabled={isDiscreet}>
+        {isPromptOpen && <PinPrompt />}
+      </DiscreetThemeProvider>
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -9,6 +9,10 @@ function isDuressAlert(entry: OutboxEntry): boolean {
   return entry.type === 'alert' && entry.reason === 'duress' && !entry.ending;
 }
 
+export function selectHasUnconfirmedDuressAlert(state: RootState): boolean {
+  return selectOutboxEntries(state).some(isDuressAlert);
+}
+
 function canCauseAllClear(entry: OutboxEntry): boolean {
   switch (entry.type) {
     case 'alert':
@@ -23,9 +27,8 @@ function canCauseAllClear(entry: OutboxEntry): boolean {
 
 /** The server withholds an all-clear only once it has the duress alert. */
 function selectCanSend(state: RootState, entry: OutboxEntry): boolean {
-  const entries = selectOutboxEntries(state);
-  const isQueued = entries.some(({ entryId }) => entryId === entry.entryId);
-  return isQueued && !(canCauseAllClear(entry) && entries.some(isDuressAlert));
+  const isQueued = selectOutboxEntries(state).some(({ entryId }) => entryId === entry.entryId);
+  return isQueued && !(canCauseAllClear(entry) && selectHasUnconfirmedDuressAlert(state));
 }
 
 function attemptEntry(entry: OutboxEntry): AppThunk {
@@ -50,7 +53,7 @@ function attemptEntry(entry: OutboxEntry): AppThunk {
     }
     await dispatch(saveOutbox());
 
-    if (isDuressAlert(entry) && !selectOutboxEntries(getState()).some(isDuressAlert)) {
+    if (isDuressAlert(entry) && !selectHasUnconfirmedDuressAlert(getState())) {
       await dispatch(flushOutbox());
     }
   };

@@ -1,17 +1,76 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AlertReason } from '../../api/types';
+import type { PinRecord } from './pinRecord';
+
+/** Holds no PIN, because this slice is stored outside the keychain. */
+interface PinState {
+  /** `disabled` looks like `none`, but keeps a duress alert hidden. */
+  status: 'unknown' | 'none' | 'enabled' | 'disabled';
+  lockedUntilMs: number;
+  revealedAlertIds: string[];
+  transient: { isPromptOpen: boolean; hasDuressPin: boolean };
+}
+
+type RevealedAlertIds = string[] | 'all';
+
+const initialState: PinState = {
+  status: 'unknown',
+  lockedUntilMs: 0,
+  revealedAlertIds: [],
+  transient: { isPromptOpen: false, hasDuressPin: false },
+};
+
+function getPinStatus(record: PinRecord | null): PinState['status'] {
+  if (record === null) {
+    return 'none';
+  }
+  return record.isEnabled ? 'enabled' : 'disabled';
+}
 
 export const pinSlice = createSlice({
   name: 'pin',
-  initialState: { revealedAlertIds: [] as string[] },
-  reducers: {},
-  selectors: { selectRevealedAlertIds: state => state.revealedAlertIds },
+  initialState,
+  reducers: {
+    pinRecordChanged: (state, { payload: record }: PayloadAction<PinRecord | null>) => {
+      state.status = getPinStatus(record);
+      state.lockedUntilMs = record?.lockedUntilMs ?? 0;
+      state.transient.hasDuressPin = record !== null && record.duressPins.length > 0;
+    },
+    alertsRevealed: (state, action: PayloadAction<string[]>) => {
+      state.revealedAlertIds = [...new Set([...state.revealedAlertIds, ...action.payload])];
+    },
+    pinPromptOpened: state => {
+      state.transient.isPromptOpen = true;
+    },
+    pinPromptClosed: (state, _action: PayloadAction<{ isAccepted: boolean }>) => {
+      state.transient.isPromptOpen = false;
+    },
+  },
+  selectors: {
+    selectPinStatus: state => state.status,
+    selectIsPinEnabled: state => state.status === 'enabled',
+    selectLockedUntilMs: state => state.lockedUntilMs,
+    selectIsPinPromptOpen: state => state.transient.isPromptOpen,
+    /** A phone without a PIN hides nothing, so a replacement phone can end a duress alert. */
+    selectRevealedAlertIds: (state): RevealedAlertIds =>
+      state.status === 'none' ? 'all' : state.revealedAlertIds,
+  },
 });
-export const { selectRevealedAlertIds } = pinSlice.selectors;
+
+export const { pinRecordChanged, alertsRevealed, pinPromptOpened, pinPromptClosed } =
+  pinSlice.actions;
+export const {
+  selectPinStatus,
+  selectIsPinEnabled,
+  selectLockedUntilMs,
+  selectIsPinPromptOpen,
+  selectRevealedAlertIds,
+} = pinSlice.selectors;
 
 /** A duress alert is hidden everywhere until the safety PIN reveals it. */
 export function isAlertVisible(
-  alert: { id: string; reason: string },
-  revealedIds: string[],
+  alert: { id: string; reason: AlertReason },
+  revealedIds: RevealedAlertIds,
 ): boolean {
-  return alert.reason !== 'duress' || revealedIds.includes(alert.id);
+  return alert.reason !== 'duress' || revealedIds === 'all' || revealedIds.includes(alert.id);
 }

@@ -1,3 +1,32 @@
-import type { AppStore, ThunkDependencies } from '../types';
+import { selectOpenAlerts } from '../alerts/alertSelectors';
+import { selectIsForeground } from '../device/deviceSlice';
+import { selectUser } from '../session/sessionSlice';
+import type { AppStore, RootState } from '../types';
+import { watchState } from '../watchState';
+import { pinPromptClosed, selectIsPinPromptOpen } from './pinSlice';
+import { loadPinRecord } from './pinStorage';
 
-export function watchPin(_store: AppStore, _dependencies: ThunkDependencies): void {}
+/** The prompt must not cover a countdown's Cancel, or wait for whoever opens the app next. */
+function selectMustClosePrompt(state: RootState): boolean {
+  const isCountingDown = selectOpenAlerts(state).some(alert => alert.isCancelWindowOpen);
+  return selectIsPinPromptOpen(state) && (isCountingDown || !selectIsForeground(state));
+}
+
+export function watchPin(store: AppStore): void {
+  watchState(
+    store,
+    state => selectUser(state)?.id,
+    userId => {
+      if (userId !== undefined) {
+        // After a read error, the next guarded action reads the keychain again.
+        store.dispatch(loadPinRecord()).catch(() => undefined);
+      }
+    },
+  );
+
+  watchState(store, selectMustClosePrompt, mustClosePrompt => {
+    if (mustClosePrompt) {
+      store.dispatch(pinPromptClosed({ isAccepted: false }));
+    }
+  });
+}

@@ -3,6 +3,7 @@ import * as authApi from '../../api/authApi';
 import type { Session } from '../../api/types';
 import * as userApi from '../../api/userApi';
 import { saveOutbox } from '../outbox/outboxStorage';
+import { removePins } from '../pin/pinThunks';
 import { requirePinWhileActive } from '../pin/requirePin';
 import type { AppThunk } from '../types';
 import { selectIsSignedIn, selectUser, signedIn, signedOut } from './sessionSlice';
@@ -10,6 +11,7 @@ import { selectIsSignedIn, selectUser, signedIn, signedOut } from './sessionSlic
 /** Removes the token and the user's data from the phone. */
 export function clearSession(): AppThunk {
   return async (dispatch, _getState, { tokenStore }) => {
+    await dispatch(removePins());
     await tokenStore.deleteToken();
     dispatch(signedOut());
     await dispatch(saveOutbox());

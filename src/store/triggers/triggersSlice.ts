@@ -1,9 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
+import type { ButtonReadiness } from '../../utils/readiness/types';
 
 export const triggersSlice = createSlice({
   name: 'triggers',
-  initialState: { devices: [] },
+  initialState: { devices: [] as ButtonReadiness[] },
   reducers: {},
-  selectors: { selectHasPairedButton: state => state.devices.length > 0 },
+  selectors: {
+    selectHasPairedButton: state => state.devices.length > 0,
+    selectPairedButtons: state => state.devices,
+  },
 });
-export const { selectHasPairedButton } = triggersSlice.selectors;
+export const { selectHasPairedButton, selectPairedButtons } = triggersSlice.selectors;

@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+import { submitPin } from '../../../src/store/pin/pinThunks';
+import { DURESS_PIN, SAFETY_PIN, startWithPins } from '../../support/pins';
+import { fillField, mountApp, openScreen, pressButton, renderApp } from '../../support/renderApp';
+
+async function enterPin(pin: string) {
+  for (const digit of pin) {
+    await pressButton(digit);
+  }
+}
+
+async function renderWithPins() {
+  const app = await startWithPins();
+  await mountApp(app);
+  await openScreen(app, { name: 'SafetyPin' });
+  return app;
+}
+
+async function choosePin(firstEntry: string, secondEntry: string) {
+  await renderApp({ initialScreen: { name: 'SafetyPin' } });
+  await pressButton('Set a safety PIN');
+  await enterPin(firstEntry + secondEntry);
+}
+
+it('turns the PIN on after two matching entries', async () => {
+  await choosePin('2580', '2580');
+
+  expect(screen.getByText('Your safety PIN is on')).toBeVisible();
+});
+
+it('starts again when the entries differ', async () => {
+  await choosePin('2580', '2581');
+
+  expect(screen.getByText('Those didn’t match. Start again.')).toBeVisible();
+});
+
+it('says when the PIN is wrong', async () => {
+  await renderWithPins();
+  await pressButton('Change safety PIN');
+
+  await enterPin('0000');
+
+  expect(screen.getByText('That PIN isn’t right. Try again.')).toBeVisible();
+});
+
+it('says how long the lockout lasts', async () => {
+  const { store } = await renderWithPins();
+  for (const pin of ['0000', '1111', '2222', '3333', '4444']) {
+    await store.dispatch(submitPin(pin));
+  }
+
+  await pressButton('Change safety PIN');
+
+  expect(screen.getByText('Too many tries. Try again in 0:30.')).toBeVisible();
+});
+
+it.each([SAFETY_PIN, DURESS_PIN])(
+  'shows the PIN as off after it is turned off with %s',
+  async pin => {
+    await renderWithPins();
+    await pressButton('Turn off safety PIN');
+
+    await enterPin(pin);
+
+    expect(screen.getByRole('button', { name: 'Set a safety PIN' })).toBeVisible();
+  },
+);
+
+it('removes the duress PIN', async () => {
+  const { store } = await renderWithPins();
+  await pressButton(/^Duress PIN/);
+  await enterPin(SAFETY_PIN);
+
+  await pressButton('Remove');
+
+  expect(await store.dispatch(submitPin(DURESS_PIN))).toBe(false);
+});
+
+it('does not show under duress that a duress PIN is set', async () => {
+  await renderWithPins();
+  await pressButton(/^Duress PIN/);
+
+  await enterPin(DURESS_PIN);
+
+  expect(screen.getByText('Choose a duress PIN')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Remove' })).toBeNull();
+});
+
+it('shows a wrong password beside its field', async () => {
+  const { api } = await renderWithPins();
+  const message = 'That password isn’t right.';
+  api
+    .onPost('/me/password/verify')
+    .reply(403, { code: 'wrong_password', message, fieldErrors: { password: message } });
+  await pressButton(/^Forgot your PIN/);
+  await fillField('Password', 'wrong password');
+
+  await pressButton('Reset PIN');
+
+  expect(screen.getByText(message)).toBeVisible();
+});

@@ -1,0 +1,24 @@
+import { selectTrackedAlerts } from '../alerts/alertSelectors';
+import { isAlertOpen } from '../alerts/TrackedAlert';
+import type { AppThunk, RootState } from '../types';
+import { alertsRevealed, isAlertVisible, selectRevealedAlertIds } from './pinSlice';
+
+/** A duress alert is active, and the safety PIN hasn't been entered since it was raised. */
+export function selectIsUnderDuress(state: RootState): boolean {
+  const revealedIds = selectRevealedAlertIds(state);
+  return selectTrackedAlerts(state).some(
+    alert => isAlertOpen(alert) && !isAlertVisible(alert, revealedIds),
+  );
+}
+
+/** False under duress, so that no screen shows that a duress PIN exists. */
+export function selectHasVisibleDuressPin(state: RootState): boolean {
+  return state.pin.transient.hasDuressPin && !selectIsUnderDuress(state);
+}
+
+export function revealDuressAlerts(): AppThunk<void> {
+  return (dispatch, getState) => {
+    const alerts = selectTrackedAlerts(getState()).filter(alert => alert.reason === 'duress');
+    dispatch(alertsRevealed(alerts.map(alert => alert.id)));
+  };
+}
