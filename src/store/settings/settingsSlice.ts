@@ -1,28 +1,60 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { AlertSettings } from '../../api/types';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AlertSettings, AlertSettingsUpdate } from '../../api/types';
 
 interface SettingsState {
-  /** Null until the first response. */
-  values: AlertSettings | null;
+  /** The server's latest response, or null before the first. */
+  confirmed: AlertSettings | null;
+  /** Oldest first. */
+  transient: { pendingUpdates: AlertSettingsUpdate[] };
 }
 
-const initialState: SettingsState = { values: null };
+const initialState: SettingsState = { confirmed: null, transient: { pendingUpdates: [] } };
+
+function applyUpdate(settings: AlertSettings, update: AlertSettingsUpdate): AlertSettings {
+  return { ...settings, ...update };
+}
+
+const selectWithPendingUpdates = createSelector(
+  [
+    (state: SettingsState) => state.confirmed,
+    (state: SettingsState) => state.transient.pendingUpdates,
+  ],
+  (confirmed, pendingUpdates) => confirmed && pendingUpdates.reduce(applyUpdate, confirmed),
+);
 
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
     settingsReceived: (state, action: PayloadAction<AlertSettings>) => {
-      state.values = action.payload;
+      state.confirmed = action.payload;
+    },
+    updateQueued: (state, action: PayloadAction<AlertSettingsUpdate>) => {
+      state.transient.pendingUpdates.push(action.payload);
+    },
+    updateConfirmed: (state, action: PayloadAction<AlertSettings>) => {
+      state.confirmed = action.payload;
+      state.transient.pendingUpdates.shift();
+    },
+    updatesRolledBack: state => {
+      state.transient.pendingUpdates = [];
     },
   },
   selectors: {
-    selectSettings: state => state.values,
-    selectIsAutodialOn: state => state.values?.autodial ?? false,
-    selectAreLiveUpdatesOn: state => state.values?.liveUpdates ?? true,
+    selectSettings: selectWithPendingUpdates,
+    selectConfirmedSettings: state => state.confirmed,
+    selectPendingUpdates: state => state.transient.pendingUpdates,
+    selectIsAutodialOn: state => selectWithPendingUpdates(state)?.autodial ?? false,
+    selectAreLiveUpdatesOn: state => selectWithPendingUpdates(state)?.liveUpdates ?? true,
   },
 });
 
-export const { settingsReceived } = settingsSlice.actions;
-export const { selectSettings, selectIsAutodialOn, selectAreLiveUpdatesOn } =
-  settingsSlice.selectors;
+export const { settingsReceived, updateQueued, updateConfirmed, updatesRolledBack } =
+  settingsSlice.actions;
+export const {
+  selectSettings,
+  selectConfirmedSettings,
+  selectPendingUpdates,
+  selectIsAutodialOn,
+  selectAreLiveUpdatesOn,
+} = settingsSlice.selectors;

@@ -1,18 +1,60 @@
+import { createUnreachableError } from '../../api/ApiError';
 import * as settingsApi from '../../api/settingsApi';
 import type { AlertSettingsUpdate } from '../../api/types';
+import { createSerialQueue } from '../../services/createSerialQueue';
 import { requirePinWhileActive } from '../pin/requirePin';
-import type { AppThunk } from '../types';
-import { settingsReceived } from './settingsSlice';
+import { preferencesChanged } from '../preferences/preferencesSlice';
+import type { AppThunk, RootState } from '../types';
+import {
+  selectConfirmedSettings,
+  selectPendingUpdates,
+  settingsReceived,
+  updateConfirmed,
+  updateQueued,
+  updatesRolledBack,
+} from './settingsSlice';
+
+/** Concurrent updates could reach the server in the wrong order. */
+const enqueueUpdate = createSerialQueue();
 
 export function refreshSettings(): AppThunk {
-  return async (dispatch, _getState, { apiClient }) => {
-    dispatch(settingsReceived(await settingsApi.getSettings(apiClient)));
+  return async (dispatch, getState, { apiClient }) => {
+    const previous = selectConfirmedSettings(getState());
+    const settings = await settingsApi.getSettings(apiClient);
+    // An update that was confirmed meanwhile can be newer than this response.
+    if (selectConfirmedSettings(getState()) === previous) {
+      dispatch(settingsReceived(settings));
+    }
   };
 }
 
+function sendUpdate(update: AlertSettingsUpdate): AppThunk {
+  return async (dispatch, getState, { apiClient }) => {
+    // A failure rolls back the updates behind it too, so that each doesn't wait for a timeout.
+    if (!selectPendingUpdates(getState()).includes(update)) {
+      throw createUnreachableError();
+    }
+    try {
+      dispatch(updateConfirmed(await settingsApi.updateSettings(apiClient, update)));
+    } catch (error) {
+      dispatch(updatesRolledBack());
+      throw error;
+    }
+  };
+}
+
+/** Applies `update` at once. If the server doesn't confirm it, rolls it back and rejects. */
 export function updateSettings(update: AlertSettingsUpdate): AppThunk {
-  return async (dispatch, _getState, { apiClient }) => {
+  return async dispatch => {
     await dispatch(requirePinWhileActive());
-    dispatch(settingsReceived(await settingsApi.updateSettings(apiClient, update)));
+    dispatch(updateQueued(update));
+    await enqueueUpdate(() => dispatch(sendUpdate(update)));
+  };
+}
+
+export function updatePreferences(update: Partial<RootState['preferences']>): AppThunk {
+  return async dispatch => {
+    await dispatch(requirePinWhileActive());
+    dispatch(preferencesChanged(update));
   };
 }

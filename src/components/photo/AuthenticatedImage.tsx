@@ -1,0 +1,80 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useAppDispatch } from '../../store/hooks';
+import { downloadPhoto } from '../../store/photo/photoThunks';
+import { spacing, useTheme } from '../../theme';
+import { AppText, Button, Icon } from '../common';
+
+type Download = { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; uri: string };
+
+interface ImageContentProps {
+  /** Relative to the API's address. */
+  path: string;
+  'aria-label': string;
+}
+
+interface AuthenticatedImageProps extends ImageContentProps {
+  /** Must give the frame a size. The image covers it. */
+  style?: StyleProp<ViewStyle>;
+}
+
+function ImageContent({ path, 'aria-label': label }: ImageContentProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const [download, setDownload] = useState<Download>({ status: 'loading' });
+
+  useEffect(() => {
+    if (download.status === 'loading') {
+      dispatch(downloadPhoto(path)).then(
+        uri => setDownload({ status: 'loaded', uri }),
+        () => setDownload({ status: 'failed' }),
+      );
+    }
+  }, [dispatch, download.status, path]);
+
+  if (download.status === 'loading') {
+    return <ActivityIndicator aria-label="Loading the photo" color={colors.textSecondary} />;
+  }
+  if (download.status === 'failed') {
+    return (
+      <>
+        <Icon name="broken-image" size={32} />
+        <AppText color="textSecondary" align="center">
+          The photo didn’t load.
+        </AppText>
+        <Button label="Retry" variant="link" onPress={() => setDownload({ status: 'loading' })} />
+      </>
+    );
+  }
+  return (
+    <Image
+      accessible
+      aria-label={label}
+      source={{ uri: download.uri }}
+      onError={() => setDownload({ status: 'failed' })}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/** Shows a photo that the API serves only with the session's token. */
+export function AuthenticatedImage({ style, ...props }: AuthenticatedImageProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.frame, { backgroundColor: colors.neutral.fill }, style]}>
+      <ImageContent key={props.path} {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, overflow: 'hidden' },
+});
