@@ -1,3 +1,38 @@
-export function LastAlertCard(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { selectLastAlert } from '../../store/history/historySelectors';
+import { selectIsHistoryLoaded } from '../../store/history/historySlice';
+import { useAppSelector } from '../../store/hooks';
+import { describeAlertOutcome } from '../../utils/alertStatus';
+import { formatDate } from '../../utils/time';
+import { ListGroup, ListRow, type ListRowProps } from '../common';
+import { AlertStatusChip } from './AlertStatusChip';
+
+export function LastAlertCard(): ReactElement | null {
+  const navigation = useNavigation();
+  const alert = useAppSelector(selectLastAlert);
+  const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
+  if (!alert && !isHistoryLoaded) {
+    return null;
+  }
+
+  const rowProps: ListRowProps = alert
+    ? {
+        title: 'Last alert',
+        subtitle: `${formatDate(alert.triggeredAtMs, Date.now())} · ${describeAlertOutcome(alert).toLowerCase()}`,
+        trailing: <AlertStatusChip alert={alert} />,
+        hasChevron: false,
+        onPress: () => navigation.navigate('AlertDetail', { alertId: alert.id }),
+      }
+    : {
+        title: 'No alerts yet',
+        subtitle: 'Send a test to see how it works',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Contacts' }),
+      };
+
+  return (
+    <ListGroup>
+      <ListRow icon="history" iconTone="neutral" {...rowProps} />
+    </ListGroup>
+  );
 }

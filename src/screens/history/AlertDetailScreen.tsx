@@ -1,6 +1,48 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { RecipientList } from '../../components/alert/RecipientList';
+import { EmptyState, Screen, SectionHeader } from '../../components/common';
+import { AlertContent } from '../../components/history/AlertContent';
+import { AlertOverview } from '../../components/history/AlertOverview';
+import { DeleteAlertButton } from '../../components/history/DeleteAlertButton';
+import { LocationCard } from '../../components/history/LocationCard';
+import { Timeline } from '../../components/history/Timeline';
+import type { ScreenProps } from '../../navigation/types';
+import { selectAlertSummary } from '../../store/history/historySelectors';
+import { useAppSelector } from '../../store/hooks';
 
-export function AlertDetailScreen(): ReactElement {
-  return <Screen title="AlertDetail" />;
+export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>): ReactElement {
+  const alert = useAppSelector(state => selectAlertSummary(state, route.params.alertId));
+
+  if (alert === null) {
+    return (
+      <Screen title="Alert">
+        <EmptyState
+          icon="history"
+          tone="neutral"
+          title="Alert not found"
+          body="It may have been deleted."
+        />
+      </Screen>
+    );
+  }
+  const { confirmed } = alert;
+
+  return (
+    <Screen
+      title="Alert"
+      headerAction={alert.phase === 'ended' && <DeleteAlertButton alertId={alert.id} />}
+    >
+      <AlertOverview alert={alert} />
+      {confirmed && (
+        <>
+          <LocationCard location={confirmed.location} />
+          <AlertContent alert={confirmed} />
+          <SectionHeader title="Timeline" />
+          <Timeline alert={confirmed} />
+          {confirmed.recipients.length > 0 && <SectionHeader title="Results" />}
+          <RecipientList alert={confirmed} clockOffsetMs={alert.clockOffsetMs} />
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,66 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { StyleSheet } from 'react-native';
+import { Banner, ErrorState, LoadingState, Screen } from '../../components/common';
+import { DeleteAllButton } from '../../components/history/DeleteAllButton';
+import { HistoryList } from '../../components/history/HistoryList';
+import { useAction } from '../../hooks/useAction';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { selectHistory } from '../../store/history/historySelectors';
+import { selectIsHistoryLoaded } from '../../store/history/historySlice';
+import { refreshHistory } from '../../store/history/historyThunks';
+import { useAppSelector } from '../../store/hooks';
+import { spacing } from '../../theme';
 
 export function HistoryScreen(): ReactElement {
-  return <Screen title="History" />;
+  const alerts = useAppSelector(selectHistory);
+  const isLoaded = useAppSelector(selectIsHistoryLoaded);
+  const { errorMessage, retryRefresh } = useRefreshOnFocus(refreshHistory);
+  const manualRefresh = useAction(retryRefresh);
+
+  if (!isLoaded && alerts.length === 0) {
+    return (
+      <Screen title="History">
+        {errorMessage ? (
+          <ErrorState body={errorMessage} onRetry={retryRefresh} />
+        ) : (
+          <LoadingState label="Loading your history" />
+        )}
+      </Screen>
+    );
+  }
+
+  const outdatedBanner = (
+    <Banner
+      tone="neutral"
+      icon="cloud-off"
+      title="This list may be out of date"
+      body="It shows what is saved on this phone."
+      action={{
+        label: 'Retry',
+        onPress: () => {
+          void manualRefresh.run();
+        },
+      }}
+      style={styles.banner}
+    />
+  );
+
+  return (
+    <Screen
+      title="History"
+      isScrollable={false}
+      headerAction={alerts.some(alert => alert.phase === 'ended') && <DeleteAllButton />}
+    >
+      <HistoryList
+        alerts={alerts}
+        header={errorMessage ? outdatedBanner : null}
+        isRefreshing={manualRefresh.isRunning}
+        onRefresh={manualRefresh.run}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginVertical: spacing.sm },
+});

@@ -22,6 +22,7 @@ export interface TrackedAlert {
   refusal: Refusal | null;
   /** How the user asked to end the alert, confirmed or not. */
   requestedResolution: UserResolution | null;
+  resolutionRequestedAtMs: number | null;
   isCancelWindowOpen: boolean;
   isSharingPeriodOver: boolean;
   hasOpenedDialer: boolean;
@@ -51,6 +52,7 @@ export function createTrackedAlert({
     clockOffsetMs: 0,
     refusal: null,
     requestedResolution: null,
+    resolutionRequestedAtMs: null,
     isCancelWindowOpen: !REASONS_WITHOUT_CANCEL_WINDOW.includes(reason),
     isSharingPeriodOver: false,
     hasOpenedDialer: false,
@@ -59,9 +61,19 @@ export function createTrackedAlert({
   };
 }
 
+/** After such an ending the contacts have had no all-clear, and the user can still send one. */
+export function hasEndedWithoutUser({ confirmed }: TrackedAlert): boolean {
+  return confirmed?.resolution === 'contact' || confirmed?.resolution === 'expired';
+}
+
+/** The server treats a Cancel that arrives after dispatch as Stop. */
+export function wasCancelledTooLate({ confirmed, requestedResolution }: TrackedAlert): boolean {
+  return requestedResolution === 'cancelled' && confirmed?.resolution === 'stopped';
+}
+
 export function getAlertPhase(alert: TrackedAlert): AlertPhase {
   if (alert.confirmed?.resolvedAt) {
-    return 'ended';
+    return alert.requestedResolution && hasEndedWithoutUser(alert) ? 'ending' : 'ended';
   }
   if (alert.requestedResolution) {
     return 'ending';
@@ -91,4 +103,9 @@ export function getSharingDeadlineMs(alert: TrackedAlert): number {
 /** Converts a time in `alert.confirmed` to the phone's clock, for comparison with `Date.now()`. */
 export function convertToPhoneTimeMs(alert: TrackedAlert, serverTime: string): number {
   return Date.parse(serverTime) + alert.clockOffsetMs;
+}
+
+/** When the latest response arrived, or null if there was none. */
+export function getResponseTimeMs(alert: TrackedAlert): number | null {
+  return alert.confirmed && convertToPhoneTimeMs(alert, alert.confirmed.serverTime);
 }

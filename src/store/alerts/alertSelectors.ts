@@ -4,7 +4,9 @@ import { isAlertVisible, selectRevealedAlertIds } from '../pin/pinSlice';
 import { selectIsDiscreetModeOn } from '../preferences/preferencesSlice';
 import { selectAreLiveUpdatesOn } from '../settings/settingsSlice';
 import type { RootState } from '../types';
-import { getAlertPhase, isAlertOpen, type TrackedAlert } from './TrackedAlert';
+import { getAlertPhase, isAlertOpen, type AlertPhase, type TrackedAlert } from './TrackedAlert';
+
+const PHASES_BY_URGENCY: AlertPhase[] = ['countdown', 'offline_sms', 'active', 'ending', 'ended'];
 
 /** Newest first. Includes hidden duress alerts, so screens use `selectVisibleAlerts` instead. */
 export const selectTrackedAlerts = createSelector([(state: RootState) => state.alerts.byId], byId =>
@@ -14,28 +16,45 @@ export const selectTrackedAlerts = createSelector([(state: RootState) => state.a
 export const selectVisibleAlerts = createSelector(
   [selectTrackedAlerts, selectRevealedAlertIds],
   (alerts, revealedIds) =>
-    alerts.filter(
-      alert => isAlertVisible(alert, revealedIds) && (isAlertOpen(alert) || !alert.isDismissed),
-    ),
+    alerts.filter(alert => isAlertVisible(alert, revealedIds) && !alert.isDismissed),
 );
 
 export const selectOpenAlerts = createSelector([selectVisibleAlerts], alerts =>
   alerts.filter(isAlertOpen),
 );
 
-/** The alert that Alert Sending shows: an open one, else an unconfirmed ending, else an ended one. */
-export function selectCurrentAlert(state: RootState): TrackedAlert | null {
-  const alerts = selectVisibleAlerts(state);
+function getPhaseIndex(alert: TrackedAlert): number {
+  return PHASES_BY_URGENCY.indexOf(getAlertPhase(alert));
+}
+
+function isDispatchedSos({ reason, confirmed }: TrackedAlert): boolean {
+  return reason !== 'test' && Boolean(confirmed?.dispatchedAt);
+}
+
+function compareByUrgency(first: TrackedAlert, second: TrackedAlert): number {
   return (
-    alerts.find(isAlertOpen) ??
-    alerts.find(alert => getAlertPhase(alert) === 'ending') ??
-    alerts[0] ??
-    null
+    getPhaseIndex(first) - getPhaseIndex(second) ||
+    Number(isDispatchedSos(second)) - Number(isDispatchedSos(first)) ||
+    (second.confirmed?.resolvedAt ?? '').localeCompare(first.confirmed?.resolvedAt ?? '')
   );
 }
 
+/**
+ * The alert that Alert Sending shows. Within a phase, an SOS that went out comes before a test or
+ * a cancelled one; then the latest ending or trigger wins.
+ */
+export const selectCurrentAlert = createSelector(
+  [selectVisibleAlerts],
+  alerts => [...alerts].sort(compareByUrgency)[0] ?? null,
+);
+
 export function selectIsDiscreet(state: RootState, reason: AlertReason): boolean {
   return reason === 'earphone' || selectIsDiscreetModeOn(state);
+}
+
+/** One discreet alert keeps the screen discreet, whichever alert it shows. */
+export function selectHasDiscreetAlert(state: RootState): boolean {
+  return selectVisibleAlerts(state).some(alert => selectIsDiscreet(state, alert.reason));
 }
 
 export function selectIsSharingLocation(state: RootState, alert: TrackedAlert): boolean {

@@ -17,10 +17,29 @@ export interface AlertsState {
 
 /** Responses can arrive out of order, and an ending is final. */
 function isOutdated(alert: Alert, known: Alert | null): boolean {
-  if (known === null || alert.resolvedAt !== null) {
+  if (known === null) {
     return false;
   }
-  return known.resolvedAt !== null || alert.serverTime < known.serverTime;
+  const isEnded = alert.resolvedAt !== null;
+  const wasEnded = known.resolvedAt !== null;
+  return isEnded === wasEnded ? alert.serverTime < known.serverTime : wasEnded;
+}
+
+function markEndedAlertsDismissed(state: AlertsState): void {
+  for (const alert of Object.values(state.byId)) {
+    alert.isDismissed = getAlertPhase(alert) === 'ended';
+  }
+}
+
+/** A new alert supersedes earlier closing states. A duress alert must change nothing on screen. */
+function addAlert(state: AlertsState, alert: TrackedAlert): void {
+  if (alert.id in state.byId) {
+    return;
+  }
+  if (alert.reason !== 'duress') {
+    markEndedAlertsDismissed(state);
+  }
+  state.byId[alert.id] = alert;
 }
 
 /** For an alert that the server, an extension or another phone raised. */
@@ -37,7 +56,7 @@ function trackServerAlert(
 
 export function applyResponse(state: AlertsState, alert: Alert, receivedAtMs: number): void {
   if (alert.resolvedAt === null) {
-    state.byId[alert.id] ??= trackServerAlert(alert, receivedAtMs);
+    addAlert(state, trackServerAlert(alert, receivedAtMs));
   }
   const tracked = state.byId[alert.id];
   if (!tracked || isOutdated(alert, tracked.confirmed)) {
@@ -59,11 +78,12 @@ export function applyDeadlines(alert: TrackedAlert, nowMs: number): void {
 
 export function applyQueuedEntry(state: AlertsState, entry: OutboxEntry): void {
   if (entry.type === 'alert') {
-    state.byId[entry.id] ??= createTrackedAlert(entry);
+    addAlert(state, createTrackedAlert(entry));
   }
   const tracked = state.byId[entry.id];
   if (tracked && 'ending' in entry && entry.ending) {
     tracked.requestedResolution = entry.ending.resolution;
+    tracked.resolutionRequestedAtMs = entry.ending.pressedAtMs;
     tracked.refusal = null;
   }
 }
@@ -79,7 +99,6 @@ export function applyRefusal(state: AlertsState, entry: OutboxEntry, refusal: Re
   }
   if (tracked.confirmed && refusal.code !== 'not_found') {
     tracked.requestedResolution = null;
-    tracked.isDismissed = false;
   } else {
     delete state.byId[entry.id];
   }

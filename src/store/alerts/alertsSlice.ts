@@ -38,6 +38,13 @@ export const alertsSlice = createSlice({
     alertRemoved: (state, action: PayloadAction<string>) => {
       delete state.byId[action.payload];
     },
+    endedAlertsRemoved: state => {
+      for (const alert of Object.values(state.byId)) {
+        if (getAlertPhase(alert) === 'ended') {
+          delete state.byId[alert.id];
+        }
+      }
+    },
     alertDeadlineReached: (state, action: PayloadAction<number>) => {
       Object.values(state.byId).forEach(alert => applyDeadlines(alert, action.payload));
     },
@@ -76,6 +83,7 @@ export const {
   alertReceived,
   alertConfirmed,
   alertRemoved,
+  endedAlertsRemoved,
   alertDeadlineReached,
   dialerOpened,
   composerOpened,

@@ -4,9 +4,9 @@ import { requirePin } from '../pin/requirePin';
 import type { AppThunk } from '../types';
 import { selectOpenAlerts, selectVisibleAlerts } from './alertSelectors';
 import { alertsDismissed } from './alertsSlice';
-import { getCancelDeadlineMs, isAlertOpen } from './TrackedAlert';
+import { getAlertPhase, getCancelDeadlineMs } from './TrackedAlert';
 
-function submitEnding(id: string, resolution: UserResolution): AppThunk {
+export function submitEnding(id: string, resolution: UserResolution): AppThunk {
   return async (dispatch, getState) => {
     const alert = getState().alerts.byId[id];
     const ending = { resolution, pressedAtMs: Date.now() };
@@ -41,7 +41,7 @@ export function endAlerts(resolution: 'stopped' | 'safe'): AppThunk {
   };
 }
 
-/** Sends the user's own all-clear for an alert that a contact ended. */
+/** Sends the user's own all-clear for an alert that a contact ended or that expired. */
 export function confirmSafety(alertId: string): AppThunk {
   return async dispatch => {
     await dispatch(requirePin());
@@ -49,10 +49,12 @@ export function confirmSafety(alertId: string): AppThunk {
   };
 }
 
-/** Leaves the closing state. An unconfirmed ending is still retried. */
+/** Leaves the closing state. An unconfirmed ending stays visible until it is confirmed. */
 export function dismissEndedAlerts(): AppThunk<void> {
   return (dispatch, getState) => {
-    const endedAlerts = selectVisibleAlerts(getState()).filter(alert => !isAlertOpen(alert));
+    const endedAlerts = selectVisibleAlerts(getState()).filter(
+      alert => getAlertPhase(alert) === 'ended',
+    );
     dispatch(alertsDismissed(endedAlerts.map(alert => alert.id)));
   };
 }

@@ -4,21 +4,15 @@ import type { AlertReason } from '../../api/types';
 import { selectHasNoContacts } from '../contacts/contactsSlice';
 import { refreshContacts } from '../contacts/contactsThunks';
 import { selectIsForeground } from '../device/deviceSlice';
-import { locateDevice } from '../location/locationThunks';
-import type { AlertRequest } from '../outbox/OutboxEntry';
-import { submitRequest } from '../outbox/outboxThunks';
+import { screenRequested } from '../navigation/navigationSlice';
 import { selectEmergencyNumber, selectIsSignedIn } from '../session/sessionSlice';
 import { selectIsAutodialOn } from '../settings/settingsSlice';
 import type { AppThunk, RootState } from '../types';
 import { selectIsDiscreet, selectOpenAlerts } from './alertSelectors';
-import { postNewFix } from './syncAlerts';
+import { raiseAlert, type TriggerOptions } from './raiseAlert';
 
 const DUPLICATE_WINDOW_MS = 30_000;
 const REASONS_WITHOUT_DUPLICATE_RULE: AlertReason[] = ['timer', 'missed_checkin', 'test', 'duress'];
-
-export type TriggerOptions = Partial<
-  Pick<AlertRequest, 'id' | 'triggeredAtMs' | 'message' | 'note'>
->;
 
 export type TriggerResult = 'raised' | 'duplicate' | 'no_contacts' | 'signed_out';
 
@@ -71,7 +65,7 @@ export function triggerAlert(
   reason: AlertReason,
   options: TriggerOptions = {},
 ): AppThunk<Promise<TriggerResult>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState) => {
     if (!selectIsSignedIn(getState())) {
       return 'signed_out';
     }
@@ -84,20 +78,10 @@ export function triggerAlert(
       }
     }
     if (selectIsDuplicateTrigger(getState(), reason)) {
+      dispatch(screenRequested({ name: 'AlertSending' }));
       return 'duplicate';
     }
-
-    const {
-      id = services.device.createUuid(),
-      triggeredAtMs = Date.now(),
-      message,
-      note,
-    } = options;
-    await Promise.all([
-      dispatch(locateDevice()),
-      dispatch(submitRequest({ type: 'alert', id, reason, triggeredAtMs, message, note })),
-    ]);
-    await dispatch(postNewFix());
+    await dispatch(raiseAlert(reason, options));
     return 'raised';
   };
 }

@@ -3,7 +3,7 @@ import { screenRequested } from '../navigation/navigationSlice';
 import { selectHasValidSession } from '../session/sessionSlice';
 import type { AppStore, RootState } from '../types';
 import { repeatAtInterval, runAtDeadline, watchState } from '../watchState';
-import { selectOpenAlerts, selectTrackedAlerts } from './alertSelectors';
+import { selectCurrentAlert, selectTrackedAlerts } from './alertSelectors';
 import { alertDeadlineReached } from './alertsSlice';
 import { pollAlerts, selectPolledAlerts } from './syncAlerts';
 import { getCancelDeadlineMs, getSharingDeadlineMs, isAlertOpen } from './TrackedAlert';
@@ -27,6 +27,15 @@ function selectNextDeadlineMs(state: RootState): number | null {
   return deadlinesMs.length > 0 ? Math.min(...deadlinesMs) : null;
 }
 
+/** A contact can be mistaken or hostile, so the user must see that one has ended the alert. */
+function selectScreenTrigger(state: RootState): { alertId: string; isOpen: boolean } | null {
+  const alert = selectIsForeground(state) ? selectCurrentAlert(state) : null;
+  if (alert && (isAlertOpen(alert) || alert.confirmed?.resolution === 'contact')) {
+    return { alertId: alert.id, isOpen: isAlertOpen(alert) };
+  }
+  return null;
+}
+
 /** Moves each alert through its deadlines, polls its status and brings its screen forward. */
 export function watchAlerts(store: AppStore): void {
   store.dispatch(alertDeadlineReached(Date.now()));
@@ -35,13 +44,9 @@ export function watchAlerts(store: AppStore): void {
   );
   repeatAtInterval(store, selectPollIntervalMs, () => store.dispatch(pollAlerts()));
 
-  watchState(
-    store,
-    state => (selectIsForeground(state) ? selectOpenAlerts(state)[0]?.id : undefined),
-    alertId => {
-      if (alertId !== undefined) {
-        store.dispatch(screenRequested({ name: 'AlertSending' }));
-      }
-    },
-  );
+  watchState(store, selectScreenTrigger, trigger => {
+    if (trigger) {
+      store.dispatch(screenRequested({ name: 'AlertSending' }));
+    }
+  });
 }

@@ -1,5 +1,45 @@
+import * as alertsApi from '../../api/alertsApi';
+import { ApiError } from '../../api/ApiError';
+import { alertRemoved, endedAlertsRemoved } from '../alerts/alertsSlice';
+import { requirePinWhileActive } from '../pin/requirePin';
 import type { AppThunk } from '../types';
+import { firstPageReceived, laterPageReceived, selectNextCursor } from './historySlice';
 
 export function refreshHistory(): AppThunk {
-  return () => Promise.resolve();
+  return async (dispatch, _getState, { apiClient }) => {
+    const requestedAtMs = Date.now();
+    dispatch(firstPageReceived({ page: await alertsApi.listAlerts(apiClient), requestedAtMs }));
+  };
+}
+
+export function loadNextHistoryPage(): AppThunk {
+  return async (dispatch, getState, { apiClient }) => {
+    const cursor = selectNextCursor(getState());
+    if (cursor !== null) {
+      dispatch(laterPageReceived({ page: await alertsApi.listAlerts(apiClient, cursor), cursor }));
+    }
+  };
+}
+
+export function deleteAlert(id: string): AppThunk {
+  return async (dispatch, _getState, { apiClient }) => {
+    await dispatch(requirePinWhileActive());
+    try {
+      await alertsApi.deleteAlert(apiClient, id);
+    } catch (error) {
+      const isAlreadyDeleted = error instanceof ApiError && error.status === 404;
+      if (!isAlreadyDeleted) {
+        throw error;
+      }
+    }
+    dispatch(alertRemoved(id));
+  };
+}
+
+export function deleteEndedAlerts(): AppThunk {
+  return async (dispatch, _getState, { apiClient }) => {
+    await dispatch(requirePinWhileActive());
+    await alertsApi.deleteEndedAlerts(apiClient);
+    dispatch(endedAlertsRemoved());
+  };
 }

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
+import { selectIsConnected, selectPermissions } from '../../store/device/deviceSlice';
+import { useAppSelector } from '../../store/hooks';
+import { selectLastFix } from '../../store/location/locationSlice';
+import { overlayColors, radii, spacing } from '../../theme';
+import { describePendingLocation } from '../../utils/alertLocation';
+import type { IconLabel } from '../../utils/labels';
+import { StatusLine } from './StatusLine';
+
+function describeServerStatus(
+  { confirmed, refusal }: TrackedAlert,
+  isConnected: boolean,
+): IconLabel {
+  if (confirmed) {
+    return { icon: 'cloud-done', label: 'Will send even if your phone turns off' };
+  }
+  if (refusal) {
+    return { icon: 'sms', label: 'Holdfast can’t send it. We’ll open a text.' };
+  }
+  return isConnected
+    ? { icon: 'cloud-queue', label: 'Connecting to Holdfast…' }
+    : { icon: 'cloud-off', label: 'No connection. We’ll open a text.' };
+}
+
+export function CountdownStatus({ alert }: { alert: TrackedAlert }): ReactElement {
+  const isConnected = useAppSelector(selectIsConnected);
+  const fix = useAppSelector(selectLastFix);
+  const canLocate = useAppSelector(state => selectPermissions(state).location === 'granted');
+
+  return (
+    <View accessible style={styles.panel}>
+      <StatusLine variant="body" color="onSolid" {...describeServerStatus(alert, isConnected)} />
+      <StatusLine
+        variant="body"
+        color="onSolid"
+        {...describePendingLocation(fix, alert.triggeredAtMs, canLocate)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: overlayColors.dark,
+  },
+});

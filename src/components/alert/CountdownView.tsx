@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsPast } from '../../hooks/useIsPast';
+import { cancelAlert } from '../../store/alerts/endAlerts';
+import { getCancelDeadlineMs, type TrackedAlert } from '../../store/alerts/TrackedAlert';
+import { selectContacts } from '../../store/contacts/contactsSlice';
+import { selectPlan } from '../../store/entitlement/entitlementSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { spacing, useTheme } from '../../theme';
+import { isContactReachable } from '../../utils/contactChannels';
+import { formatNames } from '../../utils/text';
+import { AppText, Button, Screen, useAnnouncement } from '../common';
+import { CountdownDial } from './CountdownDial';
+import { CountdownStatus } from './CountdownStatus';
+
+/** Cancel ignores presses for this long after the hold, while that finger is still on the screen. */
+const CANCEL_GUARD_MS = 700;
+
+export function CountdownView({ alert }: { alert: TrackedAlert }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { isDiscreet } = useTheme();
+  const plan = useAppSelector(selectPlan);
+  const contacts = useAppSelector(selectContacts).filter(contact =>
+    isContactReachable(contact, plan),
+  );
+  const isGuardOver = useIsPast(alert.triggeredAtMs + CANCEL_GUARD_MS);
+
+  const sosTitle = isDiscreet ? 'Sending' : 'Sending SOS';
+  const title = alert.reason === 'test' ? 'Sending a test' : sosTitle;
+  const subtitle = contacts.length > 0 ? `to ${formatNames(contacts)}` : 'in a moment';
+  useAnnouncement(`${title} ${subtitle}. Cancel is at the bottom of the screen.`);
+  const gradient = alert.reason === 'test' ? 'brand' : 'countdown';
+
+  return (
+    <Screen
+      gradient={isDiscreet ? undefined : gradient}
+      contentStyle={styles.content}
+      footer={
+        <Button
+          label="Cancel"
+          icon="close"
+          size="large"
+          variant={isDiscreet ? 'secondary' : 'onSolid'}
+          isDisabled={alert.reason === 'button' && !isGuardOver}
+          onPress={() => dispatch(cancelAlert())}
+        />
+      }
+    >
+      <View style={styles.main}>
+        <View style={styles.heading}>
+          <AppText
+            role="heading"
+            variant={isDiscreet ? 'rowTitle' : 'title'}
+            color="onSolid"
+            align="center"
+          >
+            {title}
+          </AppText>
+          <AppText color="onSolid" align="center">
+            {subtitle}
+          </AppText>
+        </View>
+        <CountdownDial deadlineMs={getCancelDeadlineMs(alert)} />
+      </View>
+      <CountdownStatus alert={alert} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.sm },
+  main: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.sm },
+  heading: { gap: spacing.xs },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useNow } from '../../hooks/useNow';
+import { selectIsSharingLocation } from '../../store/alerts/alertSelectors';
+import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
+import { selectPermissions } from '../../store/device/deviceSlice';
+import { enablePermission } from '../../store/device/permissionThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { locateDevice } from '../../store/location/locationThunks';
+import { describeSharedLocation } from '../../utils/alertLocation';
+import { Button } from '../common';
+import { StatusLine } from './StatusLine';
+
+export function LocationStatus({ alert }: { alert: TrackedAlert }): ReactElement {
+  const dispatch = useAppDispatch();
+  const nowMs = useNow(1000);
+  const permission = useAppSelector(state => selectPermissions(state).location);
+  const isSharing = useAppSelector(state => selectIsSharingLocation(state, alert));
+  const isDenied = permission !== undefined && permission !== 'granted';
+
+  async function enableLocation(): Promise<void> {
+    await dispatch(enablePermission('location'));
+    await dispatch(locateDevice());
+  }
+
+  return (
+    <>
+      <StatusLine {...describeSharedLocation(alert, isSharing && !isDenied, nowMs)} />
+      {isDenied && (
+        <Button
+          label="Turn on location"
+          icon="my-location"
+          variant="secondary"
+          size="small"
+          onPress={enableLocation}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { selectSosText } from '../../store/alerts/telephonyThunks';
+import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
+import { selectContacts } from '../../store/contacts/contactsSlice';
+import { useAppSelector } from '../../store/hooks';
+import { selectHasValidSession } from '../../store/session/sessionSlice';
+import { spacing, useTheme } from '../../theme';
+import { formatNames } from '../../utils/text';
+import { AppText, Banner, Button, Card, Screen, StatusHeader } from '../common';
+import { EmergencyCallButton } from './EmergencyCallButton';
+import { HideScreenButton } from './HideScreenButton';
+import { OtherAlerts } from './OtherAlerts';
+import { RefusalBanner } from './RefusalBanner';
+import { useTelephony } from './useTelephony';
+
+function SosTextCard({ alert }: { alert: TrackedAlert }): ReactElement {
+  const { isDiscreet } = useTheme();
+  const text = useAppSelector(state => selectSosText(state, alert));
+  const contacts = useAppSelector(selectContacts).filter(contact => contact.phone !== null);
+
+  return (
+    <Card style={styles.card}>
+      <AppText variant="caption" color="textSecondary">
+        {contacts.length > 0
+          ? `Text to ${formatNames(contacts)}`
+          : 'No contact has a phone number. Choose who gets this text.'}
+      </AppText>
+      {!isDiscreet && <AppText selectable>{text}</AppText>}
+    </Card>
+  );
+}
+
+interface OfflineAlertViewProps {
+  alert: TrackedAlert;
+  footer: ReactNode;
+}
+
+export function OfflineAlertView({ alert, footer }: OfflineAlertViewProps): ReactElement {
+  const { composeSos } = useTelephony();
+  const hasValidSession = useAppSelector(selectHasValidSession);
+  const { refusal } = alert;
+
+  return (
+    <Screen
+      statusHeader={
+        <StatusHeader
+          tone="warning"
+          overline={refusal ? 'Holdfast can’t send it' : 'No connection'}
+          title="Not sent yet"
+          subtitle="Press Send on the text we’ve written"
+          action={<HideScreenButton />}
+        />
+      }
+      footer={footer}
+    >
+      <Button
+        label={alert.hasOpenedComposer ? 'Open the text again' : 'Open the text'}
+        icon="sms"
+        onPress={() => composeSos(alert)}
+      />
+      <EmergencyCallButton />
+      <RefusalBanner refusal={refusal} />
+      <SosTextCard alert={alert} />
+      {hasValidSession && refusal?.isRetryable !== false && (
+        <Banner
+          tone="neutral"
+          icon="sync"
+          title="Still trying"
+          body={`Holdfast sends it too, once ${refusal ? 'it can' : 'you’re online'}.`}
+        />
+      )}
+      <OtherAlerts currentAlertId={alert.id} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+});

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { selectIsDiscreet } from '../../store/alerts/alertSelectors';
+import type { AlertSummary } from '../../store/alerts/AlertSummary';
+import { useAppSelector } from '../../store/hooks';
+import { getAlertStatusLabel } from '../../utils/alertStatus';
+import { Chip } from '../common';
+
+export function AlertStatusChip({ alert }: { alert: AlertSummary }): ReactElement {
+  const isDiscreet = useAppSelector(state => selectIsDiscreet(state, alert.reason));
+  const { label, tone } = getAlertStatusLabel(alert);
+
+  return <Chip label={label} tone={isDiscreet && alert.phase !== 'ended' ? 'neutral' : tone} />;
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { useIsPast } from '../../hooks/useIsPast';
+import { selectHasNoContacts } from '../../store/contacts/contactsSlice';
+import { useAppSelector } from '../../store/hooks';
+import { AppText, FadeInView } from '../common';
+
+const ABORT_HINT_DURATION_MS = 5_000;
+
+export type HoldStatus = 'idle' | 'holding' | 'aborted';
+
+function IdleHint(): ReactElement {
+  const hasNoContacts = useAppSelector(selectHasNoContacts);
+
+  return (
+    <AppText color="textSecondary" align="center">
+      {hasNoContacts ? 'SOS needs someone to alert' : 'Hold for 2 seconds to alert contacts'}
+    </AppText>
+  );
+}
+
+function AbortHint(): ReactElement {
+  const hasNoContacts = useAppSelector(selectHasNoContacts);
+  const [expiresAtMs] = useState(() => Date.now() + ABORT_HINT_DURATION_MS);
+  const isExpired = useIsPast(expiresAtMs);
+
+  if (isExpired) {
+    return <IdleHint />;
+  }
+  return (
+    <FadeInView>
+      <AppText variant="bodyStrong" color="danger" align="center">
+        {hasNoContacts ? 'Add a contact first' : 'Not sent. Hold until the ring closes.'}
+      </AppText>
+    </FadeInView>
+  );
+}
+
+export function HoldHint({ status }: { status: HoldStatus }): ReactElement {
+  switch (status) {
+    case 'idle':
+      return <IdleHint />;
+    case 'aborted':
+      return <AbortHint />;
+    case 'holding':
+      return (
+        <AppText variant="bodyStrong" align="center">
+          Keep holding…
+        </AppText>
+      );
+  }
+}

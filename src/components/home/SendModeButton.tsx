@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settings/settingsSlice';
+import { spacing } from '../../theme';
+import { SEND_MODE_LABELS } from '../../utils/labels';
+import { Chip, Touchable } from '../common';
+
+export function SendModeButton(): ReactElement | null {
+  const navigation = useNavigation();
+  const mode = useAppSelector(state => selectSettings(state)?.mode);
+  if (mode === undefined) {
+    return null;
+  }
+  const { label, icon } = SEND_MODE_LABELS[mode];
+
+  return (
+    <Touchable
+      aria-label={`Send mode: ${label}`}
+      onPress={() => navigation.navigate('AlertSettings')}
+      style={styles.button}
+    >
+      <Chip label={label} icon={icon} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', marginTop: -spacing.xs, marginBottom: -spacing.sm },
+});

@@ -1,0 +1,126 @@
+import type { Alert } from '../api/types';
+import type { IconName } from '../components/common';
+import { summarizeServerAlert } from '../store/alerts/AlertSummary';
+import { wasCancelledTooLate, type TrackedAlert } from '../store/alerts/TrackedAlert';
+import type { Tone } from '../theme';
+import { describeAlertOutcome } from './alertStatus';
+import { listAttemptedRecipients } from './deliveryResults';
+import { formatNames, getShortName } from './text';
+
+export interface AlertNotice {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  body: string;
+}
+
+function describeAllClear(alert: Alert, statement: string): string {
+  const recipients = listAttemptedRecipients(alert);
+  return recipients.length > 0
+    ? `We’re telling ${formatNames(recipients)} that ${statement}.`
+    : 'Holdfast hadn’t contacted anyone.';
+}
+
+function describeUndispatchedEnding({ requestedResolution }: TrackedAlert): AlertNotice {
+  return requestedResolution === 'safe' || requestedResolution === 'stopped'
+    ? {
+        icon: 'check',
+        tone: 'neutral',
+        title: 'Alert ended',
+        body: 'Holdfast didn’t send it, and now it won’t.',
+      }
+    : {
+        icon: 'close',
+        tone: 'neutral',
+        title: 'Cancelled',
+        body: 'Nothing was sent to your contacts.',
+      };
+}
+
+function describeResolution(alert: Alert): AlertNotice {
+  switch (alert.resolution) {
+    case 'safe':
+      return {
+        icon: 'verified-user',
+        tone: 'success',
+        title: 'Glad you’re safe',
+        body: describeAllClear(alert, 'you’re safe'),
+      };
+    case 'checked_in':
+      return {
+        icon: 'check',
+        tone: 'success',
+        title: 'You’ve checked in',
+        body: describeAllClear(alert, 'you’re OK'),
+      };
+    case 'contact':
+      return {
+        icon: 'how-to-reg',
+        tone: 'warning',
+        title: `${alert.resolvedByName ? getShortName(alert.resolvedByName) : 'A contact'} ended your alert`,
+        body: 'They said you’re safe. If you still need help, send it again.',
+      };
+    case 'expired':
+      return {
+        icon: 'hourglass-bottom',
+        tone: 'warning',
+        title: 'Your alert has expired',
+        body: 'It ran for 24 hours. Your contacts haven’t heard that you’re safe.',
+      };
+    default:
+      return {
+        icon: 'check',
+        tone: 'neutral',
+        title: 'Alert stopped',
+        body: describeAllClear(alert, 'it was a false alarm'),
+      };
+  }
+}
+
+/** Depends on this alert alone, so that it reads the same while a duress alert is active. */
+export function describeConfirmedEnding(alert: TrackedAlert, confirmed: Alert): AlertNotice {
+  if (confirmed.dispatchedAt === null) {
+    return describeUndispatchedEnding(alert);
+  }
+  if (alert.reason === 'test') {
+    const outcome = describeAlertOutcome(summarizeServerAlert(confirmed));
+    return {
+      icon: 'send',
+      tone: 'info',
+      title: 'Test finished',
+      body: `${outcome}. A real alert goes out the same way.`,
+    };
+  }
+  if (wasCancelledTooLate(alert)) {
+    const allClear = describeAllClear(confirmed, 'it was a false alarm');
+    return {
+      icon: 'schedule-send',
+      tone: 'warning',
+      title: 'Too late to cancel',
+      body: `Your alert had already started, so we stopped it. ${allClear}`,
+    };
+  }
+  return describeResolution(confirmed);
+}
+
+function describeInterimState({ confirmed }: TrackedAlert): string {
+  if (confirmed === null) {
+    return 'This phone won’t send your alert now. If it already reached Holdfast, it carries on until we get through.';
+  }
+  if (confirmed.dispatchedAt === null) {
+    return 'Holdfast already has your alert, so your contacts will get it. We’ll stop it as soon as we get through.';
+  }
+  return confirmed.resolvedAt === null
+    ? 'Your alert stays active until we get through to Holdfast. Your contacts haven’t been told yet.'
+    : 'We’ll tell your contacts that you’re safe as soon as we get through to Holdfast.';
+}
+
+export function describeUnconfirmedEnding(alert: TrackedAlert): AlertNotice {
+  const title = alert.requestedResolution === 'cancelled' ? 'Not cancelled yet' : 'Not ended yet';
+  return {
+    icon: 'cloud-off',
+    tone: 'warning',
+    title: alert.confirmed?.resolvedAt === null ? title : 'Not confirmed yet',
+    body: describeInterimState(alert),
+  };
+}
