@@ -1,6 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { useAppDispatch } from '../store/hooks';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { selectIsConnected } from '../store/device/deviceSlice';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { AppThunk } from '../store/types';
 import { getErrorMessage } from './showError';
 
@@ -11,9 +12,11 @@ interface RefreshStatus {
   retryRefresh: () => Promise<void>;
 }
 
-/** Refreshes a screen's data each time it gains focus. `createRefresh` must be a stable function. */
+/** Refreshes a screen's data on focus and on a connection change. `createRefresh` must be stable. */
 export function useRefreshOnFocus(createRefresh: () => AppThunk): RefreshStatus {
   const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const isConnected = useAppSelector(selectIsConnected);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   const runRefresh = useCallback(() => {
@@ -23,10 +26,11 @@ export function useRefreshOnFocus(createRefresh: () => AppThunk): RefreshStatus 
     );
   }, [createRefresh, dispatch]);
 
-  useFocusEffect(
-    useCallback(() => {
+  useEffect(() => {
+    if (isFocused) {
       void runRefresh();
-    }, [runRefresh]),
-  );
+    }
+  }, [isConnected, isFocused, runRefresh]);
+
   return { errorMessage, retryRefresh: runRefresh };
 }

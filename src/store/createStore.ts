@@ -24,8 +24,6 @@ export function createStore(dependencies: ThunkDependencies): {
       stateReconciler: autoMergeLevel2,
       // With a timeout, a slow read would be replaced by the initial state.
       timeout: 0,
-      // The next change writes the whole state again.
-      writeFailHandler: () => undefined,
     },
     rootReducer,
   );
