@@ -29,6 +29,10 @@ export function createDailySchedule(
   return { ...schedule, upcoming };
 }
 
+function serializeSchedule(schedule: CheckInSchedule) {
+  return { ...schedule, serverTime: new Date().toISOString() };
+}
+
 /** A new check-in is answered as `queued`, and listed as `sent` from then on. */
 export function mockCheckInRoutes(api: MockAdapter, server: ServerState) {
   api.onPost('/checkins').reply(config => {
@@ -40,7 +44,8 @@ export function mockCheckInRoutes(api: MockAdapter, server: ServerState) {
     }
     return [200, checkIn];
   });
+  api.onGet('/checkins/schedule').reply(() => [200, serializeSchedule(server.schedule)]);
   api
     .onPatch('/checkins/schedule')
-    .reply(config => [200, Object.assign(server.schedule, parseBody(config))]);
+    .reply(config => [200, serializeSchedule(Object.assign(server.schedule, parseBody(config)))]);
 }

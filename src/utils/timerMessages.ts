@@ -61,7 +61,7 @@ export function describeUnconfirmedCancel(
   return {
     tone: 'warning',
     icon: 'sync',
-    title: 'Your timer isn’t cancelled yet',
+    title: 'Your last timer isn’t cancelled yet',
     body: isOverdue
       ? `Your contacts may have been alerted at ${time}. Any alert stops once you have a connection.`
       : `Your contacts ${verb} still be alerted at ${time} unless you get a connection first.`,

@@ -60,7 +60,7 @@ export function CheckInButton(): ReactElement {
         aria-label="I'm OK"
         aria-busy={action.isRunning}
         isDisabled={action.isRunning}
-        onPress={() => void action.run()}
+        onPress={action.run}
         style={styles.button}
       >
         <Gradient name="success" style={[styles.circle, sizeStyle]}>

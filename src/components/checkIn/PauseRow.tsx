@@ -48,7 +48,7 @@ export function PauseRow({ pausedUntil }: { pausedUntil: string | null }): React
               size="small"
               label="Resume"
               isLoading={saving.isRunning}
-              onPress={() => void saving.run(null)}
+              onPress={() => saving.run(null)}
             />
           }
         />

@@ -53,7 +53,7 @@ export function ScheduleForm({ schedule }: { schedule: CheckInSchedule }): React
         <Button
           label="Save"
           isLoading={formState.isSubmitting}
-          onPress={() => void form.handleSubmit(saveSchedule)()}
+          onPress={form.handleSubmit(saveSchedule)}
         />
       }
     >

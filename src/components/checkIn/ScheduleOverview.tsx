@@ -26,7 +26,12 @@ export function ScheduleOverview({
         icon="cloud-off"
         title="Your reminders didn’t load"
         body={errorMessage}
-        action={{ label: 'Retry', onPress: retryRefresh }}
+        action={{
+          label: 'Retry',
+          onPress: () => {
+            void retryRefresh();
+          },
+        }}
       />
     ) : (
       <LoadingState label="Loading your reminders" rowCount={2} />

@@ -25,13 +25,13 @@ export function ExpiryPreview({ durationSec }: { durationSec: number }): ReactEl
       style={[styles.card, isTall && styles.tallCard]}
     >
       <AppText variant="overline" color="onSolid" align="center">
-        {isTomorrow ? 'SOS goes out tomorrow at' : 'SOS goes out at'}
+        {isTomorrow ? 'SOS would go out tomorrow at' : 'SOS would go out at'}
       </AppText>
       <AppText variant="display" color="onSolid" align="center">
-        {endsAtMs === null ? '––:––' : formatClockTime(endsAtMs)}
+        {endsAtMs === null ? '--:--' : formatClockTime(endsAtMs)}
       </AppText>
       <AppText color="onSolid" align="center">
-        unless you cancel it first
+        if you start now and don’t cancel
       </AppText>
     </Gradient>
   );

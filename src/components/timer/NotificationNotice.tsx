@@ -28,7 +28,9 @@ export function NotificationNotice({
         body={disabledBody}
         action={{
           label: notifications === 'blocked' ? 'Open Settings' : 'Allow notifications',
-          onPress: () => void dispatch(enablePermission('notifications')),
+          onPress: () => {
+            void dispatch(enablePermission('notifications'));
+          },
         }}
       />
     );
@@ -41,7 +43,9 @@ export function NotificationNotice({
       body={inexactBody}
       action={{
         label: 'Open Settings',
-        onPress: () => void dispatch(enablePermission('exactAlarms')),
+        onPress: () => {
+          void dispatch(enablePermission('exactAlarms'));
+        },
       }}
     />
   );

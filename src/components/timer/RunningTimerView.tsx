@@ -11,12 +11,14 @@ import { describeRunningTimer } from '../../utils/timerMessages';
 import { Banner, Button, FadeInView, ListGroup, ListRow, Screen } from '../common';
 import { TimerRequestNotices, TimerWarningNotice } from './TimerNotices';
 import { TimerRing } from './TimerRing';
+import { UnconfirmedBanner } from './UnconfirmedBanner';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export function RunningTimerView({ timer }: { timer: TrackedTimer }): ReactElement {
   const dispatch = useAppDispatch();
   const isOverdue = useIsPast(timer.alertsAtMs);
   const isGuarded = useDoubleTapGuard();
+  const message = describeRunningTimer(timer, { isOverdue });
   const extensionMin = Math.floor(getExtensionSec(timer.durationSec) / 60);
 
   const footer = (
@@ -27,13 +29,13 @@ export function RunningTimerView({ timer }: { timer: TrackedTimer }): ReactEleme
           extensionMin > 0 ? `Add ${formatCount(extensionMin, 'minute')}` : '24 hours is the limit'
         }
         isDisabled={extensionMin === 0 || isOverdue}
-        onPress={() => void dispatch(extendTimer()).catch(showError)}
+        onPress={() => dispatch(extendTimer()).catch(showError)}
       />
       <Button
         variant="secondary"
         label={isOverdue ? 'Stop the alert' : 'Cancel timer'}
         isDisabled={isGuarded}
-        onPress={() => void dispatch(cancelTimer()).catch(showError)}
+        onPress={() => dispatch(cancelTimer()).catch(showError)}
       />
     </>
   );
@@ -44,7 +46,11 @@ export function RunningTimerView({ timer }: { timer: TrackedTimer }): ReactEleme
       <FadeInView style={styles.ring}>
         <TimerRing timer={timer} />
       </FadeInView>
-      <Banner isAnnounced {...describeRunningTimer(timer, { isOverdue })} />
+      {timer.status === 'confirmed' ? (
+        <Banner isAnnounced {...message} />
+      ) : (
+        <UnconfirmedBanner message={message} />
+      )}
       <TimerWarningNotice />
       {timer.note !== '' && (
         <ListGroup>

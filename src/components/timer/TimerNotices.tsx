@@ -6,10 +6,11 @@ import { selectTimerNotice, timerNoticeDismissed } from '../../store/timer/timer
 import { describeTimerNotice, describeUnconfirmedCancel } from '../../utils/timerMessages';
 import { Banner } from '../common';
 import { NotificationNotice } from './NotificationNotice';
+import { UnconfirmedBanner } from './UnconfirmedBanner';
 
 function UnconfirmedCancelBanner({ timer }: { timer: TrackedTimer }): ReactElement {
   const isOverdue = useIsPast(timer.alertsAtMs);
-  return <Banner isAnnounced {...describeUnconfirmedCancel(timer, { isOverdue })} />;
+  return <UnconfirmedBanner message={describeUnconfirmedCancel(timer, { isOverdue })} />;
 }
 
 /** Reports each request that is waiting, was refused or arrived too late. */

@@ -37,12 +37,7 @@ export function TimerSetupView(): ReactElement {
     <Screen
       title="Timer"
       footer={
-        <Button
-          icon="timer"
-          label="Start timer"
-          isDisabled={isGuarded}
-          onPress={() => void submitForm()}
-        />
+        <Button icon="timer" label="Start timer" isDisabled={isGuarded} onPress={submitForm} />
       }
     >
       <TimerRequestNotices />

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useIsPast } from '../../hooks/useIsPast';
+import { useIsJustMounted } from '../../hooks/useIsJustMounted';
 
 const DOUBLE_TAP_WINDOW_MS = 500;
 
@@ -8,6 +7,5 @@ const DOUBLE_TAP_WINDOW_MS = 500;
  * double tap on one would also press the other.
  */
 export function useDoubleTapGuard(): boolean {
-  const [mountedAtMs] = useState(() => Date.now());
-  return !useIsPast(mountedAtMs + DOUBLE_TAP_WINDOW_MS);
+  return useIsJustMounted(DOUBLE_TAP_WINDOW_MS);
 }

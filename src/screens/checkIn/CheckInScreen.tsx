@@ -36,7 +36,7 @@ export function CheckInScreen(): ReactElement {
           icon="location-off"
           title="Location is off"
           body="Your check-ins won’t say where you are."
-          onOpenSettings={() => void dispatch(enablePermission('location'))}
+          onOpenSettings={() => dispatch(enablePermission('location'))}
         />
       )}
       <CheckInContactSheet

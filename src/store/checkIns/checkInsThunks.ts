@@ -6,7 +6,7 @@ import { selectLastFix } from '../location/locationSlice';
 import { locateDevice } from '../location/locationThunks';
 import type { Refusal } from '../outbox/OutboxEntry';
 import { submitRequest } from '../outbox/outboxThunks';
-import { requirePinWhileActive } from '../pin/requirePin';
+import { requirePin, requirePinWhileActive, selectIsAlertOrTimerActive } from '../pin/requirePin';
 import type { AppThunk, RootState } from '../types';
 import { selectHasNoCheckInContacts } from './checkInSelectors';
 import { checkInRefused, scheduleReceived, selectSchedule } from './checkInsSlice';
@@ -38,7 +38,9 @@ export function refreshCheckIns(): AppThunk {
 /** Settles once the check-in is queued or refused, without waiting for the server. */
 export function checkIn(): AppThunk {
   return async (dispatch, getState, { services }) => {
-    await dispatch(requirePinWhileActive());
+    if (selectIsAlertOrTimerActive(getState())) {
+      await dispatch(requirePin());
+    }
     if (!selectCanCheckIn(getState())) {
       services.haptics.playPattern('error');
       dispatch(checkInRefused(NO_CONTACTS_REFUSAL));
