@@ -5,9 +5,15 @@ import type { ThemePreference } from '../../theme';
 interface PreferencesState {
   theme: ThemePreference;
   isDiscreetModeOn: boolean;
+  /** The trigger devices that were paired on this phone. They work again after a sign-in. */
+  pairedDeviceIds: string[];
 }
 
-const initialState: PreferencesState = { theme: 'system', isDiscreetModeOn: false };
+const initialState: PreferencesState = {
+  theme: 'system',
+  isDiscreetModeOn: false,
+  pairedDeviceIds: [],
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -21,8 +27,10 @@ export const preferencesSlice = createSlice({
   selectors: {
     selectThemePreference: state => state.theme,
     selectIsDiscreetModeOn: state => state.isDiscreetModeOn,
+    selectPairedDeviceIds: state => state.pairedDeviceIds,
   },
 });
 
 export const { preferencesChanged } = preferencesSlice.actions;
-export const { selectThemePreference, selectIsDiscreetModeOn } = preferencesSlice.selectors;
+export const { selectThemePreference, selectIsDiscreetModeOn, selectPairedDeviceIds } =
+  preferencesSlice.selectors;
