@@ -69,14 +69,20 @@ export function ContactList({ header, footer }: ContactListProps): ReactElement 
     return (
       <View style={[styles.item, contact.id === deletingId && styles.deletingItem]}>
         <SwipeToDelete isEnabled={!isActive} onDelete={() => requestDeletion(contact)}>
-          <ContactCard
-            contact={contact}
-            position={isSequential ? index + 1 : undefined}
-            isDragging={isActive}
-            actions={listActions(contact, index)}
-            onPress={() => navigation.navigate('ContactForm', { contactId: contact.id })}
-            onDragStart={contacts.length > 1 ? drag : undefined}
-          />
+          {isOpen => (
+            <ContactCard
+              contact={contact}
+              position={isSequential ? index + 1 : undefined}
+              isDragging={isActive}
+              actions={listActions(contact, index)}
+              onPress={() => {
+                if (!isOpen) {
+                  navigation.navigate('ContactForm', { contactId: contact.id });
+                }
+              }}
+              onDragStart={contacts.length > 1 ? drag : undefined}
+            />
+          )}
         </SwipeToDelete>
       </View>
     );

@@ -1,15 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Plan, SendMode } from '../../api/types';
-import { showError } from '../../hooks/showError';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/settingsSlice';
-import { updateSettings } from '../../store/settings/settingsThunks';
 import { spacing } from '../../theme';
 import { SEND_MODE_LABELS } from '../../utils/labels';
 import { formatCount } from '../../utils/text';
 import { AppText, SegmentedControl } from '../common';
+import { useSaveSettings } from '../settings/useSaveSettings';
 
 const SEND_MODES: SendMode[] = ['simultaneous', 'sequential'];
 const OPTIONS = SEND_MODES.map(value => ({ value, label: SEND_MODE_LABELS[value].label }));
@@ -27,26 +26,23 @@ function describeSendMode(mode: SendMode, waitSec: number, plan: Plan): string {
 }
 
 export function SendModeControl(): ReactElement | null {
-  const dispatch = useAppDispatch();
+  const saveSettings = useSaveSettings();
   const settings = useAppSelector(selectSettings);
   const plan = useAppSelector(selectPlan);
-  const [pendingMode, setPendingMode] = useState<SendMode | null>(null);
-
-  async function saveMode(mode: SendMode): Promise<void> {
-    setPendingMode(mode);
-    await dispatch(updateSettings({ mode })).catch(showError);
-    setPendingMode(null);
-  }
 
   if (!settings) {
     return null;
   }
-  const shownMode = pendingMode ?? settings.mode;
   return (
     <View style={styles.container}>
-      <SegmentedControl label="Send mode" options={OPTIONS} value={shownMode} onChange={saveMode} />
+      <SegmentedControl
+        label="Send mode"
+        options={OPTIONS}
+        value={settings.mode}
+        onChange={mode => saveSettings({ mode })}
+      />
       <AppText variant="caption" color="textSecondary" style={styles.description}>
-        {describeSendMode(shownMode, settings.sequentialWaitSec, plan)}
+        {describeSendMode(settings.mode, settings.sequentialWaitSec, plan)}
       </AppText>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -34,10 +34,13 @@ function DeleteAction({ progress, onPress }: DeleteActionProps): ReactElement {
 interface SwipeToDeleteProps {
   isEnabled: boolean;
   onDelete: () => void;
-  children: ReactNode;
+  /** `isOpen` is true from the start of a swipe until the row has closed. */
+  children: (isOpen: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+
   function renderAction(
     progress: SharedValue<number>,
     _translation: SharedValue<number>,
@@ -59,9 +62,11 @@ export function SwipeToDelete({ isEnabled, onDelete, children }: SwipeToDeletePr
       enabled={isEnabled}
       overshootRight={false}
       renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
       containerStyle={styles.container}
     >
-      {children}
+      {children(isOpen)}
     </Swipeable>
   );
 }

@@ -9,7 +9,6 @@ import {
   HaloIcon,
   Screen,
   useAnnouncement,
-  type ButtonProps,
   type IconName,
 } from '../common';
 
@@ -39,10 +38,10 @@ function StepDots({ stepIndex, stepCount }: StepProgress): ReactElement {
 
 interface OnboardingPageProps {
   progress: StepProgress;
-  icon: IconName;
+  icon?: IconName;
   title: string;
   body: string;
-  action: ButtonProps;
+  primaryButton: ReactElement;
   onSkip?: () => void;
   children: ReactNode;
 }
@@ -52,7 +51,7 @@ export function OnboardingPage({
   icon,
   title,
   body,
-  action,
+  primaryButton,
   onSkip,
   children,
 }: OnboardingPageProps): ReactElement {
@@ -62,18 +61,16 @@ export function OnboardingPage({
 
   const footer = (
     <>
-      <Button {...action} />
+      {primaryButton}
       <View style={styles.skipSlot}>
-        {onSkip && (
-          <Button label="Not now" variant="ghost" isDisabled={action.isLoading} onPress={onSkip} />
-        )}
+        {onSkip && <Button label="Not now" variant="ghost" onPress={onSkip} />}
       </View>
     </>
   );
   return (
     <Screen footer={footer}>
       <FadeInView style={styles.intro}>
-        <HaloIcon icon={icon} size={isTall ? 120 : 44} />
+        {icon && <HaloIcon icon={icon} size={isTall ? 120 : 44} />}
         <AppText
           variant="overline"
           color="textSecondary"

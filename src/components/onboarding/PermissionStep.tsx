@@ -5,7 +5,7 @@ import { useServices } from '../../services/ServicesContext';
 import { selectPermissions } from '../../store/device/deviceSlice';
 import { requestPermission } from '../../store/device/permissionThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { Banner, type ButtonProps } from '../common';
+import { Banner, Button } from '../common';
 import { OnboardingPage, type StepProgress } from './OnboardingPage';
 import { PERMISSION_CONTENT, type OnboardingPermission } from './permissionContent';
 
@@ -41,14 +41,16 @@ export function PermissionStep({
     }
   });
 
-  function getAction(): ButtonProps {
+  function renderPrimaryButton(): ReactElement {
     if (isGranted) {
-      return { label: 'Continue', onPress: onContinue };
+      return <Button label="Continue" onPress={onContinue} />;
     }
     if (isBlocked) {
-      return { label: 'Open Settings', onPress: () => permissions.openSettings(name) };
+      return <Button label="Open Settings" onPress={() => permissions.openSettings(name)} />;
     }
-    return { label: content.requestLabel, isLoading: request.isRunning, onPress: request.run };
+    return (
+      <Button label={content.requestLabel} isLoading={request.isRunning} onPress={request.run} />
+    );
   }
 
   return (
@@ -57,8 +59,8 @@ export function PermissionStep({
       icon={content.icon}
       title={content.title}
       body={content.body}
-      action={getAction()}
-      onSkip={isGranted ? undefined : onSkip}
+      primaryButton={renderPrimaryButton()}
+      onSkip={isGranted || request.isRunning ? undefined : onSkip}
     >
       {isGranted && <Banner tone="success" title={content.grantedTitle} />}
       {isDenied && (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { showFormError } from '../../hooks/showError';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { useAppDispatch } from '../../store/hooks';
 import { updateUser } from '../../store/session/userThunks';
@@ -14,7 +15,9 @@ interface ProfileStepProps {
 /** Can be skipped, so that a lost connection doesn't keep the user from the SOS button. */
 export function ProfileStep({ progress, onContinue }: ProfileStepProps): ReactElement {
   const dispatch = useAppDispatch();
+  const isTall = useIsTallWindow();
   const form = useProfileForm();
+  const { isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async values => {
     try {
@@ -28,11 +31,11 @@ export function ProfileStep({ progress, onContinue }: ProfileStepProps): ReactEl
   return (
     <OnboardingPage
       progress={progress}
-      icon="person"
+      icon={isTall ? 'person' : undefined}
       title="What’s your name?"
       body="Every alert starts with it, so your contacts know at once who needs help."
-      action={{ label: 'Continue', isLoading: form.formState.isSubmitting, onPress: submitForm }}
-      onSkip={onContinue}
+      primaryButton={<Button label="Continue" isLoading={isSubmitting} onPress={submitForm} />}
+      onSkip={isSubmitting ? undefined : onContinue}
     >
       <ProfileFields form={form} onSubmit={submitForm} />
     </OnboardingPage>

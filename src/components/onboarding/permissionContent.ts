@@ -16,7 +16,7 @@ export const PERMISSION_CONTENT: Record<OnboardingPermission, PermissionContent>
   location: {
     icon: 'location-on',
     title: 'Let your contacts see where you are',
-    body: 'Holdfast adds your location to alerts, timers and check-ins. It isn’t shared at any other time.',
+    body: 'Holdfast adds your location to alerts, timers and check-ins, and to nothing else.',
     requestLabel: 'Allow location',
     grantedTitle: 'Location is on',
     deniedTitle: 'Location is off',

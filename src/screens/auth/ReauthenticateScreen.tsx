@@ -28,7 +28,7 @@ export function ReauthenticateScreen(): ReactElement {
       <FormIntro
         icon="lock-person"
         title="You were signed out"
-        body="This happens when your password changes or you sign out from another device. Holdfast can’t send your alerts until you sign in."
+        body="Holdfast can’t send your alerts until you enter your password."
       />
       {unsentSummary !== null && (
         <Banner
