@@ -1,0 +1,94 @@
+import type { Contact } from '../../../src/api/types';
+import { selectContacts } from '../../../src/store/contacts/contactsSlice';
+import {
+  addContact,
+  deleteContact,
+  refreshContacts,
+  reorderContacts,
+  updateContact,
+} from '../../../src/store/contacts/contactsThunks';
+import { submitPin } from '../../../src/store/pin/pinThunks';
+import { sendSos, startThunk } from '../../support/alerts';
+import { CONTACT_PATH_PATTERN, DAD, mockContactRoutes, SAM } from '../../support/contacts';
+import { SAFETY_PIN, startWithPins } from '../../support/pins';
+import {
+  advanceTime,
+  restartApplication,
+  startApplication,
+  type TestApplication,
+} from '../../support/startApplication';
+
+async function startWithSamAndDad() {
+  const app = await startApplication({ contacts: [SAM, DAD] });
+  mockContactRoutes(app);
+  return app;
+}
+
+function listContactIds({ store }: TestApplication) {
+  return selectContacts(store.getState()).map(contact => contact.id);
+}
+
+function createDelayedReply(contacts: Contact[], delayMs: number) {
+  return () =>
+    new Promise<[number, Contact[]]>(resolve =>
+      setTimeout(() => resolve([200, contacts]), delayMs),
+    );
+}
+
+it('shows a new order before the server answers', async () => {
+  const app = await startWithSamAndDad();
+  app.api.onPut('/contacts/order').reply(createDelayedReply([DAD, SAM], 5_000));
+
+  void app.store.dispatch(reorderContacts(['dad', 'sam']));
+
+  expect(listContactIds(app)).toEqual(['dad', 'sam']);
+});
+
+it('does not persist an unconfirmed order', async () => {
+  const app = await startWithSamAndDad();
+  app.api.onPut('/contacts/order').reply(createDelayedReply([DAD, SAM], 5_000));
+  void app.store.dispatch(reorderContacts(['dad', 'sam']));
+  await advanceTime();
+  app.server.network = 'offline';
+
+  const restartedApp = await restartApplication(app);
+
+  expect(listContactIds(restartedApp)).toEqual(['sam', 'dad']);
+});
+
+it('removes a contact that another phone already deleted', async () => {
+  const app = await startWithSamAndDad();
+  app.api.onDelete(CONTACT_PATH_PATTERN).reply(404, { code: 'not_found', message: 'Not found.' });
+
+  await app.store.dispatch(deleteContact('dad'));
+
+  expect(listContactIds(app)).toEqual(['sam']);
+});
+
+it('ignores a list that was requested before a deletion', async () => {
+  const app = await startWithSamAndDad();
+  app.api.onGet('/contacts').reply(createDelayedReply([SAM, DAD], 5_000));
+  void app.store.dispatch(refreshContacts());
+
+  await app.store.dispatch(deleteContact('dad'));
+  await advanceTime(5_000);
+
+  expect(listContactIds(app)).toEqual(['sam']);
+});
+
+it.each([
+  ['adding', addContact({ name: 'Priya', email: 'priya@example.com' })],
+  ['editing', updateContact('dad', { name: 'Father' })],
+  ['deleting', deleteContact('dad')],
+  ['reordering', reorderContacts(['dad', 'sam'])],
+])('waits for the PIN before %s during an alert', async (_operation, thunk) => {
+  const app = await startWithPins({ contacts: [SAM, DAD] });
+  mockContactRoutes(app);
+  await sendSos(app);
+
+  await startThunk(app, thunk);
+  expect(app.server.contacts).toEqual([SAM, DAD]);
+
+  await startThunk(app, submitPin(SAFETY_PIN));
+  expect(app.server.contacts).not.toEqual([SAM, DAD]);
+});
