@@ -4,6 +4,7 @@ import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { useAppDispatch } from '../../store/hooks';
 import { updateUser } from '../../store/session/userThunks';
+import { Button } from '../common';
 import { OnboardingPage, type StepProgress } from './OnboardingPage';
 import { ProfileFields } from './ProfileFields';
 
@@ -33,7 +34,7 @@ export function ProfileStep({ progress, onContinue }: ProfileStepProps): ReactEl
       progress={progress}
       icon={isTall ? 'person' : undefined}
       title="What’s your name?"
-      body="Every alert starts with it, so your contacts know at once who needs help."
+      body="Every alert starts with it, so your contacts know who needs help."
       primaryButton={<Button label="Continue" isLoading={isSubmitting} onPress={submitForm} />}
       onSkip={isSubmitting ? undefined : onContinue}
     >
