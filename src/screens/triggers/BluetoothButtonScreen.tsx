@@ -1,6 +1,80 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { Button, EmptyState, Screen } from '../../components/common';
+import { BackgroundNotices } from '../../components/triggers/BackgroundNotices';
+import { BluetoothNotice } from '../../components/triggers/BluetoothNotice';
+import { ButtonNameForm } from '../../components/triggers/ButtonNameForm';
+import { ButtonOverview } from '../../components/triggers/ButtonOverview';
+import { ButtonProblemBanner } from '../../components/triggers/ButtonProblemBanner';
+import { LimitList } from '../../components/triggers/LimitList';
+import { SendBlockerBanner } from '../../components/triggers/SendBlockerBanner';
+import { useButtonRemoval } from '../../components/triggers/useButtonRemoval';
+import { useTriggerTest } from '../../components/triggers/useTriggerTest';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services/ServicesContext';
+import { useAppSelector } from '../../store/hooks';
+import type { PairedButton } from '../../store/triggers/PairedButton';
+import { selectPairedButtons } from '../../store/triggers/triggersSlice';
+import { listButtonLimits } from '../../utils/triggers/guides';
 
-export function BluetoothButtonScreen(): ReactElement {
-  return <Screen title="BluetoothButton" />;
+const TITLE = 'Bluetooth button';
+
+function ButtonDetails({ button }: { button: PairedButton }): ReactElement {
+  const { platform } = useServices().device;
+  const { startTest, testSheet } = useTriggerTest();
+  const { requestRemoval, isRemoving, removalPrompt } = useButtonRemoval({
+    device: button,
+    consequence: 'Pressing it will no longer send an SOS.',
+    onRemoved: useCloseScreen(),
+  });
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <Button
+          label="Test without sending"
+          isDisabled={button.connection !== 'connected'}
+          onPress={() => startTest('bluetooth')}
+        />
+      }
+    >
+      <ButtonOverview button={button} />
+      <SendBlockerBanner />
+      <BluetoothNotice fallback={<ButtonProblemBanner button={button} />} />
+      <BackgroundNotices />
+      <ButtonNameForm button={button} isRemoving={isRemoving} />
+      <LimitList limits={listButtonLimits(platform)} />
+      <Button
+        label="Remove button"
+        variant="dangerOutline"
+        isLoading={isRemoving}
+        onPress={requestRemoval}
+      />
+      {removalPrompt}
+      {testSheet}
+    </Screen>
+  );
+}
+
+export function BluetoothButtonScreen({
+  navigation,
+  route,
+}: ScreenProps<'BluetoothButton'>): ReactElement {
+  const button = useAppSelector(selectPairedButtons).find(({ id }) => id === route.params.deviceId);
+
+  if (button) {
+    return <ButtonDetails key={button.id} button={button} />;
+  }
+  return (
+    <Screen title={TITLE}>
+      <EmptyState
+        icon="link-off"
+        tone="neutral"
+        title="This button was removed"
+        body="Pressing it no longer sends an SOS."
+        action={{ label: 'Pair a button', onPress: () => navigation.replace('BluetoothPairing') }}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,80 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Button, HaloIcon, ListGroup, Screen, SwitchRow } from '../../components/common';
+import { SendBlockerBanner } from '../../components/triggers/SendBlockerBanner';
+import { StatusMessage } from '../../components/triggers/StatusMessage';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useIsJustMounted } from '../../hooks/useIsJustMounted';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow';
+import type { ScreenProps } from '../../navigation/types';
+import type { SosRequest } from '../../services/extensions/ExtensionService';
+import { triggerAlert } from '../../store/alerts/triggerAlert';
+import { selectContacts } from '../../store/contacts/contactsSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { playTriggerHaptic } from '../../store/triggers/playTriggerHaptic';
+import { spacing } from '../../theme';
+import { formatNames } from '../../utils/text';
 
-export function ConfirmSosScreen(): ReactElement {
-  return <Screen title="ConfirmSos" />;
+/** A double tap in the app that opened this screen must not land on Send SOS. */
+const SEND_GUARD_MS = 700;
+
+function SosConfirmation({ reason, text }: SosRequest): ReactElement {
+  const dispatch = useAppDispatch();
+  const closeScreen = useCloseScreen();
+  const contactNames = formatNames(useAppSelector(selectContacts)) || 'your contacts';
+  const isGuarded = useIsJustMounted(SEND_GUARD_MS);
+  const hasRoomForIcon = useIsTallWindow() || text === null;
+  const [isTextIncluded, setIsTextIncluded] = useState(true);
+
+  function sendSos(): void {
+    closeScreen();
+    void dispatch(triggerAlert(reason, text !== null && isTextIncluded ? { message: text } : {}));
+    dispatch(playTriggerHaptic(reason));
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            label="Send SOS"
+            variant="danger"
+            size="large"
+            isDisabled={isGuarded}
+            onPress={sendSos}
+          />
+          <Button label="Don’t send" variant="secondary" onPress={closeScreen} />
+        </>
+      }
+    >
+      <StatusMessage
+        illustration={hasRoomForIcon && <HaloIcon icon="sos" tone="danger" variant="tinted" />}
+        title="Send an SOS?"
+        body={`This alerts ${contactNames}. You’ll have 5 seconds to cancel.`}
+      />
+      {text !== null && (
+        <ListGroup>
+          <AppText color={isTextIncluded ? 'text' : 'textSecondary'} style={styles.sharedText}>
+            {text}
+          </AppText>
+          <SwitchRow
+            title="Send this text"
+            subtitle="In place of your usual message"
+            value={isTextIncluded}
+            onValueChange={setIsTextIncluded}
+          />
+        </ListGroup>
+      )}
+      <SendBlockerBanner />
+    </Screen>
+  );
 }
+
+/** The key restarts the guard when a later request replaces the text. */
+export function ConfirmSosScreen({ route }: ScreenProps<'ConfirmSos'>): ReactElement {
+  return <SosConfirmation key={route.params.text} {...route.params} />;
+}
+
+const styles = StyleSheet.create({
+  sharedText: { padding: spacing.lg },
+});

@@ -1,6 +1,51 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { Button, ListGroup, Screen } from '../../components/common';
+import { Footnote } from '../../components/settings/Footnote';
+import { BackgroundNotices } from '../../components/triggers/BackgroundNotices';
+import { EarphoneSwitchRow } from '../../components/triggers/EarphoneSwitchRow';
+import { GuideIllustration } from '../../components/triggers/GuideIllustration';
+import { LimitList } from '../../components/triggers/LimitList';
+import { MethodCard } from '../../components/triggers/MethodCard';
+import { SendBlockerBanner } from '../../components/triggers/SendBlockerBanner';
+import { useTriggerTest } from '../../components/triggers/useTriggerTest';
+import { VolumeNotice } from '../../components/triggers/VolumeNotice';
+import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services/ServicesContext';
+import { getTriggerGuide } from '../../utils/triggers/guides';
 
-export function TriggerGuideScreen(): ReactElement {
-  return <Screen title="TriggerGuide" />;
+export function TriggerGuideScreen({ route }: ScreenProps<'TriggerGuide'>): ReactElement {
+  const { trigger } = route.params;
+  const { title, phrase, methods, limits } = getTriggerGuide(trigger, useServices().device);
+  const { startTest, testSheet } = useTriggerTest();
+  const isEarphone = trigger === 'earphone';
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        isEarphone && <Button label="Test without sending" onPress={() => startTest('earphone')} />
+      }
+    >
+      <GuideIllustration trigger={trigger} phrase={phrase} />
+      <SendBlockerBanner />
+      {isEarphone ? (
+        <>
+          <ListGroup>
+            <EarphoneSwitchRow />
+          </ListGroup>
+          <VolumeNotice />
+        </>
+      ) : (
+        <BackgroundNotices />
+      )}
+      {methods.map(method => (
+        <MethodCard key={method.title} method={method} />
+      ))}
+      {!isEarphone && (
+        <Footnote text="This sends a real SOS, so tell your contacts before you practise." />
+      )}
+      <LimitList limits={limits} />
+      {testSheet}
+    </Screen>
+  );
 }

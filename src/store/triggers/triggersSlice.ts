@@ -1,13 +1,177 @@
-import { createSlice } from '@reduxjs/toolkit';
-import type { ButtonReadiness } from '../../utils/readiness/types';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { TriggerDevice } from '../../api/types';
+import { alertConfirmed } from '../alerts/alertsSlice';
+import { foregroundChanged } from '../device/deviceSlice';
+import { selectPairedDeviceIds } from '../preferences/preferencesSlice';
+import type { RootState } from '../types';
+import { createPairedButton, type ButtonConnection, type ButtonObservation } from './PairedButton';
+
+export type TestableTrigger = 'bluetooth' | 'earphone';
+
+/** While it lasts, `trigger` is counted and raises no alert. */
+export interface TriggerTest {
+  trigger: TestableTrigger;
+  endsAtMs: number;
+  detectionCount: number;
+}
+
+interface TriggersState {
+  /** Every button of the account, whichever phone it was paired on. */
+  devices: TriggerDevice[];
+  observationsById: Record<string, ButtonObservation>;
+  buttonsReportedAtMs: number;
+  isEarphoneOn: boolean;
+  /** The alerts triggered from outside the app since it last entered the foreground. */
+  externalAlertIds: string[];
+  transient: {
+    connectionsById: Record<string, ButtonConnection>;
+    /** Counts this phone's changes to `devices`, so that an older response can't undo one. */
+    deviceRevision: number;
+    test: TriggerTest | null;
+  };
+}
+
+const initialState: TriggersState = {
+  devices: [],
+  observationsById: {},
+  buttonsReportedAtMs: 0,
+  isEarphoneOn: false,
+  externalAlertIds: [],
+  transient: { connectionsById: {}, deviceRevision: 0, test: null },
+};
+
+function updateObservation(state: TriggersState, id: string, update: ButtonObservation): void {
+  state.observationsById[id] = { ...state.observationsById[id], ...update };
+}
 
 export const triggersSlice = createSlice({
   name: 'triggers',
-  initialState: { devices: [] as ButtonReadiness[] },
-  reducers: {},
+  initialState,
+  reducers: {
+    devicesReceived: (state, action: PayloadAction<TriggerDevice[]>) => {
+      state.devices = action.payload;
+    },
+    deviceSaved: (state, { payload: device }: PayloadAction<TriggerDevice>) => {
+      const index = state.devices.findIndex(({ id }) => id === device.id);
+      state.devices[index === -1 ? state.devices.length : index] = device;
+      state.transient.deviceRevision += 1;
+    },
+    deviceRemoved: (state, { payload: id }: PayloadAction<string>) => {
+      state.devices = state.devices.filter(device => device.id !== id);
+      delete state.observationsById[id];
+      state.transient.deviceRevision += 1;
+    },
+    buttonConnected: (state, { payload }: PayloadAction<{ id: string; nowMs: number }>) => {
+      updateObservation(state, payload.id, { lastSeenAtMs: payload.nowMs, hasWarned: false });
+      state.transient.connectionsById[payload.id] = 'connected';
+    },
+    buttonDisconnected: (state, { payload }: PayloadAction<{ id: string; nowMs: number }>) => {
+      if (state.transient.connectionsById[payload.id] === 'connected') {
+        updateObservation(state, payload.id, { lastSeenAtMs: payload.nowMs });
+      }
+      state.transient.connectionsById[payload.id] = 'disconnected';
+    },
+    disconnectionWarningShown: (state, action: PayloadAction<string>) => {
+      updateObservation(state, action.payload, { hasWarned: true });
+    },
+    buttonBatteryRead: (state, { payload }: PayloadAction<{ id: string; percent: number }>) => {
+      updateObservation(state, payload.id, { batteryPercent: payload.percent });
+    },
+    buttonsReported: (state, action: PayloadAction<number>) => {
+      state.buttonsReportedAtMs = action.payload;
+    },
+    earphoneToggled: (state, action: PayloadAction<boolean>) => {
+      state.isEarphoneOn = action.payload;
+    },
+    testStarted: (state, action: PayloadAction<Omit<TriggerTest, 'detectionCount'>>) => {
+      state.transient.test = { ...action.payload, detectionCount: 0 };
+    },
+    testTriggerDetected: state => {
+      if (state.transient.test) {
+        state.transient.test.detectionCount += 1;
+      }
+    },
+    testEnded: state => {
+      state.transient.test = null;
+    },
+    externalAlertTriggered: (state, action: PayloadAction<string>) => {
+      state.externalAlertIds.push(action.payload);
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(foregroundChanged, (state, { payload: isForeground }) => {
+        if (isForeground) {
+          state.externalAlertIds = [];
+        } else {
+          state.transient.test = null;
+        }
+      })
+      .addCase(alertConfirmed, (state, { payload: { requestId, alert } }) => {
+        // The server answers a duplicate trigger with the alert that is already active.
+        if (alert.id !== requestId && state.externalAlertIds.includes(requestId)) {
+          state.externalAlertIds.push(alert.id);
+        }
+      });
+  },
   selectors: {
-    selectHasPairedButton: state => state.devices.length > 0,
-    selectPairedButtons: state => state.devices,
+    selectTriggerDevices: state => state.devices,
+    selectDeviceRevision: state => state.transient.deviceRevision,
+    selectButtonsReportedAtMs: state => state.buttonsReportedAtMs,
+    selectIsEarphoneOn: state => state.isEarphoneOn,
+    selectTriggerTest: state => state.transient.test,
+    selectExternalAlertIds: state => state.externalAlertIds,
   },
 });
-export const { selectHasPairedButton, selectPairedButtons } = triggersSlice.selectors;
+
+export const {
+  devicesReceived,
+  deviceSaved,
+  deviceRemoved,
+  buttonConnected,
+  buttonDisconnected,
+  disconnectionWarningShown,
+  buttonBatteryRead,
+  buttonsReported,
+  earphoneToggled,
+  testStarted,
+  testTriggerDetected,
+  testEnded,
+  externalAlertTriggered,
+} = triggersSlice.actions;
+
+export const {
+  selectTriggerDevices,
+  selectDeviceRevision,
+  selectButtonsReportedAtMs,
+  selectIsEarphoneOn,
+  selectTriggerTest,
+  selectExternalAlertIds,
+} = triggersSlice.selectors;
+
+export const selectPairedButtons = createSelector(
+  [
+    selectTriggerDevices,
+    selectPairedDeviceIds,
+    (state: RootState) => state.triggers.observationsById,
+    (state: RootState) => state.triggers.transient.connectionsById,
+  ],
+  (devices, pairedIds, observations, connections) =>
+    devices
+      .filter(device => pairedIds.includes(device.id))
+      .map(device => createPairedButton(device, observations[device.id], connections[device.id])),
+);
+
+/** This phone never connects to these: a button accepts one connection at a time. */
+export const selectOtherPhoneDevices = createSelector(
+  [selectTriggerDevices, selectPairedDeviceIds],
+  (devices, pairedIds) => devices.filter(device => !pairedIds.includes(device.id)),
+);
+
+export const selectConnectedButtons = createSelector([selectPairedButtons], buttons =>
+  buttons.filter(button => button.connection === 'connected'),
+);
+
+export function selectHasPairedButton(state: RootState): boolean {
+  return selectPairedButtons(state).length > 0;
+}

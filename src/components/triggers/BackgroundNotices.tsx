@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import type { PermissionName } from '../../services/permissions/PermissionsService';
+import { selectPermissions } from '../../store/device/deviceSlice';
+import { enablePermission } from '../../store/device/permissionThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { Banner, type IconName } from '../common';
+
+interface PermissionWarning {
+  name: PermissionName;
+  icon: IconName;
+  title: string;
+  body: string;
+}
+
+const WARNINGS: PermissionWarning[] = [
+  {
+    name: 'notifications',
+    icon: 'notifications-off',
+    title: 'Notifications are off',
+    body: 'Outside Holdfast, you won’t get a notification with Cancel or the result.',
+  },
+  {
+    name: 'unrestrictedBattery',
+    icon: 'battery-saver',
+    title: 'Battery optimisation is on',
+    body: 'Android may stop this trigger while your phone is locked.',
+  },
+];
+
+/** Warns about the settings that weaken a trigger from outside the app. */
+export function BackgroundNotices(): ReactElement {
+  const dispatch = useAppDispatch();
+  const permissions = useAppSelector(selectPermissions);
+  const warnings = WARNINGS.filter(({ name }) => (permissions[name] ?? 'granted') !== 'granted');
+
+  return (
+    <>
+      {warnings.map(({ name, ...content }) => (
+        <Banner
+          key={name}
+          tone="warning"
+          onPress={() => void dispatch(enablePermission(name))}
+          {...content}
+        />
+      ))}
+    </>
+  );
+}

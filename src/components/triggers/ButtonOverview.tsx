@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import type { PairedButton } from '../../store/triggers/PairedButton';
+import { spacing, useTheme } from '../../theme';
+import { formatLastSeen, getButtonStatus } from '../../utils/triggers/buttonStatus';
+import { AppText, Card, Chip, HaloIcon, useAnnouncement } from '../common';
+
+function Reading({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View accessible style={styles.reading}>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {label}
+      </AppText>
+      <AppText variant="rowTitle" align="center">
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+export function ButtonOverview({ button }: { button: PairedButton }): ReactElement {
+  const { colors } = useTheme();
+  const nowMs = useNow(30_000);
+  const { name, batteryPercent, isDisconnected } = button;
+  const status = getButtonStatus(button);
+
+  useAnnouncement(status.label);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.identity}>
+        <HaloIcon
+          icon={isDisconnected ? 'bluetooth-disabled' : 'bluetooth'}
+          tone={isDisconnected ? 'neutral' : 'info'}
+          size={64}
+        />
+        <AppText variant="titleSmall" align="center" style={styles.name}>
+          {name}
+        </AppText>
+        <Chip {...status} />
+      </View>
+      <View style={[styles.readings, { borderColor: colors.border }]}>
+        <Reading
+          label="Battery"
+          value={batteryPercent === null ? 'unknown' : `${batteryPercent}%`}
+        />
+        <Reading label="Last seen" value={formatLastSeen(button, nowMs)} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  identity: { alignItems: 'center', gap: spacing.sm },
+  name: { alignSelf: 'stretch' },
+  readings: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1 },
+  reading: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsEarphoneOn } from '../../store/triggers/triggersSlice';
+import { EarphoneSwitchRow } from './EarphoneSwitchRow';
+import { TriggerCard } from './TriggerCard';
+import { VolumeNotice } from './VolumeNotice';
+
+export function EarphoneCard({ onTest }: { onTest: () => void }): ReactElement {
+  const navigation = useNavigation();
+  const isOn = useAppSelector(selectIsEarphoneOn);
+
+  return (
+    <TriggerCard
+      notice={isOn && <VolumeNotice />}
+      actions={[
+        {
+          label: 'Test',
+          'aria-label': 'Test the earphone button',
+          icon: 'touch-app',
+          onPress: onTest,
+        },
+        {
+          label: 'How it works',
+          icon: 'help-outline',
+          onPress: () => navigation.navigate('TriggerGuide', { trigger: 'earphone' }),
+        },
+      ]}
+    >
+      <EarphoneSwitchRow />
+    </TriggerCard>
+  );
+}

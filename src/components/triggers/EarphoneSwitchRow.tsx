@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsEarphoneOn } from '../../store/triggers/triggersSlice';
+import { setEarphoneTrigger } from '../../store/triggers/triggersThunks';
+import { getTriggerGuide } from '../../utils/triggers/guides';
+import { SwitchRow } from '../common';
+
+export function EarphoneSwitchRow(): ReactElement {
+  const dispatch = useAppDispatch();
+  const isOn = useAppSelector(selectIsEarphoneOn);
+  const { icon, title, summary } = getTriggerGuide('earphone', useServices().device);
+  const toggle = useAction((value: boolean) => dispatch(setEarphoneTrigger(value)));
+
+  return (
+    <SwitchRow
+      icon={icon}
+      title={title}
+      subtitle={summary}
+      value={isOn}
+      onValueChange={toggle.run}
+    />
+  );
+}

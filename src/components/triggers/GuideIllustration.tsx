@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { overlayColors, radii, spacing, useTheme } from '../../theme';
+import type { GuideName } from '../../utils/triggers/TriggerGuide';
+import { AppText, Gradient, Icon, Logo } from '../common';
+
+const WAVEFORM_BAR_HEIGHTS = [10, 18, 30, 20, 40, 26, 36, 16, 24, 10];
+
+interface GuideIllustrationProps {
+  trigger: GuideName;
+  phrase?: string;
+}
+
+function VoiceDrawing({ phrase }: { phrase?: string }): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <>
+      <View style={styles.waveform}>
+        {WAVEFORM_BAR_HEIGHTS.map((height, index) => (
+          <View key={index} style={[styles.bar, { height, backgroundColor: colors.onSolid }]} />
+        ))}
+      </View>
+      <AppText variant="rowTitle" color="onSolid" align="center">
+        “{phrase}”
+      </AppText>
+    </>
+  );
+}
+
+function AppIconColumn(): ReactElement {
+  return (
+    <View style={styles.appIconColumn}>
+      <View style={styles.appIcon} />
+      <View style={styles.appIcon} />
+    </View>
+  );
+}
+
+function SendSosLabel(): ReactElement {
+  return (
+    <AppText variant="chip" color="onSolid" allowFontScaling={false}>
+      Send SOS
+    </AppText>
+  );
+}
+
+function WidgetDrawing(): ReactElement {
+  return (
+    <View style={styles.row}>
+      <AppIconColumn />
+      <Gradient name="sos" style={styles.widget}>
+        <Logo size={40} variant="onSolid" />
+        <SendSosLabel />
+      </Gradient>
+      <AppIconColumn />
+    </View>
+  );
+}
+
+function MessagesDrawing(): ReactElement {
+  return (
+    <View style={styles.chat}>
+      <View style={styles.bubble} />
+      <View style={[styles.bubble, styles.reply]} />
+      <Gradient name="sos" style={styles.chatButton}>
+        <Logo size={18} variant="onSolid" />
+        <SendSosLabel />
+      </Gradient>
+    </View>
+  );
+}
+
+function EarphoneDrawing(): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Icon name="headphones" size={64} color="onSolid" />
+      {[1, 2, 3].map(pressNumber => (
+        <View key={pressNumber} style={styles.volumeKey}>
+          <Icon name="add" color="onSolid" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Decoration: the steps below it say the same in words. */
+export function GuideIllustration({ trigger, phrase }: GuideIllustrationProps): ReactElement {
+  return (
+    <Gradient aria-hidden name="brand" direction="diagonal" style={styles.frame}>
+      {trigger === 'voice' && <VoiceDrawing phrase={phrase} />}
+      {trigger === 'widget' && <WidgetDrawing />}
+      {trigger === 'messages' && <MessagesDrawing />}
+      {trigger === 'earphone' && <EarphoneDrawing />}
+    </Gradient>
+  );
+}
+
+const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
+const TRANSLUCENT = { backgroundColor: overlayColors.light } as const;
+
+const styles = StyleSheet.create({
+  frame: {
+    ...CENTERED,
+    minHeight: 144,
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+  },
+  row: { ...CENTERED, flexDirection: 'row', gap: spacing.md },
+  waveform: { ...CENTERED, flexDirection: 'row', gap: 5 },
+  bar: { width: 5, borderRadius: radii.pill },
+  appIconColumn: { gap: spacing.md },
+  appIcon: { ...TRANSLUCENT, width: 44, height: 44, borderRadius: radii.control },
+  widget: { ...CENTERED, width: 100, height: 100, gap: spacing.sm, borderRadius: radii.sheet },
+  chat: { width: 200, gap: spacing.sm },
+  bubble: { ...TRANSLUCENT, width: 128, height: 24, borderRadius: radii.pill },
+  reply: { width: 88, alignSelf: 'flex-end' },
+  chatButton: {
+    ...CENTERED,
+    flexDirection: 'row',
+    height: 36,
+    gap: spacing.sm,
+    borderRadius: radii.pill,
+  },
+  volumeKey: { ...CENTERED, ...TRANSLUCENT, width: 44, height: 44, borderRadius: radii.pill },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
+import { getDeviceName } from '../../utils/triggers/discoveredDevices';
+import { Button, HaloIcon, type IconName } from '../common';
+import { PairingLayout } from './PairingLayout';
+import { PulsingIcon } from './PulsingIcon';
+import { StatusMessage } from './StatusMessage';
+import { useButtonPairing, type PairingStatus } from './useButtonPairing';
+
+interface PairingMessage {
+  icon: IconName;
+  title: string;
+  body: string;
+  isProblem?: boolean;
+}
+
+function getPairingMessage(status: PairingStatus, name: string): PairingMessage {
+  const messages: Record<PairingStatus, PairingMessage> = {
+    connecting: {
+      icon: 'bluetooth-searching',
+      title: 'Connecting',
+      body: `Keep ${name} next to your phone.`,
+    },
+    connected: {
+      icon: 'touch-app',
+      title: 'Press the button once',
+      body: `This checks that Holdfast can hear ${name}. It won’t send an SOS.`,
+    },
+    saving: {
+      icon: 'bluetooth-connected',
+      title: 'Got it',
+      body: 'Pairing now. Don’t press again.',
+    },
+    disconnected: {
+      icon: 'link-off',
+      title: 'Can’t connect yet',
+      body: `Bring ${name} closer, and check that it’s on and not connected to another phone. We’ll keep trying.`,
+      isProblem: true,
+    },
+    unsupported: {
+      icon: 'block',
+      title: 'This device won’t work',
+      body: `${name} doesn’t pass its presses to Holdfast. Camera remotes, keyboards and earphones can’t. Try a key finder sold as “iTag”.`,
+      isProblem: true,
+    },
+    saveFailed: {
+      icon: 'sync-problem',
+      title: 'Not paired yet',
+      body: 'Press the button to try again. It won’t send an SOS.',
+      isProblem: true,
+    },
+  };
+  return messages[status];
+}
+
+interface PressStepProps {
+  device: DiscoveredDevice;
+  onChooseAnother: () => void;
+}
+
+export function PressStep({ device, onChooseAnother }: PressStepProps): ReactElement {
+  const status = useButtonPairing(device);
+  const { icon, title, body, isProblem } = getPairingMessage(status, getDeviceName(device));
+
+  return (
+    <PairingLayout
+      footer={
+        <Button
+          label="Choose another device"
+          variant={status === 'unsupported' ? 'primary' : 'secondary'}
+          isDisabled={status === 'saving'}
+          onPress={onChooseAnother}
+        />
+      }
+    >
+      <StatusMessage
+        illustration={
+          isProblem ? (
+            <HaloIcon icon={icon} tone="warning" variant="tinted" size={96} />
+          ) : (
+            <PulsingIcon icon={icon} size={96} />
+          )
+        }
+        title={title}
+        body={body}
+      />
+    </PairingLayout>
+  );
+}

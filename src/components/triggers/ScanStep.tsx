@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
+import { useServices } from '../../services/ServicesContext';
+import { useTheme } from '../../theme';
+import { describeProximity, getDeviceName } from '../../utils/triggers/discoveredDevices';
+import { Banner, Button, FadeInView, HaloIcon, ListGroup, ListRow, SectionHeader } from '../common';
+import { Footnote } from '../settings/Footnote';
+import { PairingLayout } from './PairingLayout';
+import { PulsingIcon } from './PulsingIcon';
+import { StatusMessage } from './StatusMessage';
+import { doesScanNeedLocation } from './useBluetoothStatus';
+import { useButtonScan } from './useButtonScan';
+
+const WAKE_UP_HINT =
+  'Keep it next to your phone. Most switch on when you hold them until they beep.';
+
+interface ScanStepProps {
+  onSelect: (device: DiscoveredDevice) => void;
+}
+
+interface DeviceListProps extends ScanStepProps {
+  devices: DiscoveredDevice[];
+  isScanning: boolean;
+}
+
+function DeviceList({ devices, isScanning, onSelect }: DeviceListProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <>
+      <Banner
+        isAnnounced
+        icon="bluetooth-searching"
+        title="Choose your button"
+        body={WAKE_UP_HINT}
+      />
+      <SectionHeader
+        title="Devices near you"
+        trailing={isScanning && <ActivityIndicator aria-label="Searching" color={colors.primary} />}
+      />
+      <ListGroup>
+        {devices.map(device => (
+          <FadeInView key={device.bleId}>
+            <ListRow
+              icon="bluetooth"
+              title={getDeviceName(device)}
+              subtitle={describeProximity(device)}
+              onPress={() => onSelect(device)}
+            />
+          </FadeInView>
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+export function SearchingMessage(): ReactElement {
+  return (
+    <StatusMessage
+      illustration={<PulsingIcon icon="bluetooth-searching" size={96} />}
+      title="Looking for your button"
+      body={WAKE_UP_HINT}
+    />
+  );
+}
+
+function NothingFoundMessage({ hasFailed }: { hasFailed: boolean }): ReactElement {
+  const { device } = useServices();
+  const advice = hasFailed
+    ? 'Turn Bluetooth off and on, then search again.'
+    : 'Check that it’s switched on, close by and not connected to another phone or app.';
+
+  return (
+    <StatusMessage
+      illustration={<HaloIcon icon="search-off" tone="warning" variant="tinted" size={96} />}
+      title={hasFailed ? 'The search didn’t work' : 'No buttons found'}
+      body={doesScanNeedLocation(device) ? `${advice} Location must be on too.` : advice}
+    />
+  );
+}
+
+export function ScanStep({ onSelect }: ScanStepProps): ReactElement {
+  const { status, devices, restartScan } = useButtonScan();
+  const isScanning = status === 'scanning';
+  const isEmpty = devices.length === 0;
+
+  return (
+    <PairingLayout
+      footer={
+        !isScanning && (
+          <Button
+            label="Search again"
+            icon="refresh"
+            variant={isEmpty ? 'primary' : 'secondary'}
+            onPress={restartScan}
+          />
+        )
+      }
+    >
+      {isEmpty && isScanning && <SearchingMessage />}
+      {isEmpty && !isScanning && <NothingFoundMessage hasFailed={status === 'failed'} />}
+      {!isEmpty && <DeviceList devices={devices} isScanning={isScanning} onSelect={onSelect} />}
+      <Footnote
+        icon="info-outline"
+        text="Key finders sold as “iTag” work. Camera remotes, AirTags, Tiles and Flic buttons don’t."
+      />
+    </PairingLayout>
+  );
+}

@@ -1,0 +1,81 @@
+import type { AlertReason } from '../../api/types';
+import {
+  describeTriggerOutcome,
+  getNotificationContent,
+  SIGNED_OUT_OUTCOME,
+  TRIGGER_NOTIFICATION_ID,
+  type NotificationContent,
+} from '../../utils/triggers/triggerNotifications';
+import {
+  selectHasDiscreetAlert,
+  selectIsDiscreet,
+  selectOpenAlerts,
+  selectVisibleAlerts,
+} from '../alerts/alertSelectors';
+import { getAlertPhase, getCancelDeadlineMs, type TrackedAlert } from '../alerts/TrackedAlert';
+import { triggerAlert } from '../alerts/triggerAlert';
+import type { AppStore, AppThunk, RootState, ThunkDependencies } from '../types';
+import { watchState } from '../watchState';
+import { externalAlertTriggered, selectExternalAlertIds } from './triggersSlice';
+
+interface OutcomeNotification extends NotificationContent {
+  cancelDeadlineMs: number | null;
+}
+
+/** Raises an alert for a user who isn't looking at the app. A notification reports its progress. */
+export function triggerExternalAlert(reason: AlertReason): AppThunk {
+  return async (dispatch, getState, { services }) => {
+    const id = services.device.createUuid();
+    dispatch(externalAlertTriggered(id));
+    const result = await dispatch(triggerAlert(reason, { id }));
+
+    const [newestAlert] = selectOpenAlerts(getState());
+    if (result === 'duplicate' && newestAlert) {
+      dispatch(externalAlertTriggered(newestAlert.id));
+    } else if (result === 'signed_out') {
+      await services.notifications.showNotification({
+        ...getNotificationContent(SIGNED_OUT_OUTCOME, selectIsDiscreet(getState(), reason)),
+        id: TRIGGER_NOTIFICATION_ID,
+        target: 'home',
+      });
+    }
+  };
+}
+
+export function selectLatestExternalAlert(state: RootState): TrackedAlert | undefined {
+  return selectVisibleAlerts(state).find(({ id }) => selectExternalAlertIds(state).includes(id));
+}
+
+function selectNotification(state: RootState): OutcomeNotification | null {
+  const alert = selectLatestExternalAlert(state);
+  if (!alert) {
+    return null;
+  }
+  const phase = getAlertPhase(alert);
+  // While the composer is due, `watchTelephony` reports that the alert isn't sent.
+  if (phase === 'offline_sms' && !alert.hasOpenedComposer) {
+    return null;
+  }
+  return {
+    ...getNotificationContent(describeTriggerOutcome(alert), selectHasDiscreetAlert(state)),
+    cancelDeadlineMs: phase === 'countdown' ? getCancelDeadlineMs(alert) : null,
+  };
+}
+
+/** Keeps one notification in step with the latest alert from `triggerExternalAlert`. */
+export function watchExternalAlerts(store: AppStore, { services }: ThunkDependencies): void {
+  watchState(store, selectNotification, notification => {
+    if (notification === null) {
+      void services.notifications.cancelNotification(TRIGGER_NOTIFICATION_ID);
+      return;
+    }
+    const { cancelDeadlineMs, ...content } = notification;
+    void services.notifications.showNotification({
+      ...content,
+      id: TRIGGER_NOTIFICATION_ID,
+      target: 'alert',
+      cancelAction:
+        cancelDeadlineMs === null ? undefined : { timeoutMs: cancelDeadlineMs - Date.now() },
+    });
+  });
+}
