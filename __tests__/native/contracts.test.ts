@@ -54,6 +54,14 @@ describe('Swift', () => {
 });
 
 describe('Objective-C++', () => {
+  it('registers each module class in package.json', () => {
+    const source = listIosFiles(/\.mm$/).map(readText).join('\n');
+
+    expect(new Set(Object.values(codegenConfig.ios.modulesProvider))).toEqual(
+      new Set(findCaptures(source, /@implementation (\w+)/g)),
+    );
+  });
+
   it.each(Object.entries(codegenConfig.ios.modulesProvider))(
     'implements the methods of %s in %s',
     (moduleName, className) => {

@@ -3,8 +3,7 @@ import Config from 'react-native-config';
 import type { AppServices } from './AppServices';
 import { createNativeAppStateService } from './appState/createNativeAppStateService';
 import { createNativeBackgroundTaskService } from './backgroundTask/createNativeBackgroundTaskService';
-import { createBluetoothService } from './bluetooth/createBluetoothService';
-import { createNativeBleClient } from './bluetooth/createNativeBleClient';
+import { createNativeBluetoothService } from './bluetooth/createNativeBluetoothService';
 import { createNativeDeviceService } from './device/createNativeDeviceService';
 import { createNativeExtensionService } from './extensions/createNativeExtensionService';
 import { createNativeHapticsService } from './haptics/createNativeHapticsService';
@@ -37,7 +36,7 @@ export function createNativeServices(): AppServices {
     appState,
     backgroundTask: createNativeBackgroundTaskService(permissions, appState),
     billing: null,
-    bluetooth: createBluetoothService(createNativeBleClient()),
+    bluetooth: createNativeBluetoothService(permissions),
     device: createNativeDeviceService(),
     extensions: createNativeExtensionService(),
     haptics: createNativeHapticsService(),

@@ -1,4 +1,4 @@
-import { BleManager, type Characteristic, type State } from 'react-native-ble-plx';
+import { BleManager, ScanMode, type Characteristic, type State } from 'react-native-ble-plx';
 import type { BleClient } from './BleClient';
 import type { AdapterState } from './BluetoothService';
 
@@ -43,8 +43,9 @@ export function createNativeBleClient(): BleClient {
     },
     scanForDevices: (onDevice, onError) => {
       // No service filter: many buttons do not advertise the service that reports presses.
+      // Android's default scan mode listens only in short bursts, and can miss a slow advertiser.
       getManager()
-        .startDeviceScan(null, null, (error, device) => {
+        .startDeviceScan(null, { scanMode: ScanMode.LowLatency }, (error, device) => {
           if (error) {
             onError(error);
           } else if (device && device.isConnectable !== false) {

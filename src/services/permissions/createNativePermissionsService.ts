@@ -15,7 +15,7 @@ import type { PermissionName, PermissionsService, PermissionStatus } from './Per
 
 const { ANDROID, IOS } = PERMISSIONS;
 const BACKGROUND_LOCATION_API_LEVEL = 29;
-const BLUETOOTH_PERMISSIONS_API_LEVEL = 31;
+export const BLUETOOTH_PERMISSIONS_API_LEVEL = 31;
 
 type RuntimePermissions = Record<
   'location' | 'backgroundLocation' | 'camera' | 'bluetooth',
