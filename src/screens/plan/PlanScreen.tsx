@@ -1,6 +1,41 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { Banner, ErrorState, LoadingState, Screen } from '../../components/common';
+import { PlanStoreView } from '../../components/plan/PlanStoreView';
+import { PlanSummary } from '../../components/plan/PlanSummary';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useServices } from '../../services/ServicesContext';
+import { selectEntitlement } from '../../store/entitlement/entitlementSlice';
+import { refreshEntitlement } from '../../store/entitlement/entitlementThunks';
+import { useAppSelector } from '../../store/hooks';
 
 export function PlanScreen(): ReactElement {
-  return <Screen title="Plan" />;
+  const { billing } = useServices();
+  const entitlement = useAppSelector(selectEntitlement);
+  const { errorMessage, retryRefresh } = useRefreshOnFocus(refreshEntitlement);
+
+  if (entitlement === null) {
+    return (
+      <Screen title="Plan">
+        {errorMessage === null ? (
+          <LoadingState label="Loading your plan" />
+        ) : (
+          <ErrorState body={errorMessage} onRetry={retryRefresh} />
+        )}
+      </Screen>
+    );
+  }
+  if (billing === null) {
+    return (
+      <Screen title="Plan">
+        <PlanSummary entitlement={entitlement} />
+        <Banner
+          tone="neutral"
+          icon="storefront"
+          title="Plans can’t be bought in the app yet"
+          body="To change your plan, ask whoever provides Holdfast for you. Email alerts are always free."
+        />
+      </Screen>
+    );
+  }
+  return <PlanStoreView billing={billing} entitlement={entitlement} />;
 }

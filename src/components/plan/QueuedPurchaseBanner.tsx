@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { refreshEntitlement } from '../../store/entitlement/entitlementThunks';
+import { useAppDispatch } from '../../store/hooks';
+import { Banner } from '../common';
+
+export function QueuedPurchaseBanner(): ReactElement {
+  const dispatch = useAppDispatch();
+  const retry = useAction(() => dispatch(refreshEntitlement()));
+
+  return (
+    <Banner
+      isAnnounced
+      tone="warning"
+      icon="hourglass-top"
+      title="Paid, but not active yet"
+      body="Your purchase is saved on this phone. The plan starts as soon as Holdfast can be reached, so don’t buy it again."
+      action={{
+        label: 'Retry now',
+        icon: 'refresh',
+        isLoading: retry.isRunning,
+        onPress: retry.run,
+      }}
+    />
+  );
+}
