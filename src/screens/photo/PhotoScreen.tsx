@@ -1,6 +1,54 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useState, type ReactElement } from 'react';
+import { Button, Screen } from '../../components/common';
+import { DraftPhoto } from '../../components/photo/DraftPhoto';
+import { IncludePhotoNotice } from '../../components/photo/IncludePhotoNotice';
+import { PhotoCamera } from '../../components/photo/PhotoCamera';
+import { SavedPhoto } from '../../components/photo/SavedPhoto';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  draftDiscarded,
+  photoCaptured,
+  selectPhoto,
+  selectPhotoDraft,
+} from '../../store/photo/photoSlice';
+import { refreshPhoto } from '../../store/photo/photoThunks';
 
 export function PhotoScreen(): ReactElement {
-  return <Screen title="Photo" />;
+  const dispatch = useAppDispatch();
+  const photo = useAppSelector(selectPhoto);
+  const draft = useAppSelector(selectPhotoDraft);
+  const [isReplacing, setIsReplacing] = useState(false);
+  useRefreshOnFocus(refreshPhoto);
+
+  function openCamera(): void {
+    setIsReplacing(true);
+    dispatch(draftDiscarded());
+  }
+
+  function showDraft(uri: string): void {
+    dispatch(photoCaptured({ uri, takenAtMs: Date.now() }));
+    setIsReplacing(false);
+  }
+
+  function renderContent(): ReactElement {
+    if (draft) {
+      return <DraftPhoto draft={draft} onRetake={openCamera} />;
+    }
+    if (photo && !isReplacing) {
+      return <SavedPhoto photo={photo} onReplace={openCamera} />;
+    }
+    return <PhotoCamera onCapture={showDraft} />;
+  }
+
+  const cancelButton = (
+    <Button label="Cancel" variant="link" onPress={() => setIsReplacing(false)} />
+  );
+
+  return (
+    <Screen title="Photo" headerAction={photo && isReplacing ? cancelButton : undefined}>
+      <IncludePhotoNotice />
+      {renderContent()}
+    </Screen>
+  );
 }

@@ -2,15 +2,18 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Photo } from '../../api/types';
 import { alertReceived } from '../alerts/alertsSlice';
 
-export type UploadState =
+type UploadState =
   | { status: 'idle' }
   | { status: 'uploading'; progress: number }
   | { status: 'failed'; errorMessage: string };
 
-/** A photo that the server doesn't have yet. */
-export interface PhotoDraft {
+export interface CapturedPhoto {
   uri: string;
   takenAtMs: number;
+}
+
+/** A photo that the server doesn't have yet. */
+export interface PhotoDraft extends CapturedPhoto {
   upload: UploadState;
 }
 
@@ -29,7 +32,7 @@ export const photoSlice = createSlice({
     photoReceived: (state, action: PayloadAction<Photo | null>) => {
       state.current = action.payload;
     },
-    photoCaptured: (state, action: PayloadAction<Omit<PhotoDraft, 'upload'>>) => {
+    photoCaptured: (state, action: PayloadAction<CapturedPhoto>) => {
       state.transient.draft = { ...action.payload, upload: { status: 'idle' } };
     },
     draftDiscarded: state => {

@@ -9,7 +9,7 @@ import {
   uploadProgressed,
   uploadStarted,
   uploadSucceeded,
-  type PhotoDraft,
+  type CapturedPhoto,
 } from './photoSlice';
 
 const COMPRESSION_ERROR_MESSAGE = 'This photo couldn’t be prepared. Take it again.';
@@ -26,7 +26,7 @@ export function refreshPhoto(): AppThunk {
 }
 
 /** Stores a failure with the draft instead of rejecting, since the upload outlives the screen. */
-export function uploadPhoto({ uri, takenAtMs }: PhotoDraft): AppThunk {
+export function uploadPhoto({ uri, takenAtMs }: CapturedPhoto): AppThunk {
   return async (dispatch, _getState, { apiClient, services }) => {
     await dispatch(requirePinWhileActive());
     dispatch(uploadStarted());

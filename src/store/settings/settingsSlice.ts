@@ -46,6 +46,7 @@ export const settingsSlice = createSlice({
     selectPendingUpdates: state => state.transient.pendingUpdates,
     selectIsAutodialOn: state => selectWithPendingUpdates(state)?.autodial ?? false,
     selectAreLiveUpdatesOn: state => selectWithPendingUpdates(state)?.liveUpdates ?? true,
+    selectIsPhotoIncluded: state => selectWithPendingUpdates(state)?.includePhoto ?? true,
   },
 });
 
@@ -57,4 +58,5 @@ export const {
   selectPendingUpdates,
   selectIsAutodialOn,
   selectAreLiveUpdatesOn,
+  selectIsPhotoIncluded,
 } = settingsSlice.selectors;

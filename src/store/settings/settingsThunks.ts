@@ -1,3 +1,4 @@
+import type { AxiosInstance } from 'axios';
 import { createUnreachableError } from '../../api/ApiError';
 import * as settingsApi from '../../api/settingsApi';
 import type { AlertSettingsUpdate } from '../../api/types';
@@ -14,8 +15,8 @@ import {
   updatesRolledBack,
 } from './settingsSlice';
 
-/** Concurrent updates could reach the server in the wrong order. */
-const enqueueUpdate = createSerialQueue();
+/** Concurrent updates could reach the server in the wrong order, so each client has a queue. */
+const updateQueues = new WeakMap<AxiosInstance, ReturnType<typeof createSerialQueue>>();
 
 export function refreshSettings(): AppThunk {
   return async (dispatch, getState, { apiClient }) => {
@@ -45,9 +46,11 @@ function sendUpdate(update: AlertSettingsUpdate): AppThunk {
 
 /** Applies `update` at once. If the server doesn't confirm it, rolls it back and rejects. */
 export function updateSettings(update: AlertSettingsUpdate): AppThunk {
-  return async dispatch => {
+  return async (dispatch, _getState, { apiClient }) => {
     await dispatch(requirePinWhileActive());
     dispatch(updateQueued(update));
+    const enqueueUpdate = updateQueues.get(apiClient) ?? createSerialQueue();
+    updateQueues.set(apiClient, enqueueUpdate);
     await enqueueUpdate(() => dispatch(sendUpdate(update)));
   };
 }

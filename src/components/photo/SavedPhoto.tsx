@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
+import type { Photo } from '../../api/types';
+import { useAction } from '../../hooks/useAction';
+import { useNow } from '../../hooks/useNow';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { removePhoto } from '../../store/photo/photoThunks';
+import { selectIsPhotoIncluded } from '../../store/settings/settingsSlice';
+import { spacing } from '../../theme';
+import { formatDayAndTime } from '../../utils/time';
+import { Banner, Button, ConfirmSheet } from '../common';
+import { AuthenticatedImage } from './AuthenticatedImage';
+import { photoFrameStyle } from './photoFrameStyle';
+
+interface SavedPhotoProps {
+  photo: Photo;
+  onReplace: () => void;
+}
+
+export function SavedPhoto({ photo, onReplace }: SavedPhotoProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const isIncluded = useAppSelector(selectIsPhotoIncluded);
+  const nowMs = useNow(60_000);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const removal = useAction(async () => {
+    setIsConfirming(false);
+    await dispatch(removePhoto(photo.id));
+    Toast.show({ type: 'success', text1: 'Photo removed' });
+  });
+
+  return (
+    <>
+      <AuthenticatedImage path={photo.url} aria-label="Your saved photo" style={photoFrameStyle} />
+      <Banner
+        isAnnounced
+        tone={isIncluded ? 'success' : 'neutral'}
+        title={isIncluded ? 'Goes with your next SOS' : 'Saved, but not included'}
+        body={`Taken ${formatDayAndTime(photo.takenAt, nowMs)}`}
+      />
+      <View style={styles.actions}>
+        <Button label="Take a new photo" icon="photo-camera" onPress={onReplace} />
+        <Button
+          label="Remove photo"
+          variant="dangerOutline"
+          isLoading={removal.isRunning}
+          onPress={() => setIsConfirming(true)}
+        />
+      </View>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Remove this photo?"
+        body="It will be deleted, and your next SOS will go without one."
+        confirmLabel="Remove"
+        confirmVariant="danger"
+        onConfirm={removal.run}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+});
