@@ -1,6 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { SignOutOthersRow } from '../../components/account/SignOutOthersRow';
+import { useSignOut } from '../../components/auth/useSignOut';
+import { Banner, ListGroup, ListRow, Screen, SectionHeader } from '../../components/common';
+import { selectIsDeletionPending } from '../../store/account/accountSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsTokenRevoked, selectUser } from '../../store/session/sessionSlice';
 
 export function AccountScreen(): ReactElement {
-  return <Screen title="Account" />;
+  const navigation = useNavigation();
+  const email = useAppSelector(selectUser)?.email ?? '';
+  const isTokenRevoked = useAppSelector(selectIsTokenRevoked);
+  const isDeletionPending = useAppSelector(selectIsDeletionPending);
+  const { requestSignOut, signOutPrompt, isSigningOut } = useSignOut();
+
+  return (
+    <Screen title="Account">
+      {isTokenRevoked && (
+        <Banner
+          tone="warning"
+          title="Sign in again"
+          body="Nothing can reach your contacts until you do."
+          onPress={() => navigation.navigate('Reauthenticate')}
+        />
+      )}
+      {isDeletionPending && (
+        <Banner
+          isAnnounced
+          tone="warning"
+          icon="auto-delete"
+          title="Your account will be deleted when your alert ends"
+          body="You stay signed in until then, so that you can end it."
+        />
+      )}
+      <SectionHeader title="Signed in as" />
+      <ListGroup>
+        <ListRow icon="alternate-email" title={email} />
+        <ListRow
+          icon="logout"
+          title={isSigningOut ? 'Signing out…' : 'Sign out'}
+          isDisabled={isSigningOut}
+          onPress={requestSignOut}
+        />
+      </ListGroup>
+      <SectionHeader title="Security" />
+      <ListGroup>
+        <ListRow
+          icon="key"
+          title="Change password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <SignOutOthersRow />
+      </ListGroup>
+      {!isDeletionPending && (
+        <>
+          <SectionHeader title="Your data" />
+          <ListGroup>
+            <ListRow
+              isDestructive
+              icon="delete-forever"
+              title="Delete account"
+              subtitle="With your contacts and history"
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </ListGroup>
+        </>
+      )}
+      {signOutPrompt}
+    </Screen>
+  );
 }

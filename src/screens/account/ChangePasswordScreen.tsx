@@ -1,6 +1,83 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { object } from 'yup';
+import { PasswordField } from '../../components/auth/PasswordField';
+import { AppText, Button, Screen } from '../../components/common';
+import { showFormError } from '../../hooks/showError';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { changePassword } from '../../store/account/accountThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/session/sessionSlice';
+import { currentPasswordSchema, newPasswordSchema } from '../../utils/fieldSchemas';
+
+const schema = object({ password: currentPasswordSchema, newPassword: newPasswordSchema });
 
 export function ChangePasswordScreen(): ReactElement {
-  return <Screen title="ChangePassword" />;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const email = useAppSelector(selectUser)?.email ?? '';
+  const form = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { password: '', newPassword: '' },
+  });
+  const { discardPrompt, leaveScreen } = useDiscardPrompt(form.formState.isDirty);
+
+  const submitForm = form.handleSubmit(async values => {
+    try {
+      await dispatch(changePassword(values));
+      Toast.show({ type: 'success', text1: 'Password changed' });
+      leaveScreen();
+    } catch (error) {
+      showFormError(error, form);
+    }
+  });
+
+  return (
+    <Screen
+      title="Change password"
+      footer={
+        <Button
+          label="Save password"
+          isLoading={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <AppText color="textSecondary">
+        This phone stays signed in. Your other devices will be signed out.
+      </AppText>
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Current password"
+        kind="current"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <PasswordField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        kind="new"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <Button
+        label="Forgot password?"
+        variant="link"
+        onPress={() => navigation.navigate('ResetPassword', { email })}
+        style={styles.link}
+      />
+      {discardPrompt}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+});
