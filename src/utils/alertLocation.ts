@@ -2,7 +2,7 @@ import type { LocationFix } from '../services/location/LocationService';
 import { convertToPhoneTimeMs, type TrackedAlert } from '../store/alerts/TrackedAlert';
 import type { IconLabel } from './labels';
 import { isFixApproximate } from './location';
-import { formatShortDuration } from './time';
+import { formatClockTime, formatShortDuration } from './time';
 
 export function formatAccuracy(accuracyM: number): string {
   return accuracyM < 1000 ? `${Math.ceil(accuracyM)} m` : `${Math.ceil(accuracyM / 1000)} km`;
@@ -34,13 +34,15 @@ export function describeSharedLocation(
   if (!location) {
     return { icon: 'location-off', label: 'Your contacts see “location unavailable”' };
   }
-  const age = formatShortDuration(
-    (nowMs - convertToPhoneTimeMs(alert, location.capturedAt)) / 1000,
-  );
+  const capturedAtMs = convertToPhoneTimeMs(alert, location.capturedAt);
+  const age = formatShortDuration((nowMs - capturedAtMs) / 1000);
   if (location.isApproximate) {
     return { icon: 'location-searching', label: `Your location is approximate · ${age} old` };
   }
   return isSharing
     ? { icon: 'share-location', label: `Sharing your location · updated ${age} ago` }
-    : { icon: 'location-on', label: `Location from ${age} ago · no live updates` };
+    : {
+        icon: 'location-on',
+        label: `Location as of ${formatClockTime(capturedAtMs)} · no live updates`,
+      };
 }

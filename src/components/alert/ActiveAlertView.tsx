@@ -38,7 +38,7 @@ export function ActiveAlertView({ alert, confirmed, footer }: ActiveAlertViewPro
       ) : (
         <RecipientList alert={confirmed} clockOffsetMs={alert.clockOffsetMs} />
       )}
-      <LocationStatus alert={alert} />
+      {confirmed.state !== 'failed' && <LocationStatus alert={alert} />}
       <OtherAlerts currentAlertId={alert.id} />
     </Screen>
   );

@@ -9,6 +9,11 @@ import { describePendingLocation } from '../../utils/alertLocation';
 import type { IconLabel } from '../../utils/labels';
 import { StatusLine } from './StatusLine';
 
+const NOBODY_REACHABLE_STATUS: IconLabel = {
+  icon: 'sms',
+  label: 'Holdfast can’t reach your contacts. You can text them next.',
+};
+
 function describeServerStatus(
   { confirmed, refusal }: TrackedAlert,
   isConnected: boolean,
@@ -24,14 +29,22 @@ function describeServerStatus(
     : { icon: 'cloud-off', label: 'No connection. We’ll open a text.' };
 }
 
-export function CountdownStatus({ alert }: { alert: TrackedAlert }): ReactElement {
+interface CountdownStatusProps {
+  alert: TrackedAlert;
+  isNobodyReachable: boolean;
+}
+
+export function CountdownStatus({ alert, isNobodyReachable }: CountdownStatusProps): ReactElement {
   const isConnected = useAppSelector(selectIsConnected);
   const fix = useAppSelector(selectLastFix);
   const canLocate = useAppSelector(state => selectPermissions(state).location === 'granted');
+  const serverStatus = isNobodyReachable
+    ? NOBODY_REACHABLE_STATUS
+    : describeServerStatus(alert, isConnected);
 
   return (
     <View accessible style={styles.panel}>
-      <StatusLine variant="body" color="onSolid" {...describeServerStatus(alert, isConnected)} />
+      <StatusLine variant="body" color="onSolid" {...serverStatus} />
       <StatusLine
         variant="body"
         color="onSolid"

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsPast } from '../../hooks/useIsPast';
 import { cancelAlert } from '../../store/alerts/endAlerts';
 import { getCancelDeadlineMs, type TrackedAlert } from '../../store/alerts/TrackedAlert';
-import { selectContacts } from '../../store/contacts/contactsSlice';
+import { selectAreContactsLoaded, selectContacts } from '../../store/contacts/contactsSlice';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { spacing, useTheme } from '../../theme';
@@ -23,6 +23,7 @@ export function CountdownView({ alert }: { alert: TrackedAlert }): ReactElement 
   const contacts = useAppSelector(selectContacts).filter(contact =>
     isContactReachable(contact, plan),
   );
+  const areContactsLoaded = useAppSelector(selectAreContactsLoaded);
   const isGuardOver = useIsPast(alert.triggeredAtMs + CANCEL_GUARD_MS);
 
   const sosTitle = isDiscreet ? 'Sending' : 'Sending SOS';
@@ -62,7 +63,10 @@ export function CountdownView({ alert }: { alert: TrackedAlert }): ReactElement 
         </View>
         <CountdownDial deadlineMs={getCancelDeadlineMs(alert)} />
       </View>
-      <CountdownStatus alert={alert} />
+      <CountdownStatus
+        alert={alert}
+        isNobodyReachable={areContactsLoaded && contacts.length === 0}
+      />
     </Screen>
   );
 }

@@ -60,7 +60,7 @@ export function EndedAlertView({ alert, confirmed }: EndedAlertViewProps): React
   const { isDiscreet } = useTheme();
   const isTest = alert.reason === 'test';
   const needsFollowUp = !isTest && hasEndedWithoutUser(alert);
-  const hasSummary = !isTest && !isDiscreet && confirmed.dispatchedAt !== null;
+  const hasSummary = !isTest && !needsFollowUp && !isDiscreet && confirmed.dispatchedAt !== null;
 
   return (
     <Screen

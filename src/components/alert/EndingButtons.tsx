@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { showError } from '../../hooks/showError';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { selectOpenAlerts } from '../../store/alerts/alertSelectors';
 import { endAlerts } from '../../store/alerts/endAlerts';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useTheme } from '../../theme';
 import { Button } from '../common';
 
+const STOP_LABEL = 'Stop, it was a false alarm';
+
 export function EndingButtons({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const dispatch = useAppDispatch();
   const { isDiscreet } = useTheme();
+  const hasLargeText = useHasLargeText();
   const isTestOnly = useAppSelector(state =>
     selectOpenAlerts(state).every(alert => alert.reason === 'test'),
   );
@@ -39,7 +43,8 @@ export function EndingButtons({ isDisabled }: { isDisabled: boolean }): ReactEle
         onPress={() => requestEnding('safe')}
       />
       <Button
-        label={isDiscreet ? 'Stop' : 'Stop, it was a false alarm'}
+        label={isDiscreet || hasLargeText ? 'Stop' : STOP_LABEL}
+        aria-label={STOP_LABEL}
         variant="ghost"
         isDisabled={isDisabled}
         onPress={() => requestEnding('stopped')}

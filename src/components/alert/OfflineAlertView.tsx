@@ -48,7 +48,7 @@ export function OfflineAlertView({ alert, footer }: OfflineAlertViewProps): Reac
           tone="warning"
           overline={refusal ? 'Holdfast can’t send it' : 'No connection'}
           title="Not sent yet"
-          subtitle="Press Send on the text we’ve written"
+          subtitle="Press Send in Messages"
           action={<HideScreenButton />}
         />
       }

@@ -80,7 +80,7 @@ export function HistoryList({
         <EmptyState
           icon="history"
           title="No alerts yet"
-          body="Each alert you send is kept here, with where you were and who it reached."
+          body="Your alerts are kept here, with their location and results."
         />
       }
       contentContainerStyle={[screenContentStyle, styles.content]}

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
 import { AppText, Card, IconTile, type IconName } from '../common';
+
+/** In points at the default text size. Two cards that don't fit side by side are stacked. */
+const MIN_CARD_WIDTH = 132;
 
 interface ToolCardProps {
   icon: IconName;
@@ -12,8 +15,14 @@ interface ToolCardProps {
 }
 
 export function ToolCard({ icon, tone, title, subtitle, onPress }: ToolCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
-    <Card tone={tone} onPress={onPress} style={styles.card}>
+    <Card
+      tone={tone}
+      onPress={onPress}
+      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+    >
       <IconTile icon={icon} tone={tone} variant="surface" />
       <View>
         <AppText variant="rowTitle">{title}</AppText>
@@ -26,5 +35,5 @@ export function ToolCard({ icon, tone, title, subtitle, onPress }: ToolCardProps
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.sm },
+  card: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
 });

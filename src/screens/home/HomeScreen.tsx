@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CheckInCard } from '../../components/checkIn/CheckInCard';
 import { Button, Screen } from '../../components/common';
 import { LastAlertCard } from '../../components/history/LastAlertCard';
@@ -8,18 +8,18 @@ import { HomeBanner } from '../../components/home/HomeBanner';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { SendModeButton } from '../../components/home/SendModeButton';
 import { SosButton } from '../../components/home/SosButton';
+import { RegionPrompt } from '../../components/settings/RegionPrompt';
 import { TimerCard } from '../../components/timer/TimerCard';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { selectHasNoContacts } from '../../store/contacts/contactsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 
-/** From this scale, a banner above the SOS button could push it off a small screen. */
-const LARGE_FONT_SCALE = 1.3;
-
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const hasNoContacts = useAppSelector(selectHasNoContacts);
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  // With large text, a banner above the SOS button could push it off a small screen.
+  const hasLargeText = useHasLargeText();
 
   return (
     <Screen contentStyle={styles.content}>
@@ -40,7 +40,8 @@ export function HomeScreen(): ReactElement {
         )}
       </View>
       {hasLargeText && <HomeBanner />}
-      <View style={[styles.tools, !hasLargeText && styles.toolRow]}>
+      <RegionPrompt />
+      <View style={styles.tools}>
         <CheckInCard />
         <TimerCard />
       </View>
@@ -53,6 +54,5 @@ const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs },
   sos: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   addContact: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
-  tools: { gap: spacing.md },
-  toolRow: { flexDirection: 'row' },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });
