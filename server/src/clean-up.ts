@@ -30,8 +30,12 @@ async function deleteFinishedRoutineEmails(db: Database): Promise<void> {
   await db
     .deleteFrom('routineEmails')
     .where('state', '!=', 'queued')
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('checkInEmails').whereRef('routineEmailId', '=', 'routineEmails.id'))),
+    .where(builder =>
+      builder.not(
+        builder.exists(
+          builder.selectFrom('checkInEmails').whereRef('routineEmailId', '=', 'routineEmails.id'),
+        ),
+      ),
     )
     .execute();
 }
@@ -41,8 +45,10 @@ async function deleteUnusedPhotos(db: Database): Promise<void> {
   await db
     .deleteFrom('photos')
     .where('isPending', '=', false)
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('alerts').whereRef('photoId', '=', 'photos.id'))),
+    .where(builder =>
+      builder.not(
+        builder.exists(builder.selectFrom('alerts').whereRef('photoId', '=', 'photos.id')),
+      ),
     )
     .execute();
 }

@@ -194,7 +194,7 @@ it('gives concurrent calls their own results', async () => {
 it.each([
   ['answered', [RECEIVE_INVITE, ANSWER, HANG_UP]],
   ['busy', [RECEIVE_INVITE, refuseCall('486 Busy Here')]],
-  ['timed-out', [RECEIVE_INVITE, pauseFor(60_000)]],
+  ['timed out', [RECEIVE_INVITE, pauseFor(60_000)]],
 ])('leaves no process or file after a call that was %s', async (_name, steps) => {
   const sipp = await startSipp(steps);
   const directory = await createTemporaryDirectory();

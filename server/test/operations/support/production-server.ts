@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
+import { pino } from 'pino';
 import supertest from 'supertest';
-import { expect, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import type { Alert } from '../../../src/alerts/response-schemas.js';
+import { createDatabase, createPool } from '../../../src/db/database.js';
+import { grantPlan } from '../../../src/entitlements/grant-plan.js';
 import { SmtpListener } from '../../support/smtp-listener.js';
 import { createTestDatabase } from '../../support/test-database.js';
 import { findFreePort, startProgram } from './programs.js';
@@ -12,8 +15,8 @@ const SERVER_DIRECTORY = path.join(import.meta.dirname, '../../..');
 type Settings = Record<string, string>;
 
 /** Runs an entry point with `settings` as its only configuration. */
-export function startEntry(entryPath: string, settings: Settings, args: string[] = []) {
-  return startProgram(process.execPath, ['--import', 'tsx', entryPath, ...args], {
+export function startEntry(entryPath: string, settings: Settings) {
+  return startProgram(process.execPath, ['--import', 'tsx', entryPath], {
     cwd: SERVER_DIRECTORY,
     env: { PATH: process.env.PATH, ...settings },
   });
@@ -46,19 +49,25 @@ export async function startProductionServer(deployment: Deployment, extraSetting
   return server;
 }
 
+async function grantMonthlyPlan({ settings }: Deployment, userId: string) {
+  const db = createDatabase(createPool(settings.DATABASE_URL, 1, pino({ level: 'silent' })));
+  await grantPlan(db, userId, 'monthly');
+  await db.destroy();
+}
+
 /** Signs up Maya Lindqvist on the monthly plan, with Sam Okafor as her only contact. */
 export async function signUpPaidUser(deployment: Deployment, contactFields: object) {
   const email = 'maya@example.com';
   const api = supertest.agent(deployment.url);
   const session = await api.post('/auth/signup').send({ email, password: 'correct horse battery' });
-  api.auth((session.body as { token: string }).token, { type: 'bearer' });
+  const { token, user } = session.body as { token: string; user: { id: string } };
+  api.auth(token, { type: 'bearer' });
   await api.patch('/me').send({ name: 'Maya Lindqvist' }).expect(200);
   await api
     .post('/contacts')
     .send({ name: 'Sam Okafor', ...contactFields })
     .expect(201);
-  const grant = startEntry('src/cli/grant-plan.ts', deployment.settings, [email, 'monthly']);
-  expect(await grant.exited).toMatchObject({ exitCode: 0 });
+  await grantMonthlyPlan(deployment, user.id);
 
   const alertId = randomUUID();
   const location = { lat: 51.5007, lng: -0.1246, accuracyM: 12 };

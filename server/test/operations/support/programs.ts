@@ -42,7 +42,6 @@ export function startProgram(command: string, args: string[], options?: SpawnOpt
   return {
     exited,
     stop,
-    stdin: child.stdin,
     getOutput: () => output,
     waitForOutput: (text: string) => vi.waitFor(() => expect(output).toContain(text), POLL_OPTIONS),
   };
