@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { mountApp, renderApp } from '../support/renderApp';
+import { triggerSos } from '../support/alerts';
+import { mountApp, pressButton, renderApp } from '../support/renderApp';
 import { restartApplication, startApplication } from '../support/startApplication';
 
 it('opens on Home for a signed-in user', async () => {
@@ -36,4 +37,13 @@ it('opens the target of a notification that was pressed before the screens mount
   await mountApp(app);
 
   expect(screen.getByRole('tab', { name: 'Contacts' })).toBeSelected();
+});
+
+it('hides an open sheet when an alert starts', async () => {
+  const app = await renderApp({ initialScreen: { name: 'Account' } });
+  await pressButton(/^Sign out$/);
+
+  await triggerSos(app, 'bluetooth');
+
+  expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
 });

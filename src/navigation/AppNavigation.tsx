@@ -4,6 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { PinGate } from '../components/pin/PinGate';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { screenRequestHandled, selectScreenRequest } from '../store/navigation/navigationSlice';
@@ -22,6 +23,7 @@ export function AppNavigation(): ReactElement {
 
   useEffect(() => {
     if (request && isReady && stage === 'main') {
+      Keyboard.dismiss();
       navigationRef.dispatch(CommonActions.navigate(request.name, request.params, { pop: true }));
       dispatch(screenRequestHandled());
     }

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -7,17 +8,19 @@ import { ConfirmSheet, ToastHost } from '../../../src/components/common';
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
-function InsetsProvider({ children }: { children: ReactNode }) {
-  return <SafeAreaInsetsContext value={INSETS}>{children}</SafeAreaInsetsContext>;
+function Providers({ children }: { children: ReactNode }) {
+  return (
+    <SafeAreaInsetsContext value={INSETS}>
+      <NavigationContainer>{children}</NavigationContainer>
+    </SafeAreaInsetsContext>
+  );
 }
-
-jest.useFakeTimers();
 
 describe('ConfirmSheet', () => {
   function renderSheet() {
     const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
     render(<ConfirmSheet isVisible title="Delete Dad?" confirmLabel="Delete" {...handlers} />, {
-      wrapper: InsetsProvider,
+      wrapper: Providers,
     });
     return handlers;
   }
@@ -41,7 +44,7 @@ describe('ConfirmSheet', () => {
 
 describe('ToastHost', () => {
   it('shows a toast as an alert', () => {
-    render(<ToastHost />, { wrapper: InsetsProvider });
+    render(<ToastHost />, { wrapper: Providers });
 
     act(() => Toast.show({ type: 'error', text1: 'Add a contact first' }));
 
@@ -49,7 +52,7 @@ describe('ToastHost', () => {
   });
 
   it('hides a dismissed toast from screen readers', () => {
-    render(<ToastHost />, { wrapper: InsetsProvider });
+    render(<ToastHost />, { wrapper: Providers });
     act(() => Toast.show({ type: 'success', text1: 'Saved' }));
 
     act(() => Toast.hide());

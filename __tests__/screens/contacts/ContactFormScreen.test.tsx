@@ -2,12 +2,9 @@ import { screen } from '@testing-library/react-native';
 import type { Contact } from '../../../src/api/types';
 import { DAD, mockContactRoutes, SAM } from '../../support/contacts';
 import { createContact, createUser } from '../../support/fixtures';
-import { ignoreListLibraryWarnings } from '../../support/ignoreListLibraryWarnings';
 import { listRequestBodies } from '../../support/mockApi';
 import { fillField, pressButton, pressControl, renderApp } from '../../support/renderApp';
 import type { StartOptions } from '../../support/startApplication';
-
-beforeAll(ignoreListLibraryWarnings);
 
 async function renderAddForm() {
   const app = await renderApp({

@@ -3,7 +3,6 @@ import { signedIn } from '../../../src/store/session/sessionSlice';
 import { listPostedAlerts } from '../../support/alerts';
 import { DAD, mockContactRoutes, PRIYA, SAM } from '../../support/contacts';
 import { createContact, createEntitlement, createSettings } from '../../support/fixtures';
-import { ignoreListLibraryWarnings } from '../../support/ignoreListLibraryWarnings';
 import {
   mountApp,
   openScreen,
@@ -12,8 +11,6 @@ import {
   renderApp,
 } from '../../support/renderApp';
 import { advanceTime, startApplication, type StartOptions } from '../../support/startApplication';
-
-beforeAll(ignoreListLibraryWarnings);
 
 const CONTACTS_TAB = { name: 'Tabs', params: { screen: 'Contacts' } } as const;
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,10 +24,12 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // A modal is drawn above every screen, so it would cover the countdown of a new alert.
+  const isScreenFocused = useIsFocused();
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       aria-label={title}
       transparent
       statusBarTranslucent
