@@ -77,7 +77,7 @@ export function describeTimerNotice(notice: TimerNotice | null): TimerMessage | 
     return {
       tone: 'warning',
       icon: 'warning',
-      title: 'Timer ran out first',
+      title: 'Cancelled too late',
       body: 'Your contacts were alerted before your cancel arrived. That alert is now stopped.',
     };
   }

@@ -1,7 +1,10 @@
-/** Settles with `operation`, or resolves after `timeoutMs`. The operation itself isn't cancelled. */
-export function waitWithTimeout(operation: Promise<void>, timeoutMs: number): Promise<void> {
+/** Settles with `operation`, or resolves with null after `timeoutMs` without cancelling it. */
+export function waitWithTimeout<Result>(
+  operation: Promise<Result>,
+  timeoutMs: number,
+): Promise<Result | null> {
   return new Promise((resolve, reject) => {
-    const timeout = setTimeout(resolve, timeoutMs);
+    const timeout = setTimeout(() => resolve(null), timeoutMs);
     void operation.then(resolve, reject).finally(() => clearTimeout(timeout));
   });
 }

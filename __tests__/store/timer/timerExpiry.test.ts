@@ -19,6 +19,19 @@ describe('at zero, online', () => {
     expect(app.services.telephony.composedMessages).toEqual([]);
   });
 
+  it('opens no composer when the server answers just before it fires', async () => {
+    const app = await startWithTimer();
+    await advanceTime(9.5 * MINUTE_MS);
+    const endsAt = '2027-01-15T21:10:00.000Z';
+    app.api
+      .onPut(TIMER_PATH_PATTERN)
+      .reply(200, createTimer({ id: app.timerId, endsAt, serverTime: endsAt }));
+
+    await advanceTime(0.5 * MINUTE_MS);
+
+    expect(app.services.telephony.composedMessages).toEqual([]);
+  });
+
   it('adopts an extension that another phone made just before', async () => {
     const app = await startWithTimer();
     await advanceTime(9.5 * MINUTE_MS);

@@ -6,6 +6,7 @@ import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { selectLastCheckIn } from '../../store/checkIns/checkInSelectors';
 import { selectCheckInRefusal } from '../../store/checkIns/checkInsSlice';
 import { checkIn } from '../../store/checkIns/checkInsThunks';
+import { selectIsConnected } from '../../store/device/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { radii, shadows, spacing, useTheme } from '../../theme';
 import { AppText, FadeInView, Gradient, Icon, Touchable, useAnnouncement } from '../common';
@@ -16,11 +17,14 @@ const RESULT_DURATION_MS = 8_000;
 const BUTTON_SIZE = 192;
 const COMPACT_BUTTON_SIZE = 152;
 const ICON_SIZE = 56;
+const SENDING_LABEL = { label: 'Sending', icon: 'send', tone: 'info' } as const;
 
 function CheckInResult({ sizeStyle }: { sizeStyle: ViewStyle }): ReactElement {
   const { colors } = useTheme();
   const lastCheckIn = useAppSelector(selectLastCheckIn);
-  const { label, icon, tone } = CHECK_IN_STATE_LABELS[lastCheckIn?.state ?? 'queued'];
+  const state = lastCheckIn?.state ?? 'queued';
+  const isSending = useAppSelector(selectIsConnected) && state === 'queued';
+  const { label, icon, tone } = isSending ? SENDING_LABEL : CHECK_IN_STATE_LABELS[state];
   useAnnouncement(`Check-in: ${label}`);
 
   return (

@@ -33,8 +33,8 @@ export function DueTimeBanner(): ReactElement | null {
       title={`Next due ${formatDayAndTime(dueAtMs, nowMs)}`}
       body={
         nowMs < windowOpensAtMs
-          ? `A check-in counts for it from ${formatClockTime(windowOpensAtMs)}.`
-          : 'You can check in for it now.'
+          ? `You can do it early, from ${formatClockTime(windowOpensAtMs)}.`
+          : 'You can do it now.'
       }
     />
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { CheckInSchedule, CheckInScheduleUpdate } from '../../api/types';
 import { useAction } from '../../hooks/useAction';
@@ -16,6 +17,7 @@ interface MissedAlertRowProps {
 /** Turning the alert on asks first, because a stray tap would lead to a false alarm. */
 export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProps): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const hasNoContacts = useAppSelector(selectHasNoCheckInContacts);
   const [isConfirming, setIsConfirming] = useState(false);
   const [graceMin, setGraceMin] = useState(schedule.graceMin);
@@ -32,6 +34,11 @@ export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProp
     }
   }
 
+  function openReminders(): void {
+    setIsConfirming(false);
+    navigation.navigate('Reminders');
+  }
+
   function enableAlert(): void {
     setIsConfirming(false);
     void saving.run({ missedAlertEnabled: true, remindersEnabled: true, graceMin });
@@ -43,7 +50,7 @@ export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProp
         icon="notification-important"
         iconTone="warning"
         title="Tell contacts if I miss one"
-        subtitle={`After ${formatGracePeriod(schedule.graceMin)} without a check-in`}
+        subtitle={`Once I’m ${formatGracePeriod(schedule.graceMin)} late`}
         value={schedule.missedAlertEnabled}
         isDisabled={saving.isRunning}
         onValueChange={handleChange}
@@ -59,7 +66,8 @@ export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProp
         <Banner
           icon="notifications"
           title={formatSchedule(schedule)}
-          body="Holdfast reminds you to check in."
+          body="Holdfast reminds you. Tap to change the times."
+          onPress={openReminders}
         />
         <GracePeriodPicker graceMin={graceMin} onChange={setGraceMin} />
       </ConfirmSheet>

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useIsJustMounted } from '../../hooks/useIsJustMounted';
+import { selectIsConnected } from '../../store/device/deviceSlice';
+import { useAppSelector } from '../../store/hooks';
 import type { TimerMessage } from '../../utils/timerMessages';
 import { Banner } from '../common';
 
@@ -7,7 +9,10 @@ import { Banner } from '../common';
 const WARNING_DELAY_MS = 1_000;
 
 export function UnconfirmedBanner({ message }: { message: TimerMessage }): ReactElement {
-  return useIsJustMounted(WARNING_DELAY_MS) ? (
+  const isRecent = useIsJustMounted(WARNING_DELAY_MS);
+  const isConnected = useAppSelector(selectIsConnected);
+
+  return isRecent && isConnected ? (
     <Banner
       tone="neutral"
       icon="sync"

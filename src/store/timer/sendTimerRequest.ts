@@ -6,7 +6,7 @@ import { refreshAlert } from '../alerts/syncAlerts';
 import { selectLocationInput } from '../location/selectLocationInput';
 import type { TimerRequest } from '../outbox/OutboxEntry';
 import type { AppThunk } from '../types';
-import { selectCancellingTimer, selectEndedTimerIds } from './timerSelectors';
+import { selectCancellingTimer, selectEndedTimerIds, selectRunningTimer } from './timerSelectors';
 import { lateCancelConfirmed, timerReceived } from './timerSlice';
 import type { ConfirmedTimer, TimerResponse } from './timerTransitions';
 
@@ -28,8 +28,9 @@ export function storeTimerResponse(response: TimerResponse): AppThunk {
 }
 
 function reportOutcome(request: TimerRequest, timer: Timer): AppThunk<void> {
-  return dispatch => {
-    if (timer.state === 'cancelled') {
+  return (dispatch, getState) => {
+    // Over a newer timer, this message would read as if that one were cancelled.
+    if (timer.state === 'cancelled' && !selectRunningTimer(getState())) {
       Toast.show({ type: 'success', text1: 'Timer cancelled', text2: 'Nothing was sent.' });
     } else if (timer.state === 'fired' && request.state === 'cancelled') {
       dispatch(lateCancelConfirmed(timer.id));

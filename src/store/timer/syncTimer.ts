@@ -21,16 +21,24 @@ function canActForTimer(timer: TrackedTimer, nowMs: number): boolean {
 
 /**
  * Posts the location, or only reads a timer that this phone can't act for. It bypasses the outbox,
- * because a failure leaves the timer as confirmed as it was.
+ * because a failure leaves the timer as confirmed as it was. Resolves with whether it succeeded.
  */
-export function syncTimer(): AppThunk {
+export function syncTimer(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const timer = selectRunningTimer(getState());
-    if (timer) {
-      const sync = canActForTimer(timer, Date.now())
-        ? sendTimerRequest(createTimerRequest(timer, 'running'))
-        : refreshTimer();
-      await dispatch(sync).catch(ignoreApiError);
+    if (!timer) {
+      return false;
+    }
+    try {
+      await dispatch(
+        canActForTimer(timer, Date.now())
+          ? sendTimerRequest(createTimerRequest(timer, 'running'))
+          : refreshTimer(),
+      );
+      return true;
+    } catch (error) {
+      ignoreApiError(error);
+      return false;
     }
   };
 }
@@ -41,8 +49,10 @@ export function syncTimer(): AppThunk {
  */
 export function expireTimer(deadlineMs: number): AppThunk {
   return async (dispatch, getState) => {
-    await waitWithTimeout(dispatch(syncTimer()), EXPIRY_SYNC_TIMEOUT_MS);
-
+    const hasAnswer = await waitWithTimeout(dispatch(syncTimer()), EXPIRY_SYNC_TIMEOUT_MS);
+    if (hasAnswer) {
+      return;
+    }
     const timer = selectRunningTimer(getState());
     if (timer && getTimerEndMs(timer) === deadlineMs && canActForTimer(timer, Date.now())) {
       const { id, note } = timer;

@@ -11,7 +11,7 @@ import { refreshTimer } from './timerThunks';
 import { watchTimerNotifications } from './watchTimerNotifications';
 
 const SYNC_INTERVAL_MS = 60_000;
-const OVERDUE_SYNC_INTERVAL_MS = 5_000;
+const OVERDUE_SYNC_INTERVAL_MS = 2_000;
 
 function selectCanSync(state: RootState): boolean {
   return selectHasValidSession(state) && selectRunningTimer(state)?.status === 'confirmed';
