@@ -1,7 +1,7 @@
 import type { AlertReason } from '../../api/types';
 import type { LocalNotification } from '../../services/notifications/NotificationsService';
 import { selectIsForeground } from '../device/deviceSlice';
-import { selectEmergencyNumber } from '../session/sessionSlice';
+import { selectEmergencyNumber } from '../region/selectEmergencyNumber';
 import { selectIsAutodialOn } from '../settings/settingsSlice';
 import type { AppStore, AppThunk, RootState, ThunkDependencies } from '../types';
 import { watchState } from '../watchState';
@@ -47,7 +47,8 @@ function openDueApp(alert: TrackedAlert): AppThunk {
 function createNotification(state: RootState, alert: TrackedAlert): LocalNotification {
   const base = { id: NOTIFICATION_ID, target: 'alert' } as const;
   if (selectIsDiscreet(state, alert.reason)) {
-    return { ...base, title: 'Holdfast', body: 'Tap to continue.', isSilent: true };
+    const body = isComposerDue(alert) ? 'Not confirmed. Tap to continue.' : 'Tap to continue.';
+    return { ...base, title: 'Holdfast', body, isSilent: true };
   }
   return isComposerDue(alert)
     ? { ...base, title: 'Your SOS isn’t sent yet', body: 'Tap to send it as a text.' }
