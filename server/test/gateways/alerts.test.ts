@@ -34,7 +34,8 @@ const SIP_SETTINGS = { SIP_FROM: '+442079460000', SIP_LOCAL_ADDRESS: '127.0.0.1'
 const PHONE = '+447700900123';
 
 /** Runs the production entry with both gateways. The trunk follows `callSteps`. */
-async function startWithGateways(callSteps: string[], extraSettings = {}) {
+async function startWithGateways(callSteps: string[]) {
+  const temporaryDirectory = await createTemporaryDirectory();
   const deployment = await createDeployment();
   const { sendUrl, carrierPort } = await startKannel(deployment.url);
   const sipp = await startSipp(callSteps);
@@ -43,9 +44,21 @@ async function startWithGateways(callSteps: string[], extraSettings = {}) {
     KANNEL_URL: sendUrl,
     ...SIP_SETTINGS,
     SIP_HOST: sipp.host,
-    ...extraSettings,
+    TMPDIR: temporaryDirectory,
   });
-  return { deployment, server, carrierPort, sipp };
+  return { deployment, server, carrierPort, sipp, temporaryDirectory };
+}
+
+async function startServerWithCallInProgress() {
+  const gateways = await startWithGateways([RECEIVE_INVITE, RING, ANSWER, RECEIVE_HANG_UP]);
+  const user = await signUpPaidUser(gateways.deployment, { phone: PHONE, useSms: false });
+  await user.sendAlert();
+  await expect.poll(gateways.sipp.audio.getUtteranceCount, POLL_OPTIONS).toBeGreaterThan(0);
+  return gateways;
+}
+
+function listProcessesUsing(directory: string) {
+  return spawnSync('pgrep', ['-f', directory], { encoding: 'utf8' }).stdout;
 }
 
 it('shows a paid user’s text and call as delivered', async () => {
@@ -157,19 +170,20 @@ it('sends the email while Kannel is down, and the text once it is back', async (
 });
 
 it('leaves no process or file when the server stops during a call', async () => {
-  const directory = await createTemporaryDirectory();
-  const { deployment, server, sipp } = await startWithGateways(
-    [RECEIVE_INVITE, RING, ANSWER, RECEIVE_HANG_UP],
-    { TMPDIR: directory },
-  );
-  const user = await signUpPaidUser(deployment, { phone: PHONE, useSms: false });
-  await user.sendAlert();
-  await expect.poll(sipp.audio.getUtteranceCount, POLL_OPTIONS).toBeGreaterThan(0);
+  const { server, temporaryDirectory } = await startServerWithCallInProgress();
 
   await server.stop('SIGTERM');
 
-  expect((await readdir(directory)).filter(name => name.startsWith('holdfast-call'))).toEqual([]);
-  await expect
-    .poll(() => spawnSync('pgrep', ['-f', directory], { encoding: 'utf8' }).stdout, POLL_OPTIONS)
-    .toBe('');
+  const fileNames = await readdir(temporaryDirectory);
+  expect(fileNames.filter(name => name.startsWith('holdfast-call'))).toEqual([]);
+  await expect.poll(() => listProcessesUsing(temporaryDirectory), POLL_OPTIONS).toBe('');
+});
+
+it('hangs up and leaves no process when the server is killed during a call', async () => {
+  const { server, sipp, temporaryDirectory } = await startServerWithCallInProgress();
+
+  await server.stop('SIGKILL');
+
+  await expect.poll(() => listProcessesUsing(temporaryDirectory), POLL_OPTIONS).toBe('');
+  expect(await sipp.exited).toMatchObject({ exitCode: 0 });
 });

@@ -87,6 +87,6 @@ it('refuses a SIP trunk when its programs are not installed', () => {
   const config = readConfig({ ...REQUIRED_SETTINGS, ...SIP_SETTINGS });
 
   expect(() => createConfiguredGateway(config)).toThrow(
-    new StartupError('SIP_HOST is set, but PATH lacks baresip, espeak-ng, sox'),
+    new StartupError('SIP_HOST is set, but PATH lacks baresip, espeak-ng, sox, setpriv'),
   );
 });

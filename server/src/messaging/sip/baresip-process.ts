@@ -4,8 +4,6 @@ import { createInterface } from 'node:readline';
 
 /** How long baresip may wait for the trunk to confirm a hang-up. */
 const HANG_UP_TIMEOUT_MS = 2000;
-/** baresip quits by itself after this long, in case this process is killed during the call. */
-const MAX_LIFETIME_SEC = 300;
 
 export type CallEvent =
   | { type: 'progress'; statusCode: number }
@@ -47,7 +45,8 @@ export function startBaresip(
   configDirectory: string,
   onEvent: (event: CallEvent) => void,
 ): BaresipProcess {
-  const child = spawn('baresip', ['-4', '-f', configDirectory, '-t', String(MAX_LIFETIME_SEC)], {
+  // setpriv has the kernel end baresip if this process is killed during the call.
+  const child = spawn('setpriv', ['--pdeathsig', 'TERM', 'baresip', '-4', '-f', configDirectory], {
     stdio: ['pipe', 'pipe', 'ignore'],
   });
   // A write fails only once baresip has exited, which `exited` reports.

@@ -9,7 +9,7 @@ import { runCall, type CallRecord, type CallTimeouts } from './run-call.js';
 import { runWithCleanup } from './run-with-cleanup.js';
 import { synthesizeSpeech } from './synthesize-speech.js';
 
-export const SIP_PROGRAMS = ['baresip', 'espeak-ng', 'sox'];
+export const SIP_PROGRAMS = ['baresip', 'espeak-ng', 'sox', 'setpriv'];
 export const DEFAULT_CALL_TIMEOUTS: CallTimeouts = {
   responseMs: 10_000,
   answerMs: 45_000,
