@@ -8,6 +8,7 @@ it.each([
   ['monthly', 'current', 'monthly', '2027-02-01T12:00:00Z'],
   ['annual', 'available', 'monthly', '2027-02-01T12:00:00Z'],
   ['pass', 'available', 'pass', '2027-01-17T12:00:00Z'],
+  ['pass', 'covered', 'pass', '2027-02-14T12:00:00Z'],
   ['pass', 'covered', 'annual', '2027-06-01T12:00:00Z'],
   ['monthly', 'available', 'annual', '2027-01-17T12:00:00Z'],
 ] as const)('%s is %s on the %s plan that ends at %s', (productId, expected, plan, expiresAt) => {

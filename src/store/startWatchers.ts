@@ -1,7 +1,9 @@
+import { watchAccountDeletion } from './account/watchAccountDeletion';
 import { watchAlerts } from './alerts/watchAlerts';
 import { watchTelephony } from './alerts/watchTelephony';
 import { watchCheckIns } from './checkIns/watchCheckIns';
 import { watchDevice } from './device/watchDevice';
+import { watchEntitlement } from './entitlement/watchEntitlement';
 import { watchLocation } from './location/watchLocation';
 import { watchOutbox } from './outbox/watchOutbox';
 import { watchPin } from './pin/watchPin';
@@ -26,7 +28,9 @@ export function startWatchers(store: AppStore, dependencies: ThunkDependencies):
   watchTimer(store, dependencies);
   watchCheckIns(store, dependencies);
   watchTriggers(store, dependencies);
-  watchRegion(store, dependencies);
+  watchRegion(store);
+  watchEntitlement(store);
+  watchAccountDeletion(store);
   watchLocation(store, dependencies);
   watchBackgroundWork(store, dependencies);
 }

@@ -7,6 +7,7 @@ import { selectIsConnected, selectIsForeground } from './device/deviceSlice';
 import { refreshEntitlement } from './entitlement/entitlementThunks';
 import { refreshHistory } from './history/historyThunks';
 import { flushOutbox } from './outbox/outboxThunks';
+import { refreshPhoto } from './photo/photoThunks';
 import { selectHasValidSession } from './session/sessionSlice';
 import { refreshUser } from './session/userThunks';
 import { refreshSettings } from './settings/settingsThunks';
@@ -27,6 +28,7 @@ const ALL_REFRESHES: CreateRefresh[] = [
   refreshCheckIns,
   refreshTriggerDevices,
   refreshHistory,
+  refreshPhoto,
 ];
 
 const REFRESHES_BY_TOPIC: Record<PushTopic, CreateRefresh[]> = {

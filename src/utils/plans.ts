@@ -1,11 +1,15 @@
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import type { Entitlement } from '../api/types';
 import type { Product, ProductId } from '../services/billing/BillingService';
 import { formatDate, formatDayAndTime } from './time';
 
 const MONTH_COUNT_BY_PRODUCT: Record<ProductId, number> = { annual: 12, monthly: 1, pass: 1 };
 
-/** `covered`: the current plan outlasts the product, so buying it would add nothing. */
+/** A purchase starts at once, so the rest of the current plan is lost. */
+const MIN_ADDED_DAY_COUNT = 14;
+
+/** `covered`: buying the product now would add little or nothing to the current plan. */
 export type ProductAvailability = 'available' | 'current' | 'covered';
 
 export function getProductAvailability(
@@ -20,7 +24,8 @@ export function getProductAvailability(
     return 'current';
   }
   const productExpiry = addMonths(nowMs, MONTH_COUNT_BY_PRODUCT[productId]);
-  return expiresAt !== null && productExpiry > new Date(expiresAt) ? 'available' : 'covered';
+  const addedDayCount = expiresAt === null ? 0 : differenceInDays(productExpiry, expiresAt);
+  return addedDayCount >= MIN_ADDED_DAY_COUNT ? 'available' : 'covered';
 }
 
 /** Compares the annual product with 12 monthly payments. Returns 0 if it saves nothing. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectEmergencyNumber } from '../../store/session/sessionSlice';
+import { selectEmergencyNumber } from '../../store/region/selectEmergencyNumber';
 import { useTheme } from '../../theme';
 import { Button } from '../common';
 import { useTelephony } from './useTelephony';

@@ -28,7 +28,7 @@ export function ProductCard({
   const isCovered = availability === 'covered';
   const rowProps = {
     title: PLAN_LABELS[id],
-    subtitle: isCovered ? 'Your plan covers this' : DESCRIPTIONS[id],
+    subtitle: isCovered ? 'Your plan covers this for now' : DESCRIPTIONS[id],
     trailing: <AppText variant="rowTitle">{displayPrice}</AppText>,
   };
 

@@ -1,6 +1,59 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { Button, ErrorState, FormTextField, LoadingState, Screen } from '../../components/common';
+import {
+  DiscreetModeSection,
+  EmergencyCallSection,
+  SendModeSection,
+  SharingSection,
+} from '../../components/settings/AlertSettingsSections';
+import { MessagePreview } from '../../components/settings/MessagePreview';
+import { useMessageForm } from '../../components/settings/useMessageForm';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settings/settingsSlice';
+import { refreshSettings } from '../../store/settings/settingsThunks';
+import { MAX_TEXT_LENGTH } from '../../utils/fieldSchemas';
 
 export function AlertSettingsScreen(): ReactElement {
-  return <Screen title="AlertSettings" />;
+  const settings = useAppSelector(selectSettings);
+  const { errorMessage, retryRefresh } = useRefreshOnFocus(refreshSettings);
+  const { control, message, hasChanges, isSaving, saveMessage } = useMessageForm();
+  const { discardPrompt } = useDiscardPrompt(hasChanges);
+
+  if (settings === null) {
+    return (
+      <Screen title="Alert settings">
+        {errorMessage === null ? (
+          <LoadingState label="Loading your settings" rowCount={5} />
+        ) : (
+          <ErrorState body={errorMessage} onRetry={retryRefresh} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Alert settings"
+      footer={
+        hasChanges && <Button label="Save message" isLoading={isSaving} onPress={saveMessage} />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="message"
+        label="Your message"
+        placeholder="Walking home, please call"
+        hint="Optional. It goes with every SOS."
+        multiline
+        characterLimit={MAX_TEXT_LENGTH}
+      />
+      <MessagePreview message={message} />
+      <SendModeSection settings={settings} />
+      <EmergencyCallSection settings={settings} />
+      <SharingSection settings={settings} />
+      <DiscreetModeSection />
+      {discardPrompt}
+    </Screen>
+  );
 }

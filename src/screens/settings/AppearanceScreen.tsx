@@ -1,6 +1,35 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { ListGroup, RadioRow, Screen } from '../../components/common';
+import { Footnote } from '../../components/settings/Footnote';
+import { THEME_LABELS } from '../../components/settings/themeLabels';
+import { ThemeThumbnail } from '../../components/settings/ThemeThumbnail';
+import { showError } from '../../hooks/showError';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectThemePreference } from '../../store/preferences/preferencesSlice';
+import { updatePreferences } from '../../store/settings/settingsThunks';
+import type { ThemePreference } from '../../theme';
+
+const THEMES: ThemePreference[] = ['system', 'light', 'dark'];
 
 export function AppearanceScreen(): ReactElement {
-  return <Screen title="Appearance" />;
+  const dispatch = useAppDispatch();
+  const selectedTheme = useAppSelector(selectThemePreference);
+
+  return (
+    <Screen title="Appearance">
+      <ListGroup role="radiogroup" aria-label="Theme">
+        {THEMES.map(theme => (
+          <RadioRow
+            key={theme}
+            leading={<ThemeThumbnail preference={theme} />}
+            title={THEME_LABELS[theme].label}
+            subtitle={THEME_LABELS[theme].description}
+            isSelected={theme === selectedTheme}
+            onPress={() => dispatch(updatePreferences({ theme })).catch(showError)}
+          />
+        ))}
+      </ListGroup>
+      <Footnote icon="format-size" text="Text size follows your phone’s display settings." />
+    </Screen>
+  );
 }

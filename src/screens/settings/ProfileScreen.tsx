@@ -1,6 +1,66 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { AppText, Avatar, Button, ListGroup, Screen } from '../../components/common';
+import { ProfileFields } from '../../components/onboarding/ProfileFields';
+import { Footnote } from '../../components/settings/Footnote';
+import { HomeCountryRow } from '../../components/settings/HomeCountryRow';
+import { showFormError } from '../../hooks/showError';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow';
+import { useProfileForm } from '../../hooks/useProfileForm';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectDisplayName } from '../../store/session/sessionSlice';
+import { updateUser } from '../../store/session/userThunks';
+import { spacing } from '../../theme';
 
 export function ProfileScreen(): ReactElement {
-  return <Screen title="Profile" />;
+  const dispatch = useAppDispatch();
+  const displayName = useAppSelector(selectDisplayName);
+  const isTallWindow = useIsTallWindow();
+  const form = useProfileForm();
+  const { discardPrompt, leaveScreen } = useDiscardPrompt(form.formState.isDirty);
+
+  const submitForm = form.handleSubmit(async values => {
+    try {
+      await dispatch(updateUser(values));
+      Toast.show({ type: 'success', text1: 'Profile saved' });
+      leaveScreen();
+    } catch (error) {
+      showFormError(error, form);
+    }
+  });
+
+  return (
+    <Screen
+      title="Profile"
+      footer={
+        <Button label="Save profile" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      }
+    >
+      <View style={styles.intro}>
+        {isTallWindow && <Avatar name={displayName} size={80} />}
+        <AppText color="textSecondary" align="center">
+          Every alert starts with your name, so contacts know at once who needs help.
+        </AppText>
+      </View>
+      <ProfileFields form={form} onSubmit={submitForm} />
+      <ListGroup style={styles.country}>
+        <HomeCountryRow />
+      </ListGroup>
+      <Footnote text="Phone numbers that you type without a country code belong to this country. It doesn’t change when you travel." />
+      {discardPrompt}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  intro: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: spacing.md,
+    maxWidth: 300,
+    marginBottom: spacing.sm,
+  },
+  country: { marginTop: spacing.sm },
+});

@@ -1,6 +1,46 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { ListGroup, Screen, SectionHeader } from '../../components/common';
+import { AboutApp } from '../../components/settings/AboutApp';
+import { ProfileCard } from '../../components/settings/ProfileCard';
+import {
+  AccountRow,
+  AlertSettingsRow,
+  AppearanceRow,
+  EmergencyNotesRow,
+  PhotoRow,
+  PlanRow,
+  ReadinessRow,
+  SafetyPinRow,
+  TriggersRow,
+} from '../../components/settings/SettingsRows';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { refreshPhoto } from '../../store/photo/photoThunks';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings" />;
+  useRefreshOnFocus(refreshPhoto);
+
+  return (
+    <Screen title="Settings">
+      <ProfileCard />
+      <SectionHeader title="Your SOS" />
+      <ListGroup>
+        <AlertSettingsRow />
+        <PhotoRow />
+        <TriggersRow />
+        <EmergencyNotesRow />
+      </ListGroup>
+      <SectionHeader title="Protection" />
+      <ListGroup>
+        <ReadinessRow />
+        <SafetyPinRow />
+      </ListGroup>
+      <SectionHeader title="General" />
+      <ListGroup>
+        <PlanRow />
+        <AppearanceRow />
+        <AccountRow />
+      </ListGroup>
+      <AboutApp />
+    </Screen>
+  );
 }

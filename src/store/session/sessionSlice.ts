@@ -1,8 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '../../api/types';
 
-const DEFAULT_EMERGENCY_NUMBER = '112';
-
 type AppStage = 'signedOut' | 'onboarding' | 'main';
 
 interface SessionState {
@@ -47,7 +45,6 @@ export const sessionSlice = createSlice({
     },
     /** The name that contacts see: the email address until the user gives a name. */
     selectDisplayName: state => state.user?.name ?? state.user?.email ?? '',
-    selectEmergencyNumber: state => state.user?.emergencyNumber ?? DEFAULT_EMERGENCY_NUMBER,
   },
 });
 
@@ -60,5 +57,4 @@ export const {
   selectHasValidSession,
   selectAppStage,
   selectDisplayName,
-  selectEmergencyNumber,
 } = sessionSlice.selectors;

@@ -1,4 +1,5 @@
 import { ApiError } from '../../api/ApiError';
+import { selectIsDeletionPending } from '../account/accountSelectors';
 import { selectOutboxEntries } from '../outbox/outboxSlice';
 import type { AppStore, RootState, ThunkDependencies } from '../types';
 import { watchState } from '../watchState';
@@ -8,7 +9,8 @@ const SIGN_IN_NOTIFICATION_ID = 'sign-in';
 
 /** Each further request that has to wait for a sign-in repeats the notification. */
 function selectBlockedRequestCount(state: RootState): number | null {
-  return selectIsTokenRevoked(state) ? selectOutboxEntries(state).length : null;
+  const needsSignIn = selectIsTokenRevoked(state) && !selectIsDeletionPending(state);
+  return needsSignIn ? selectOutboxEntries(state).length : null;
 }
 
 /** Detects a revoked token and asks the user to sign in again. */

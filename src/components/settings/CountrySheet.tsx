@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme';
+import { searchCountries } from '../../utils/countries';
+import { AppText, BottomSheet, RadioRow, TextField } from '../common';
+
+const MAX_RESULT_COUNT = 4;
+
+interface CountrySheetProps {
+  selectedCode: string | null;
+  onSelect: (countryCode: string) => void;
+  onClose: () => void;
+}
+
+/** Mount it only while it is open, so that each opening starts with an empty search. */
+export function CountrySheet({ selectedCode, onSelect, onClose }: CountrySheetProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const countries = searchCountries(query).slice(0, MAX_RESULT_COUNT);
+
+  return (
+    <BottomSheet isVisible title="Home country" onClose={onClose}>
+      <TextField
+        label="Search countries"
+        icon="search"
+        autoFocus
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <View role="radiogroup" aria-label="Countries" style={styles.results}>
+        {countries.map(({ code, name }) => (
+          <RadioRow
+            key={code}
+            title={name}
+            isSelected={code === selectedCode}
+            onPress={() => onSelect(code)}
+            style={styles.row}
+          />
+        ))}
+        {countries.length === 0 && (
+          <AppText color="textSecondary" align="center" style={styles.emptyText}>
+            {query.trim() === ''
+              ? 'Type the first few letters of your country.'
+              : 'No country matches. Try its name in English.'}
+          </AppText>
+        )}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A constant height keeps the search field still while the results change.
+  results: { minHeight: MAX_RESULT_COUNT * sizes.control },
+  row: { paddingHorizontal: spacing.xs },
+  emptyText: { marginVertical: 'auto' },
+});

@@ -1,0 +1,52 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { object } from 'yup';
+import { showFormError } from '../../hooks/showError';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectConfirmedSettings } from '../../store/settings/settingsSlice';
+import { updateSettings } from '../../store/settings/settingsThunks';
+import { textSchema } from '../../utils/fieldSchemas';
+import { cleanText } from '../../utils/typedText';
+
+const schema = object({ message: textSchema });
+
+interface MessageForm {
+  control: Control<{ message: string }>;
+  /** The typed text, as it would be saved. */
+  message: string;
+  hasChanges: boolean;
+  isSaving: boolean;
+  saveMessage: () => Promise<void>;
+}
+
+export function useMessageForm(): MessageForm {
+  const dispatch = useAppDispatch();
+  const savedMessage = useAppSelector(state => selectConfirmedSettings(state)?.message ?? '');
+  const form = useForm({
+    resolver: yupResolver(schema),
+    mode: 'onChange',
+    values: { message: savedMessage },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const message = cleanText(useWatch({ control: form.control, name: 'message' }));
+
+  const saveMessage = form.handleSubmit(async values => {
+    Keyboard.dismiss();
+    try {
+      await dispatch(updateSettings(values));
+      Toast.show({ type: 'success', text1: 'Message saved' });
+    } catch (error) {
+      showFormError(error, form);
+    }
+  });
+
+  return {
+    control: form.control,
+    message,
+    hasChanges: message !== savedMessage,
+    isSaving: form.formState.isSubmitting,
+    saveMessage,
+  };
+}
