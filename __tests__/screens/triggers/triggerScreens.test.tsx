@@ -47,7 +47,7 @@ describe('Triggers', () => {
     services.volume.setLevel(1);
 
     await pressControl('switch', /Earphone button/);
-    await advanceTime();
+    await advanceTime(500);
 
     expect(
       screen.getByText('The volume is too high to detect three presses of volume up.'),

@@ -52,7 +52,7 @@ describe('a press', () => {
     expect(app.services.notifications.listDisplayed()).toEqual([]);
   });
 
-  it('raises one alert when the contact bounces', async () => {
+  it('raises one alert when the switch bounces', async () => {
     const app = await startWithButton();
 
     await pressFakeButton(app);
@@ -191,6 +191,17 @@ describe('a disconnection', () => {
     expect(selectPairedButtons(app.store.getState())).toMatchObject([
       { lastSeenAtMs: Date.parse('2027-01-15T21:10:02Z') },
     ]);
+  });
+
+  it('ends although the first service discovery is incomplete', async () => {
+    const app = await startWithButton();
+    await setButtonInRange(app, false);
+    jest.spyOn(app.services.bleClient, 'discoverCharacteristics').mockResolvedValueOnce([]);
+
+    await setButtonInRange(app, true);
+    await advanceTime(6_000);
+
+    expect(selectPairedButtons(app.store.getState())).toMatchObject([{ connection: 'connected' }]);
   });
 
   it('follows from Bluetooth being switched off', async () => {

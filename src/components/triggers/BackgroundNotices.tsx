@@ -23,7 +23,7 @@ const WARNINGS: PermissionWarning[] = [
     name: 'unrestrictedBattery',
     icon: 'battery-saver',
     title: 'Battery optimisation is on',
-    body: 'Android may stop this trigger while your phone is locked.',
+    body: 'Android may stop this trigger in the background.',
   },
 ];
 
@@ -39,7 +39,7 @@ export function BackgroundNotices(): ReactElement {
         <Banner
           key={name}
           tone="warning"
-          onPress={() => void dispatch(enablePermission(name))}
+          onPress={() => dispatch(enablePermission(name))}
           {...content}
         />
       ))}

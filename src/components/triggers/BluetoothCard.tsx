@@ -32,7 +32,7 @@ export function BluetoothCard({ onTest }: { onTest: () => void }): ReactElement 
 
   if (buttons.length === 0) {
     return (
-      <TriggerCard actions={[{ label: 'Pair a button', icon: 'add', onPress: openPairing }]}>
+      <TriggerCard action={{ label: 'Pair a button', icon: 'add', onPress: openPairing }}>
         <ListRow
           icon="bluetooth"
           title="Bluetooth button"
@@ -45,16 +45,12 @@ export function BluetoothCard({ onTest }: { onTest: () => void }): ReactElement 
   return (
     <TriggerCard
       notice={<BluetoothNotice />}
-      actions={[
-        {
-          label: 'Test',
-          'aria-label': 'Test the Bluetooth button',
-          icon: 'touch-app',
-          isDisabled: connectedButtons.length === 0,
-          onPress: onTest,
-        },
-        { label: 'Pair another', icon: 'add', onPress: openPairing },
-      ]}
+      testAction={{
+        'aria-label': 'Test the Bluetooth button',
+        isDisabled: connectedButtons.length === 0,
+        onPress: onTest,
+      }}
+      action={{ label: 'Pair another', icon: 'add', onPress: openPairing }}
     >
       {buttons.map(button => (
         <ButtonRow key={button.id} button={button} />

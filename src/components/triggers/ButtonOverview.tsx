@@ -23,6 +23,7 @@ export function ButtonOverview({ button }: { button: PairedButton }): ReactEleme
   const { colors } = useTheme();
   const nowMs = useNow(30_000);
   const { name, batteryPercent, isDisconnected } = button;
+  const lastSeen = formatLastSeen(button, nowMs);
   const status = getButtonStatus(button);
 
   useAnnouncement(status.label);
@@ -43,9 +44,9 @@ export function ButtonOverview({ button }: { button: PairedButton }): ReactEleme
       <View style={[styles.readings, { borderColor: colors.border }]}>
         <Reading
           label="Battery"
-          value={batteryPercent === null ? 'unknown' : `${batteryPercent}%`}
+          value={batteryPercent === null ? 'Unknown' : `${batteryPercent}%`}
         />
-        <Reading label="Last seen" value={formatLastSeen(button, nowMs)} />
+        <Reading label="Last seen" value={lastSeen.charAt(0).toUpperCase() + lastSeen.slice(1)} />
       </View>
     </Card>
   );

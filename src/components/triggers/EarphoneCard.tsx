@@ -13,19 +13,12 @@ export function EarphoneCard({ onTest }: { onTest: () => void }): ReactElement {
   return (
     <TriggerCard
       notice={isOn && <VolumeNotice />}
-      actions={[
-        {
-          label: 'Test',
-          'aria-label': 'Test the earphone button',
-          icon: 'touch-app',
-          onPress: onTest,
-        },
-        {
-          label: 'How it works',
-          icon: 'help-outline',
-          onPress: () => navigation.navigate('TriggerGuide', { trigger: 'earphone' }),
-        },
-      ]}
+      testAction={{ 'aria-label': 'Test the earphone button', onPress: onTest }}
+      action={{
+        label: 'How it works',
+        icon: 'help-outline',
+        onPress: () => navigation.navigate('TriggerGuide', { trigger: 'earphone' }),
+      }}
     >
       <EarphoneSwitchRow />
     </TriggerCard>

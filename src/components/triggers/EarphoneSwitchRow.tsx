@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsEarphoneOn } from '../../store/triggers/triggersSlice';
@@ -11,11 +12,12 @@ export function EarphoneSwitchRow(): ReactElement {
   const dispatch = useAppDispatch();
   const isOn = useAppSelector(selectIsEarphoneOn);
   const { icon, title, summary } = getTriggerGuide('earphone', useServices().device);
+  const hasLargeText = useHasLargeText();
   const toggle = useAction((value: boolean) => dispatch(setEarphoneTrigger(value)));
 
   return (
     <SwitchRow
-      icon={icon}
+      icon={hasLargeText ? undefined : icon}
       title={title}
       subtitle={summary}
       value={isOn}

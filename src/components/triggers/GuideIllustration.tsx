@@ -37,21 +37,12 @@ function AppIconColumn(): ReactElement {
   );
 }
 
-function SendSosLabel(): ReactElement {
-  return (
-    <AppText variant="chip" color="onSolid" allowFontScaling={false}>
-      Send SOS
-    </AppText>
-  );
-}
-
 function WidgetDrawing(): ReactElement {
   return (
     <View style={styles.row}>
       <AppIconColumn />
       <Gradient name="sos" style={styles.widget}>
-        <Logo size={40} variant="onSolid" />
-        <SendSosLabel />
+        <Logo size={52} variant="onSolid" />
       </Gradient>
       <AppIconColumn />
     </View>
@@ -63,10 +54,12 @@ function MessagesDrawing(): ReactElement {
     <View style={styles.chat}>
       <View style={styles.bubble} />
       <View style={[styles.bubble, styles.reply]} />
-      <Gradient name="sos" style={styles.chatButton}>
-        <Logo size={18} variant="onSolid" />
-        <SendSosLabel />
-      </Gradient>
+      <View style={styles.row}>
+        <Gradient name="sos" style={styles.chatAppIcon}>
+          <Logo size={22} variant="onSolid" />
+        </Gradient>
+        <View style={styles.chatInput} />
+      </View>
     </View>
   );
 }
@@ -84,7 +77,7 @@ function EarphoneDrawing(): ReactElement {
   );
 }
 
-/** Decoration: the steps below it say the same in words. */
+/** Decoration only. It omits the "Send SOS" label, so that nobody takes it for the real control. */
 export function GuideIllustration({ trigger, phrase }: GuideIllustrationProps): ReactElement {
   return (
     <Gradient aria-hidden name="brand" direction="diagonal" style={styles.frame}>
@@ -112,16 +105,17 @@ const styles = StyleSheet.create({
   bar: { width: 5, borderRadius: radii.pill },
   appIconColumn: { gap: spacing.md },
   appIcon: { ...TRANSLUCENT, width: 44, height: 44, borderRadius: radii.control },
-  widget: { ...CENTERED, width: 100, height: 100, gap: spacing.sm, borderRadius: radii.sheet },
+  widget: { ...CENTERED, width: 100, height: 100, borderRadius: radii.sheet },
   chat: { width: 200, gap: spacing.sm },
   bubble: { ...TRANSLUCENT, width: 128, height: 24, borderRadius: radii.pill },
   reply: { width: 88, alignSelf: 'flex-end' },
-  chatButton: {
-    ...CENTERED,
-    flexDirection: 'row',
-    height: 36,
-    gap: spacing.sm,
+  chatAppIcon: { ...CENTERED, width: 40, height: 40, borderRadius: radii.pill },
+  chatInput: {
+    flex: 1,
+    height: 32,
     borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: overlayColors.light,
   },
   volumeKey: { ...CENTERED, ...TRANSLUCENT, width: 44, height: 44, borderRadius: radii.pill },
 });

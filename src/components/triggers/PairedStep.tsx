@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { Button, HaloIcon } from '../common';
 import { BackgroundNotices } from './BackgroundNotices';
 import { PairingLayout } from './PairingLayout';
@@ -9,6 +10,7 @@ import { useTriggerTest } from './useTriggerTest';
 
 export function PairedStep({ name }: { name: string }): ReactElement {
   const closeScreen = useCloseScreen();
+  const iconSize = useIsTallWindow() ? 96 : 48;
   const { startTest, testSheet } = useTriggerTest();
 
   return (
@@ -25,7 +27,7 @@ export function PairedStep({ name }: { name: string }): ReactElement {
       }
     >
       <StatusMessage
-        illustration={<HaloIcon icon="check" tone="success" size={96} />}
+        illustration={<HaloIcon icon="check" tone="success" size={iconSize} />}
         title={`${name} is paired`}
         body="From now on, one press sends an SOS, even while your phone is locked."
       />

@@ -24,7 +24,7 @@ function getPairingMessage(status: PairingStatus, name: string): PairingMessage 
     connected: {
       icon: 'touch-app',
       title: 'Press the button once',
-      body: `This checks that Holdfast can hear ${name}. It won’t send an SOS.`,
+      body: `This won’t send an SOS. It checks that Holdfast can hear ${name}.`,
     },
     saving: {
       icon: 'bluetooth-connected',
@@ -40,7 +40,7 @@ function getPairingMessage(status: PairingStatus, name: string): PairingMessage 
     unsupported: {
       icon: 'block',
       title: 'This device won’t work',
-      body: `${name} doesn’t pass its presses to Holdfast. Camera remotes, keyboards and earphones can’t. Try a key finder sold as “iTag”.`,
+      body: 'Holdfast can’t hear its presses, as with all camera remotes and keyboards. Try a key finder sold as “iTag”.',
       isProblem: true,
     },
     saveFailed: {

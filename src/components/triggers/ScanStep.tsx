@@ -103,7 +103,7 @@ export function ScanStep({ onSelect }: ScanStepProps): ReactElement {
       {!isEmpty && <DeviceList devices={devices} isScanning={isScanning} onSelect={onSelect} />}
       <Footnote
         icon="info-outline"
-        text="Key finders sold as “iTag” work. Camera remotes, AirTags, Tiles and Flic buttons don’t."
+        text="Most key finders sold as “iTag” work. Camera remotes, AirTags, Tiles and Flic buttons don’t."
       />
     </PairingLayout>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useNow } from '../../hooks/useNow';
 import { useAppDispatch } from '../../store/hooks';
 import { finishTriggerTest, TEST_DURATION_MS } from '../../store/triggers/testMode';
@@ -49,6 +50,7 @@ function TestCountdown({ endsAtMs }: { endsAtMs: number }): ReactElement {
 export function TestSheet({ test }: { test: TriggerTest }): ReactElement {
   const dispatch = useAppDispatch();
   const { trigger, detectionCount, endsAtMs } = test;
+  const iconSize = useIsTallWindow() ? 72 : 44;
   const prompt = PROMPTS[trigger];
   const isDetected = detectionCount > 0;
   const result = `Detected ${detectionCount === 1 ? 'once' : `${detectionCount} times`}.`;
@@ -60,9 +62,9 @@ export function TestSheet({ test }: { test: TriggerTest }): ReactElement {
     <BottomSheet isVisible title="Test mode" onClose={finishTest}>
       <FadeInView key={detectionCount} style={styles.result}>
         {isDetected ? (
-          <HaloIcon icon="check" tone="success" size={72} />
+          <HaloIcon icon="check" tone="success" size={iconSize} />
         ) : (
-          <PulsingIcon icon={prompt.icon} size={72} />
+          <PulsingIcon icon={prompt.icon} size={iconSize} />
         )}
         <View>
           <AppText variant="heading" align="center">
@@ -81,6 +83,6 @@ export function TestSheet({ test }: { test: TriggerTest }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  result: { gap: spacing.lg, paddingVertical: spacing.md },
+  result: { gap: spacing.md, paddingVertical: spacing.sm },
   countdown: { gap: spacing.sm, paddingVertical: spacing.md },
 });

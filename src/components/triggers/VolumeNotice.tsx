@@ -5,6 +5,9 @@ import { useAppSelector } from '../../store/hooks';
 import { getUndetectableKey } from '../../utils/triggers/triplePress';
 import { Banner } from '../common';
 
+/** iOS can report a level of 0 until the subscription has activated the audio session. */
+const LEVEL_READ_DELAY_MS = 500;
+
 const NOTICES = {
   up: {
     icon: 'volume-up',
@@ -27,8 +30,13 @@ function useVolumeLevel(): number | null {
   useEffect(() => {
     if (isForeground) {
       const unsubscribe = volume.onLevelChange(setLevel);
-      void volume.getLevel().then(setLevel);
-      return unsubscribe;
+      const timeout = setTimeout(() => {
+        void volume.getLevel().then(setLevel);
+      }, LEVEL_READ_DELAY_MS);
+      return () => {
+        clearTimeout(timeout);
+        unsubscribe();
+      };
     }
   }, [isForeground, volume]);
 

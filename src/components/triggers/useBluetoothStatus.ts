@@ -69,7 +69,12 @@ function usePermissionProblem(isRequestable: boolean): BluetoothProblem {
       tone: 'info',
       title: 'Let Holdfast find your button',
       body: `Allow ${label} when your phone asks. A button can’t send an SOS without it.`,
-      action: { label: 'Continue', onPress: () => void requestAccess() },
+      action: {
+        label: 'Continue',
+        onPress: () => {
+          void requestAccess();
+        },
+      },
     };
   }
   return {
@@ -77,7 +82,12 @@ function usePermissionProblem(isRequestable: boolean): BluetoothProblem {
     tone: 'warning',
     title: 'Holdfast can’t use Bluetooth',
     body: `Allow ${label} for Holdfast in Settings. A button can’t send an SOS without it.`,
-    action: { label: 'Open Settings', onPress: () => void permissions.openSettings('bluetooth') },
+    action: {
+      label: 'Open Settings',
+      onPress: () => {
+        void permissions.openSettings('bluetooth');
+      },
+    },
   };
 }
 

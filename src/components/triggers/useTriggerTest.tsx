@@ -23,7 +23,14 @@ export function useTriggerTest(): TriggerTestControls {
   const isFocused = useIsFocused();
   const test = useAppSelector(selectTriggerTest);
 
-  useFocusEffect(useCallback(() => () => void dispatch(testEnded()), [dispatch]));
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        dispatch(testEnded());
+      },
+      [dispatch],
+    ),
+  );
 
   const { run: startTest } = useAction(async (trigger: TestableTrigger) => {
     await dispatch(startTriggerTest(trigger));

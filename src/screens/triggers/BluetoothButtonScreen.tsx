@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { Button, EmptyState, Screen } from '../../components/common';
+import { Button, EmptyState, FormTextField, Screen } from '../../components/common';
 import { BackgroundNotices } from '../../components/triggers/BackgroundNotices';
 import { BluetoothNotice } from '../../components/triggers/BluetoothNotice';
-import { ButtonNameForm } from '../../components/triggers/ButtonNameForm';
 import { ButtonOverview } from '../../components/triggers/ButtonOverview';
 import { ButtonProblemBanner } from '../../components/triggers/ButtonProblemBanner';
 import { LimitList } from '../../components/triggers/LimitList';
 import { SendBlockerBanner } from '../../components/triggers/SendBlockerBanner';
+import { useButtonNameForm } from '../../components/triggers/useButtonNameForm';
 import { useButtonRemoval } from '../../components/triggers/useButtonRemoval';
 import { useTriggerTest } from '../../components/triggers/useTriggerTest';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
@@ -27,23 +28,37 @@ function ButtonDetails({ button }: { button: PairedButton }): ReactElement {
     consequence: 'Pressing it will no longer send an SOS.',
     onRemoved: useCloseScreen(),
   });
+  const { control, isDirty, isSaving, saveName } = useButtonNameForm(button);
+  const { discardPrompt } = useDiscardPrompt(isDirty && !isRemoving);
 
   return (
     <Screen
       title={TITLE}
       footer={
-        <Button
-          label="Test without sending"
-          isDisabled={button.connection !== 'connected'}
-          onPress={() => startTest('bluetooth')}
-        />
+        isDirty ? (
+          <Button label="Save name" isLoading={isSaving} onPress={saveName} />
+        ) : (
+          <Button
+            label="Test without sending"
+            isDisabled={button.connection !== 'connected'}
+            onPress={() => startTest('bluetooth')}
+          />
+        )
       }
     >
       <ButtonOverview button={button} />
       <SendBlockerBanner />
       <BluetoothNotice fallback={<ButtonProblemBanner button={button} />} />
       <BackgroundNotices />
-      <ButtonNameForm button={button} isRemoving={isRemoving} />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        icon="edit"
+        autoComplete="off"
+        enterKeyHint="done"
+        onSubmitEditing={saveName}
+      />
       <LimitList limits={listButtonLimits(platform)} />
       <Button
         label="Remove button"
@@ -51,6 +66,7 @@ function ButtonDetails({ button }: { button: PairedButton }): ReactElement {
         isLoading={isRemoving}
         onPress={requestRemoval}
       />
+      {discardPrompt}
       {removalPrompt}
       {testSheet}
     </Screen>

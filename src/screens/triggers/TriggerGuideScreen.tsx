@@ -15,7 +15,10 @@ import { getTriggerGuide } from '../../utils/triggers/guides';
 
 export function TriggerGuideScreen({ route }: ScreenProps<'TriggerGuide'>): ReactElement {
   const { trigger } = route.params;
-  const { title, phrase, methods, limits } = getTriggerGuide(trigger, useServices().device);
+  const { title, phrase, methods, limits, isForegroundOnly } = getTriggerGuide(
+    trigger,
+    useServices().device,
+  );
   const { startTest, testSheet } = useTriggerTest();
   const isEarphone = trigger === 'earphone';
 
@@ -28,15 +31,14 @@ export function TriggerGuideScreen({ route }: ScreenProps<'TriggerGuide'>): Reac
     >
       <GuideIllustration trigger={trigger} phrase={phrase} />
       <SendBlockerBanner />
-      {isEarphone ? (
+      {!isForegroundOnly && <BackgroundNotices />}
+      {isEarphone && (
         <>
           <ListGroup>
             <EarphoneSwitchRow />
           </ListGroup>
           <VolumeNotice />
         </>
-      ) : (
-        <BackgroundNotices />
       )}
       {methods.map(method => (
         <MethodCard key={method.title} method={method} />

@@ -1,5 +1,6 @@
 import { ignoreApiError } from '../../api/ApiError';
 import * as triggerDevicesApi from '../../api/triggerDevicesApi';
+import type { ButtonEvent } from '../../services/bluetooth/BluetoothService';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import { selectHasValidSession } from '../session/sessionSlice';
 import type { AppStore, AppThunk, RootState } from '../types';
@@ -16,6 +17,9 @@ import {
 /** The service reports nothing about a button that is out of range from the start. */
 const FIRST_CONNECTION_TIMEOUT_MS = 20_000;
 
+/** A paired button has worked before, so `unsupported` means an incomplete service discovery. */
+const DISCOVERY_RETRY_DELAY_MS = 5_000;
+
 const REPORT_INTERVAL_MS = 60 * 60 * 1000;
 
 /** The battery level is read just after connecting, and the report should carry it. */
@@ -23,18 +27,30 @@ const BATTERY_READ_DELAY_MS = 2_000;
 
 function listenToButton({ id, bleId }: PairedButton): AppThunk<Unsubscribe> {
   return (dispatch, _getState, { services }) => {
+    let retryTimeout: ReturnType<typeof setTimeout> | undefined;
     const connectionTimeout = setTimeout(
-      () => dispatch(handleButtonEvent(id, { type: 'disconnected' })),
+      () => handleEvent({ type: 'disconnected' }),
       FIRST_CONNECTION_TIMEOUT_MS,
     );
-    const disconnectButton = services.bluetooth.connectButton(bleId, event => {
+    let disconnectButton = services.bluetooth.connectButton(bleId, handleEvent);
+
+    function reconnectButton(): void {
+      disconnectButton();
+      disconnectButton = services.bluetooth.connectButton(bleId, handleEvent);
+    }
+
+    function handleEvent(event: ButtonEvent): void {
       if (event.type === 'connected') {
         clearTimeout(connectionTimeout);
+      } else if (event.type === 'unsupported') {
+        retryTimeout = setTimeout(reconnectButton, DISCOVERY_RETRY_DELAY_MS);
       }
       dispatch(handleButtonEvent(id, event));
-    });
+    }
+
     return () => {
       clearTimeout(connectionTimeout);
+      clearTimeout(retryTimeout);
       disconnectButton();
       dispatch(withdrawDisconnectionWarning(id));
     };

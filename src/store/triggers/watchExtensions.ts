@@ -46,7 +46,9 @@ function watchSharedContext(store: AppStore, { services }: ThunkDependencies): v
   // Only a sign-out clears: at start-up the session may yet resume, and its saved alerts must stay.
   watchState(store, selectIsSignedIn, isSignedIn => {
     if (isSignedIn) {
-      return () => void services.extensions.clearContext();
+      return () => {
+        void services.extensions.clearContext();
+      };
     }
   });
 }

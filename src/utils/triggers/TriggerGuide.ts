@@ -20,6 +20,8 @@ export interface TriggerGuide {
   phrase?: string;
   /** The trigger depends on something that some phones with this OS version lack. */
   isLimited?: boolean;
+  /** The SOS is sent from a screen of the app, so it needs no notification or background work. */
+  isForegroundOnly?: boolean;
   methods: TriggerMethod[];
   limits: string[];
 }

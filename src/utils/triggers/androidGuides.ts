@@ -57,6 +57,7 @@ const MESSAGES_GUIDE: TriggerGuide = {
   title: 'Messages',
   icon: 'chat',
   summary: 'Share text from a chat to send it with an SOS.',
+  isForegroundOnly: true,
   methods: [
     {
       title: 'From any app',

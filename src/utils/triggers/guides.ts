@@ -11,7 +11,8 @@ const EXTERNAL_TRIGGER_LIMITS = [
 const EARPHONE_GUIDE: TriggerGuide = {
   title: 'Earphone button',
   icon: 'headphones',
-  summary: 'Press a volume button three times. Works while Holdfast is open.',
+  summary: 'Press volume three times. Works while Holdfast is open.',
+  isForegroundOnly: true,
   methods: [
     {
       title: 'Triple press',
@@ -26,7 +27,7 @@ const EARPHONE_GUIDE: TriggerGuide = {
   limits: [
     'Holdfast only sees the volume change. It misses volume up at full volume, and volume down at silent.',
     'Four or more presses, or holding a button, count as changing the volume. If there’s no vibration, wait a second and try again.',
-    'Your phone’s own volume buttons count too. Play and pause don’t.',
+    'Your phone’s own volume buttons count too, so changing the volume by three steps starts an SOS. Play and pause don’t count.',
     'It stops when the screen locks or you switch apps. A Bluetooth button doesn’t.',
   ],
 };

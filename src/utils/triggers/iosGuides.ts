@@ -8,7 +8,7 @@ const CANCEL_LIMIT =
 const VOICE_GUIDE: TriggerGuide = {
   title: 'Voice assistant',
   icon: 'mic',
-  summary: 'Ask Siri to send an SOS. Works while locked.',
+  summary: 'Ask Siri, even while locked.',
   phrase: 'Hey Siri, send a Holdfast alert',
   methods: [
     {
@@ -82,7 +82,7 @@ function getWidgetGuide(hasControls: boolean): TriggerGuide {
   return {
     title: 'Widget',
     icon: 'widgets',
-    summary: 'SOS on your Home Screen and Lock Screen.',
+    summary: 'On your Home or Lock Screen.',
     methods: hasControls ? [CONTROL_METHOD, WIDGET_METHOD] : [WIDGET_METHOD],
     limits: [
       hasControls
