@@ -1,0 +1,58 @@
+import { expect, test } from '@playwright/test';
+import { listEmails, waitForEmail } from './support/mailbox';
+import { LONDON_MAP_URL, openApp, openTab, pressButton, sendSos } from './support/phone';
+import {
+  addContact,
+  createEmailAddress,
+  createUser,
+  getLatestAlert,
+  PASSWORD,
+} from './support/users';
+
+test('a new user signs up, adds a contact and sends an SOS', async ({ page }) => {
+  const contactEmail = createEmailAddress();
+  await page.goto('/phone.html');
+  await pressButton(page, /Create an account/);
+  await page.getByRole('textbox', { name: 'Email' }).fill(createEmailAddress());
+  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+  await pressButton(page, 'Create account');
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Noor Haddad');
+  for (const stepNumber of [1, 2, 3, 4]) {
+    await expect(page.getByText(`Step ${stepNumber} of 4`)).toBeVisible();
+    await pressButton(page, 'Continue');
+  }
+  await pressButton(page, 'Add a contact');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Sam Okafor');
+  await page.getByRole('textbox', { name: 'Email' }).fill(contactEmail);
+  await pressButton(page, 'Save contact');
+  await openTab(page, 'Home');
+
+  await sendSos(page);
+
+  await expect(page.getByRole('group', { name: 'Sam Okafor. Email: Sent' })).toBeVisible();
+  expect(await waitForEmail(contactEmail, 'Noor Haddad needs help')).toContain(LONDON_MAP_URL);
+});
+
+test('a deleted contact leaves the list and is not alerted', async ({ page }) => {
+  const user = await createUser();
+  await addContact(user);
+  const deletedEmail = await addContact(user, { name: 'Priya Nair' });
+  await openApp(page, user);
+  await openTab(page, 'Contacts');
+  const row = page.getByRole('button', { name: /^Priya Nair/ });
+
+  await row.dragTo(row, {
+    sourcePosition: { x: 240, y: 30 },
+    targetPosition: { x: 20, y: 30 },
+    steps: 10,
+    force: true,
+  });
+  await page.getByText('Delete', { exact: true }).last().click();
+  await pressButton(page, 'Delete');
+
+  await expect(row).toBeHidden();
+  await openTab(page, 'Home');
+  await sendSos(page);
+  expect((await getLatestAlert(user)).recipients).toMatchObject([{ name: 'Sam Okafor' }]);
+  expect(await listEmails(deletedEmail)).toEqual([]);
+});
