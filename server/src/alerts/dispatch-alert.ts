@@ -1,9 +1,9 @@
-import { listContacts, type ListedContact } from '../contacts/list-contacts.js';
+import { listContacts } from '../contacts/list-contacts.js';
 import type { Database } from '../db/database.js';
-import { createRandomToken } from '../db/random-token.js';
 import { getAlertSettings } from '../settings/alert-settings.js';
 import type { AlertSettings } from '../settings/schemas.js';
 import { runWithActiveAlert } from './active-alerts.js';
+import { addRecipients } from './add-recipients.js';
 import {
   getExpiryTime,
   getNextRoundTime,
@@ -11,28 +11,7 @@ import {
   updateAndScheduleAlert,
 } from './deadlines.js';
 import { startRound } from './rounds.js';
-import type { AlertRow, RecipientRow } from './rows.js';
-
-async function insertRecipients(
-  transaction: Database,
-  alert: AlertRow,
-  contacts: ListedContact[],
-): Promise<RecipientRow[]> {
-  if (contacts.length === 0) {
-    return [];
-  }
-  const recipients = contacts.map(({ id, name, phone, email }, sortOrder) => ({
-    alertId: alert.id,
-    contactId: id,
-    sortOrder,
-    name,
-    phone,
-    email,
-    linkToken: createRandomToken(),
-    isAllClearOwed: alert.reason !== 'test',
-  }));
-  return transaction.insertInto('recipients').values(recipients).returningAll().execute();
-}
+import type { AlertRow } from './rows.js';
 
 /** Returns the id of the photo, which goes with no later alert. */
 async function consumePendingPhoto(transaction: Database, userId: string): Promise<string | null> {
@@ -54,8 +33,9 @@ export async function dispatchAlert(
 ): Promise<void> {
   const { userId, reason } = pendingAlert;
   const isTest = reason === 'test';
-  const photoId =
-    settings.includePhoto && !isTest ? await consumePendingPhoto(transaction, userId) : null;
+  // A photo that disappeared from the app would reveal a duress alert.
+  const includesPhoto = settings.includePhoto && !isTest && reason !== 'duress';
+  const photoId = includesPhoto ? await consumePendingPhoto(transaction, userId) : null;
   const alert = await updateAndScheduleAlert(transaction, pendingAlert, {
     dispatchedAt: new Date(),
     photoId,
@@ -65,7 +45,7 @@ export async function dispatchAlert(
   });
 
   const contacts = await listContacts(transaction, userId);
-  const recipients = await insertRecipients(transaction, alert, contacts);
+  const recipients = await addRecipients(transaction, alert, contacts);
   await startRound(transaction, alert, { recipients, contacts, queuedDeliveries: [] });
 
   if (isTest) {

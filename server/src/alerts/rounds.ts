@@ -3,6 +3,7 @@ import type { Database } from '../db/database.js';
 import type { Channel, DeliveryError } from '../db/schema.generated.js';
 import { channelSchema } from '../http/field-schemas.js';
 import { runWithActiveAlert } from './active-alerts.js';
+import { addRecipients } from './add-recipients.js';
 import { getNextRoundTime, updateAndScheduleAlert } from './deadlines.js';
 import {
   createDeliveries,
@@ -105,6 +106,12 @@ export function escalateAlert(db: Database, alertId: string): Promise<void> {
       .where('state', '=', 'queued')
       .execute();
     const contacts = await listContacts(transaction, alert.userId);
-    await startRound(transaction, escalatedAlert, { recipients, contacts, queuedDeliveries });
+    // Whoever holds the phone during a duress alert could add themselves, and so learn of it.
+    const addedContacts = alert.reason === 'duress' ? [] : contacts;
+    await startRound(transaction, escalatedAlert, {
+      recipients: await addRecipients(transaction, alert, addedContacts, recipients),
+      contacts,
+      queuedDeliveries,
+    });
   });
 }

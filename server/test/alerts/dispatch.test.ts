@@ -163,10 +163,10 @@ describe('the pending photo', () => {
     expect(await triggerAlert(user, { ageMs: 5000 })).toMatchObject({ photoUrl: null });
   });
 
-  it('is not consumed by a test alert', async () => {
+  it.each(['test', 'duress'])('is not consumed by a %s alert', async reason => {
     const user = await createUserWithContacts();
     const photoId = await insertPendingPhoto(user);
-    await triggerAlert(user, { reason: 'test', ageMs: 5000 });
+    await triggerAlert(user, { reason, ageMs: 5000 });
 
     expect(await triggerAlert(user, { ageMs: 5000 })).toMatchObject({
       photoUrl: `/photos/${photoId}`,
