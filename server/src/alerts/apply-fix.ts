@@ -49,16 +49,17 @@ export async function applyFix(
  * Applies `fix` to all of the user's active alerts and returns the named one, which may have
  * ended: the app does not name a duress alert that it is hiding.
  */
-export function receiveFix(
+export async function receiveFix(
   db: Database,
   userId: string,
   alertId: string,
   fix: StoredLocation,
 ): Promise<AlertRow> {
-  return runWithUserLock(db, userId, async transaction => {
+  await runWithUserLock(db, userId, async transaction => {
     for (const alert of await listActiveAlerts(transaction, userId)) {
       await applyFix(transaction, alert, fix);
     }
-    return getOwnAlert(transaction, userId, alertId);
   });
+  // After the commit, so that the 404 for a deleted alert does not roll back the fix.
+  return getOwnAlert(db, userId, alertId);
 }

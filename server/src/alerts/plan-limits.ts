@@ -1,6 +1,7 @@
 import type { Database } from '../db/database.js';
 import type { AlertReason } from '../db/schema.generated.js';
 import { getEffectivePlan } from '../entitlements/effective-plan.js';
+import { getStoredEntitlement } from '../entitlements/stored-entitlement.js';
 import { RateLimitError } from '../http/api-error.js';
 
 interface AlertLimit {
@@ -22,12 +23,7 @@ const TEST_ALERT_LIMIT: AlertLimit = {
 };
 
 export async function isOnFreePlan(db: Database, userId: string): Promise<boolean> {
-  const entitlement = await db
-    .selectFrom('entitlements')
-    .select(['plan', 'expiresAt'])
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
-  return getEffectivePlan(entitlement, new Date()) === 'free';
+  return getEffectivePlan(await getStoredEntitlement(db, userId), new Date()) === 'free';
 }
 
 /**

@@ -42,7 +42,9 @@ export const alertInputSchema = z
 
 export type AlertInput = z.infer<typeof alertInputSchema>;
 
-export const endingInputSchema = z.object({ ageMs: ageMsSchema }).meta({ id: 'EndingInput' });
+export const endingInputSchema = z
+  .object({ ageMs: dropIfInvalid(ageMsSchema) })
+  .meta({ id: 'EndingInput' });
 
 export const locationUpdateSchema = z
   .object({ location: locationInputSchema })

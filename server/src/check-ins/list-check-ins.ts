@@ -47,7 +47,7 @@ function serializeCheckIn(checkIn: CheckInRow, allEmails: CheckInEmail[]): Check
 }
 
 /** Returns `checkIn` with the state that its emails give it. */
-export async function describeCheckIn(db: Database, checkIn: CheckInRow): Promise<CheckIn> {
+export async function loadCheckInResponse(db: Database, checkIn: CheckInRow): Promise<CheckIn> {
   return serializeCheckIn(checkIn, await listCheckInEmails(db, [checkIn]));
 }
 

@@ -8,7 +8,7 @@ import { createStoredLocation } from '../http/location-schemas.js';
 import { runWithUserLock } from '../users/lock-user.js';
 import { enqueueCheckInEmails } from './check-in-email.js';
 import { assertHasCheckInRecipient, selectCheckInRecipients } from './check-in-recipients.js';
-import { describeCheckIn, type CheckInRow } from './list-check-ins.js';
+import { loadCheckInResponse, type CheckInRow } from './list-check-ins.js';
 import { endMissedCheckInAlerts } from './missed-check-ins.js';
 import { getSchedule } from './schedule-rows.js';
 import { listAwaitedDueTimes } from './schedule.js';
@@ -93,6 +93,6 @@ export function recordCheckIn(
       .where('userId', '=', userId)
       .executeTakeFirst();
     const checkIn = stored ?? (await createCheckIn(transaction, userId, input, publicUrl));
-    return describeCheckIn(transaction, checkIn);
+    return loadCheckInResponse(transaction, checkIn);
   });
 }

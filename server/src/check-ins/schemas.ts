@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { ageMsSchema, dateTimeSchema, idSchema } from '../http/field-schemas.js';
+import { ageMsSchema, dateTimeSchema, dropIfInvalid, idSchema } from '../http/field-schemas.js';
 import { locationSchema, optionalLocationInputSchema } from '../http/location-schemas.js';
 import { describeRoute } from '../http/openapi.js';
 
 const MAX_TIMES_PER_DAY = 6;
 
-export const checkInSchema = z
+const checkInSchema = z
   .object({
     id: idSchema,
     state: z
@@ -20,7 +20,11 @@ export const checkInSchema = z
 export type CheckIn = z.infer<typeof checkInSchema>;
 
 export const checkInInputSchema = z
-  .object({ id: idSchema, location: optionalLocationInputSchema, ageMs: ageMsSchema })
+  .object({
+    id: idSchema,
+    location: optionalLocationInputSchema,
+    ageMs: dropIfInvalid(ageMsSchema),
+  })
   .meta({ id: 'CheckInInput' });
 
 export type CheckInInput = z.infer<typeof checkInInputSchema>;
@@ -62,7 +66,7 @@ const checkInDueTimeSchema = z
   })
   .meta({ id: 'CheckInDueTime' });
 
-export const checkInScheduleSchema = scheduleSettingsSchema
+const checkInScheduleSchema = scheduleSettingsSchema
   .extend({
     timeZone: z.string().describe('The time zone of the profile.'),
     upcoming: z

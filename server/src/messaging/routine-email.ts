@@ -1,3 +1,4 @@
+import type { SqlBool } from 'kysely';
 import type { Context } from '../context.js';
 import type { Database } from '../db/database.js';
 import { enqueueJobs } from '../queue/jobs.js';
@@ -26,6 +27,8 @@ interface QueuedEmail extends Email {
   attemptCount: number;
   expiresAt: Date;
   optedOutAt: Date | null;
+  /** True for a check-in that an active alert has followed. It would read as an all-clear. */
+  isOutdatedCheckIn: SqlBool;
 }
 
 /** Stores the email with its job, and returns the id of its row in `routine_emails`. */
@@ -57,6 +60,17 @@ function findQueuedEmail(db: Database, emailId: string): Promise<QueuedEmail | u
     )
     .select(['email.id', 'email.userId', 'attemptCount', 'expiresAt', 'optedOutAt'])
     .select(['content.address as to', 'subject', 'text', 'html', 'optOutUrl'])
+    .select(({ exists, selectFrom }) =>
+      exists(
+        selectFrom(['checkInEmails', 'alerts'])
+          .select('alerts.id')
+          .whereRef('routineEmailId', '=', 'email.id')
+          .whereRef('alerts.userId', '=', 'email.userId')
+          .whereRef('alerts.createdAt', '>', 'email.createdAt')
+          .where('reason', '!=', 'test')
+          .where('resolvedAt', 'is', null),
+      ).as('isOutdatedCheckIn'),
+    )
     .where('email.id', '=', emailId)
     .executeTakeFirst();
 }
@@ -101,7 +115,7 @@ export async function sendRoutineEmail(
   }
   // An opt-out never blocks an email to the user, who may also be their own contact.
   const isOptedOut = email.optOutUrl !== null && email.optedOutAt !== null;
-  if (isOptedOut || email.expiresAt <= new Date()) {
+  if (isOptedOut || email.isOutdatedCheckIn || email.expiresAt <= new Date()) {
     await finishEmail(db, emailId, 'failed');
     return;
   }

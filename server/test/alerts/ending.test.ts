@@ -172,3 +172,12 @@ describe('expiry', () => {
     expect(takeSubjects()).toEqual([SAFE_SUBJECT]);
   });
 });
+
+it('accepts an ending with an invalid age', async () => {
+  const user = await createUserWithContacts();
+  const alert = await startAlert(user);
+
+  await user.api.post(`/alerts/${alert.id}/safe`, { ageMs: null });
+
+  expect(await getAlert(user, alert.id)).toMatchObject({ resolution: 'safe' });
+});

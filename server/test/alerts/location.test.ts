@@ -215,3 +215,16 @@ describe('live updates', () => {
     expect(takeSubjects()).toEqual([NOTHING_NEW_SUBJECT]);
   });
 });
+
+it('applies a fix to an active alert when the alert that it names has been deleted', async () => {
+  const user = await createUserWithContacts();
+  const deletedAlert = await triggerAlert(user, { resolution: 'cancelled' });
+  await user.api.delete('/alerts');
+  const duressAlert = await startAlert(user, { reason: 'duress' });
+
+  await user.api.post(`/alerts/${deletedAlert.id}/location`, {
+    location: { ...LOCATION, lat: 52 },
+  });
+
+  expect(await getAlert(user, duressAlert.id)).toMatchObject({ location: { lat: 52 } });
+});

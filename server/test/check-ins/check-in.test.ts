@@ -225,3 +225,22 @@ it.each([
 ] as const)('requires a session for %s %s', async (method, path) => {
   expect((await anonymousApi[method](path)).status).toBe(401);
 });
+
+it('accepts a check-in with an invalid age', async () => {
+  const { user } = await createUserWithContact();
+
+  expect(await sendCheckIn(user, { ageMs: null })).toHaveLength(1);
+});
+
+it('does not send a delayed "I\'m OK" after a later SOS', async () => {
+  const { user } = await createUserWithContact();
+  smtp.rejectRecipient('sam@example.com', 451);
+  await postCheckIn(user);
+  await advanceClock(40_000);
+  smtp.acceptAllRecipients();
+
+  await sendAlert(user);
+  await advanceClock(120_000);
+
+  expect(smtp.takeEmails()).toMatchObject([{ subject: 'Maya Lindqvist needs help (SOS)' }]);
+});
