@@ -13,6 +13,7 @@ import { createEntitlementRouter } from './entitlements/router.js';
 import { createNotFoundError } from './http/api-error.js';
 import { handleError } from './http/error-handler.js';
 import { createHealthRouter } from './http/health.js';
+import { setPrivacyHeaders } from './http/privacy-headers.js';
 import { createRequestLogger } from './http/request-logger.js';
 import { createKannelCallbackRouter } from './kannel-callbacks/router.js';
 import { createPhotoRouter } from './photos/router.js';
@@ -40,7 +41,12 @@ export function createApp(dependencies: AppDependencies): Express {
   } = dependencies;
   const app = express();
   app.set('trust proxy', trustedProxies);
-  app.use(createRequestLogger(context.logger), helmet(), express.json({ limit: '32kb' }));
+  app.use(
+    createRequestLogger(context.logger),
+    helmet(),
+    setPrivacyHeaders,
+    express.json({ limit: '32kb' }),
+  );
   app.use(
     createAlertRouter(context),
     createTimerRouter(context),
