@@ -1,7 +1,7 @@
 import type { AlertReason } from '../db/schema.generated.js';
 import type { AlertRow } from './rows.js';
 
-const CANCEL_WINDOW_MS = 5000;
+export const CANCEL_WINDOW_MS = 5000;
 const REASONS_WITHOUT_CANCEL_WINDOW: AlertReason[] = ['timer', 'missed_checkin', 'duress'];
 
 /** The window opens at the trigger, so a request that arrives late has less of it left. */

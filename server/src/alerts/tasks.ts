@@ -22,12 +22,13 @@ import {
   START_NEXT_TURN_TASK,
 } from './task-names.js';
 
-export function createAlertDeadlineTasks({ db }: Context): TaskHandlers {
+export function createAlertDeadlineTasks(context: Context): TaskHandlers {
+  const { db } = context;
   return {
     [DISPATCH_ALERT_TASK]: alertId => dispatchPendingAlert(db, alertId),
     [START_NEXT_TURN_TASK]: alertId => startDueTurn(db, alertId),
     [ESCALATE_ALERT_TASK]: alertId => escalateAlert(db, alertId),
-    [REDIAL_CALL_TASK]: deliveryId => redialCall(db, deliveryId),
+    [REDIAL_CALL_TASK]: deliveryId => redialCall(context, deliveryId),
     [SEND_LIVE_UPDATE_TASK]: alertId => sendLiveUpdate(db, alertId),
     [EXPIRE_ALERT_TASK]: alertId => expireAlert(db, alertId),
     [PURGE_DELETED_ALERTS_TASK]: userId => purgeDeletedAlerts(db, userId),

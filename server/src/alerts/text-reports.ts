@@ -8,7 +8,7 @@ export async function applyTextReport(
   messageId: string,
   state: 'sent' | 'delivered' | 'failed',
 ): Promise<void> {
-  const delivery = await loadDelivery(context.db, messageId);
+  const delivery = await loadDelivery(context.pool, messageId);
   if (delivery?.channel !== 'sms' || delivery.attemptCount === 0) {
     return;
   }

@@ -18,6 +18,8 @@ export function createPool(
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // An alert on a quiet server must not wait for new connections.
+    idleTimeoutMillis: 0,
     // Detects a database host that disappeared without closing its connections.
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,

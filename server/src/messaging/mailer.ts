@@ -1,9 +1,9 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 import { SendError } from './send-error.js';
 
 /** For each step of a send. It also closes a pooled connection that has been idle this long. */
-const SMTP_TIMEOUT_MS = 10_000;
+export const SMTP_TIMEOUT_MS = 10_000;
 /** For a whole send, so that a server that answers each step slowly cannot hold a worker. */
 const SEND_TIMEOUT_MS = 30_000;
 
@@ -65,6 +65,11 @@ function createOptOutHeaders(optOutUrl: string | null): Record<string, string> {
       };
 }
 
+export function createMailOptions(from: string, email: Email): SendMailOptions {
+  const { to, subject, text, html, optOutUrl } = email;
+  return { from, to, subject, text, html, headers: createOptOutHeaders(optOutUrl) };
+}
+
 export function createMailer({ smtpUrl, from, maxConnections }: MailerOptions): Mailer {
   const transport = createTransport({
     url: smtpUrl,
@@ -79,22 +84,20 @@ export function createMailer({ smtpUrl, from, maxConnections }: MailerOptions): 
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
-    sendEmail: async ({ to, subject, text, html, optOutUrl }) => {
+    sendEmail: async email => {
+      // `AbortSignal.timeout` cannot be cleared, so it would fire after every finished send too.
+      const controller = new AbortController();
+      const timeout = setTimeout(() => controller.abort(), SEND_TIMEOUT_MS);
       try {
-        const headers = createOptOutHeaders(optOutUrl);
-        const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
         const { messageId } = await transport.sendMail({
-          from,
-          to,
-          subject,
-          text,
-          html,
-          headers,
-          signal,
+          ...createMailOptions(from, email),
+          signal: controller.signal,
         });
         return messageId;
       } catch (error) {
         throw classifySmtpError(error);
+      } finally {
+        clearTimeout(timeout);
       }
     },
     close: () => transport.close(),

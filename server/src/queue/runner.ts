@@ -61,7 +61,12 @@ export async function startRunner(group: TaskGroup, options: RunnerOptions): Pro
         concurrentJobs: concurrency,
         pollInterval: pollIntervalMs,
         // One query per poll for the whole group, not one per worker.
-        localQueue: { size: concurrency, ttl: PREFETCH_TTL_MS },
+        localQueue: {
+          size: concurrency,
+          ttl: PREFETCH_TTL_MS,
+          // Every new job notifies every group, so in a burst the idle ones would query nonstop.
+          refetchDelay: { durationMs: pollIntervalMs / 10, maxAbortThreshold: Infinity },
+        },
         // Unbatched, a job that finishes during a database outage ends the process.
         completeJobBatchDelay: 0,
         failJobBatchDelay: 0,

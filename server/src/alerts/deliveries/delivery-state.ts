@@ -21,7 +21,7 @@ const PREVIOUS_STATES: Record<StateChange['state'], DeliveryState[]> = {
 /** Returns false if the ending of the alert, or another job, changed the delivery first. */
 export async function recordAttempt(
   db: Database,
-  { id, attemptCount }: DeliveryRow,
+  { id, attemptCount }: Pick<DeliveryRow, 'id' | 'attemptCount'>,
 ): Promise<boolean> {
   const { numAffectedRows } = await sql`
     update deliveries

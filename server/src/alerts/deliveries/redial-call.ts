@@ -1,3 +1,4 @@
+import type { Context } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import type { DeliveryError } from '../../db/schema.generated.js';
 import { enqueueJobs } from '../../queue/jobs.js';
@@ -26,8 +27,8 @@ export async function scheduleRedial(
 }
 
 /** Repeats the unanswered call `deliveryId`, unless its recipient has responded meanwhile. */
-export async function redialCall(db: Database, deliveryId: string): Promise<void> {
-  const call = await loadDelivery(db, deliveryId);
+export async function redialCall({ db, pool }: Context, deliveryId: string): Promise<void> {
+  const call = await loadDelivery(pool, deliveryId);
   if (call === undefined || call.contactId === null) {
     return;
   }

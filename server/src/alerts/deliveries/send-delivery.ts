@@ -74,8 +74,8 @@ export async function sendDelivery(
   deliveryId: string,
   send: Sender,
 ): Promise<void> {
-  const { db } = context;
-  const delivery = await loadDelivery(db, deliveryId);
+  const { db, pool } = context;
+  const delivery = await loadDelivery(pool, deliveryId);
   if (delivery?.state !== 'queued') {
     return;
   }

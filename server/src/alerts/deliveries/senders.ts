@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import type { Channel } from '../../db/schema.generated.js';
-import type { Mailer } from '../../messaging/mailer.js';
+import type { Email, Mailer } from '../../messaging/mailer.js';
 import type { MessageGateway } from '../../messaging/message-gateway.js';
 import { recordResponse } from '../contact-responses.js';
 import { composeAlertEmail } from '../messages/compose-email.js';
@@ -44,14 +44,15 @@ async function listSosChannels(db: Database, recipientId: string): Promise<Chann
   return deliveries.map(delivery => delivery.channel);
 }
 
+export function composeDeliveryEmail(context: Context, delivery: LoadedDelivery): Email {
+  return { ...composeAlertEmail(createMessageInput(context, delivery)), to: delivery.address };
+}
+
 export function createEmailSender(context: Context, mailer: Mailer): Sender {
-  return async delivery => {
-    const email = composeAlertEmail(createMessageInput(context, delivery));
-    return {
-      state: 'sent',
-      providerId: await mailer.sendEmail({ ...email, to: delivery.address }),
-    };
-  };
+  return async delivery => ({
+    state: 'sent',
+    providerId: await mailer.sendEmail(composeDeliveryEmail(context, delivery)),
+  });
 }
 
 export function createTextSender(context: Context, gateway: MessageGateway): Sender {
