@@ -18,13 +18,16 @@ export function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-async function runAdminQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
+export async function runAdminQuery<Row extends pg.QueryResultRow>(
+  text: string,
+  values: string[] = [],
+): Promise<pg.QueryResult<Row>> {
   const adminUrl = getDatabaseUrl('postgres');
   await checkConnection(adminUrl);
   const client = new pg.Client({ connectionString: adminUrl });
   await client.connect();
   try {
-    return await client.query(text, values);
+    return await client.query<Row>(text, values);
   } finally {
     await client.end();
   }
