@@ -17,13 +17,6 @@ const CONTENT_SECURITY_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
-/** For every response whose URL holds a token or whose body is personal. */
-export const PRIVACY_HEADERS = {
-  'Cache-Control': 'no-store',
-  'Referrer-Policy': 'no-referrer',
-  'X-Robots-Tag': 'noindex, nofollow',
-};
-
 const ERROR_TEMPLATE_BY_STATUS: Record<number, string> = {
   404: 'unknown-link',
   410: 'expired-link',
@@ -43,7 +36,7 @@ export const parseForm = express.urlencoded({ limit: '32kb' });
 /** `template` is a path inside `templates/`, without the extension. */
 export function sendPage(response: Response, template: string, data: object = {}): void {
   response
-    .set({ ...PRIVACY_HEADERS, 'Content-Security-Policy': CONTENT_SECURITY_POLICY })
+    .set('Content-Security-Policy', CONTENT_SECURITY_POLICY)
     .type('html')
     .send(eta.render(`/${template}`, data));
 }

@@ -11,7 +11,7 @@ function getDigitValue(digit: string): number {
 }
 
 /** Converts full-width characters and removes the invisible ones that come with pasted text. */
-export function normalizeTypedText(text: string): string {
+function normalizeTypedText(text: string): string {
   return text
     .replace(/\s/g, ' ')
     .replace(/[\p{Cc}\p{Cf}\p{Cs}]/gu, '')

@@ -1,7 +1,6 @@
 import { Router } from 'express';
 import type { Context } from '../context.js';
 import { parseResourceId } from '../http/field-schemas.js';
-import { PRIVACY_HEADERS } from '../http/page.js';
 import { requireSession } from '../http/sessions.js';
 import { encodePhoto } from './encode-photo.js';
 import { readUpload } from './read-upload.js';
@@ -33,7 +32,7 @@ export function createPhotoRouter({ db }: Context): Router {
   router.get('/photos/:id', async (request, response) => {
     const { userId } = await requireSession(db, request);
     const jpeg = await getPhotoJpeg(db, userId, parseResourceId(request.params.id, 'photo'));
-    response.set(PRIVACY_HEADERS).type('jpeg').send(jpeg);
+    response.type('jpeg').send(jpeg);
   });
 
   router.delete('/photos/:id', async (request, response) => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ageMsSchema, dateTimeSchema, idSchema } from '../http/field-schemas.js';
 import { describeRoute } from '../http/openapi.js';
 
-export const photoSchema = z
+const photoSchema = z
   .object({
     id: idSchema,
     url: z.string().describe('Relative to the API’s address. It needs the bearer token.'),

@@ -40,6 +40,7 @@ export function replacePendingPhoto(
   });
 }
 
+/** Throws a 404 unless the photo belongs to the user. */
 export async function getPhotoJpeg(db: Database, userId: string, photoId: string): Promise<Buffer> {
   const { jpeg } = await db
     .selectFrom('photos')
