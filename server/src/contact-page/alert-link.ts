@@ -1,15 +1,20 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Selectable } from 'kysely';
 import type { AlertSnapshot, MessageUser } from '../alerts/messages/message-input.js';
+import type { AlertRow } from '../alerts/rows.js';
 import type { Database } from '../db/database.js';
-import type { Alerts, Users } from '../db/schema.generated.js';
+import type { Users } from '../db/schema.generated.js';
 import { ApiError, createNotFoundError } from '../http/api-error.js';
+import {
+  findLaterConfirmation,
+  isEndedByUser,
+  listLaterAlerts,
+  type LaterAlert,
+} from './later-alerts.js';
+import { parseLinkToken } from './link-token.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const LINK_LIFETIME_MS = 30 * DAY_MS;
-const LINK_LIFETIME_AFTER_CONTACT_RESOLUTION_MS = DAY_MS;
-
-/** Ignores the punctuation that follows a link when it is copied out of a sentence. */
-const TOKEN_PATTERN = /^[0-9a-f]+/;
+const LINK_LIFETIME_MS = 30 * millisecondsInDay;
+const LINK_LIFETIME_AFTER_CONTACT_RESOLUTION_MS = millisecondsInDay;
 
 type EmergencyNotes = Pick<Selectable<Users>, 'homeAddress' | 'accessNotes' | 'medicalNotes'>;
 
@@ -17,11 +22,12 @@ type EmergencyNotes = Pick<Selectable<Users>, 'homeAddress' | 'accessNotes' | 'm
 export interface AlertLink extends AlertSnapshot {
   token: string;
   recipientId: string;
-  alert: Selectable<Alerts>;
+  alert: AlertRow;
   user: MessageUser & EmergencyNotes;
+  laterAlerts: LaterAlert[];
 }
 
-function getExpiryTimeMs({ resolution, resolvedAt, createdAt }: Selectable<Alerts>): number {
+function getExpiryTimeMs({ resolution, resolvedAt, createdAt }: AlertRow): number {
   return resolution === 'contact' && resolvedAt !== null
     ? resolvedAt.getTime() + LINK_LIFETIME_AFTER_CONTACT_RESOLUTION_MS
     : createdAt.getTime() + LINK_LIFETIME_MS;
@@ -29,7 +35,7 @@ function getExpiryTimeMs({ resolution, resolvedAt, createdAt }: Selectable<Alert
 
 /** Throws a 404 for an unknown or revoked link, and a 410 for an expired one. */
 export async function getAlertLink(db: Database, pathSegment: string): Promise<AlertLink> {
-  const [token = ''] = TOKEN_PATTERN.exec(pathSegment.toLowerCase()) ?? [];
+  const token = parseLinkToken(pathSegment);
   const { recipientId, ...alert } = await db
     .selectFrom('recipients')
     .innerJoin('alerts', 'alerts.id', 'recipients.alertId')
@@ -48,13 +54,14 @@ export async function getAlertLink(db: Database, pathSegment: string): Promise<A
     .select(['homeAddress', 'accessNotes', 'medicalNotes'])
     .where('id', '=', alert.userId)
     .executeTakeFirstOrThrow(() => createNotFoundError('link'));
-  return { token, recipientId, alert, user, now };
+  const laterAlerts = await listLaterAlerts(db, alert, now);
+  return { token, recipientId, alert, user, laterAlerts, now };
 }
 
 /** The location, message and photo stay visible until the user has confirmed that they are safe. */
-export function canSeeDetails({ alert: { reason, resolution } }: AlertLink): boolean {
-  const isUnconfirmed = resolution === 'contact' || resolution === 'expired';
-  return resolution === null || (isUnconfirmed && reason !== 'test');
+export function canSeeDetails({ alert, laterAlerts }: AlertLink): boolean {
+  const isConfirmed = isEndedByUser(alert) || findLaterConfirmation(laterAlerts) !== undefined;
+  return alert.resolution === null || (!isConfirmed && alert.reason !== 'test');
 }
 
 /** Whoever forced the user to cancel could also make them tell a contact that all is well. */

@@ -3,10 +3,15 @@ import { recordResponse, resolveAlertByContact } from '../alerts/contact-respons
 import { formatContactPagePath } from '../alerts/messages/links.js';
 import type { Context } from '../context.js';
 import { createNotFoundError } from '../http/api-error.js';
-import { PRIVACY_HEADERS, sendPage } from '../http/page.js';
+import { sendPage } from '../http/page.js';
+import { getPhotoJpeg } from '../photos/stored-photos.js';
 import { canResolveAlert, canSeeDetails, getAlertLink } from './alert-link.js';
-import { createBaseView, findPhotoCaption, loadDetailsView, loadEndedView } from './alert-view.js';
-import { getPhotoJpeg } from './queries.js';
+import {
+  createBaseView,
+  createEndedView,
+  findPhotoCaption,
+  loadDetailsView,
+} from './alert-view.js';
 
 /** Mail scanners and link previews fetch every link, so only a POST changes anything. */
 export function createAlertPageRouter({ db }: Context): Router {
@@ -17,7 +22,7 @@ export function createAlertPageRouter({ db }: Context): Router {
     if (canSeeDetails(link)) {
       sendPage(response, 'alert/details', await loadDetailsView(db, link));
     } else {
-      sendPage(response, 'alert/ended', await loadEndedView(db, link));
+      sendPage(response, 'alert/ended', createEndedView(link));
     }
   });
 
@@ -55,11 +60,12 @@ export function createAlertPageRouter({ db }: Context): Router {
 
   router.get('/a/:token/photo.jpg', async (request, response) => {
     const link = await getAlertLink(db, request.params.token);
-    if (!canSeeDetails(link)) {
+    const { userId, photoId } = link.alert;
+    if (photoId === null || !canSeeDetails(link)) {
       throw createNotFoundError('photo');
     }
-    const jpeg = await getPhotoJpeg(db, link);
-    response.set(PRIVACY_HEADERS).type('jpeg').send(jpeg);
+    const jpeg = await getPhotoJpeg(db, userId, photoId);
+    response.type('jpeg').send(jpeg);
   });
 
   return router;

@@ -23,8 +23,14 @@ import {
   formatUserName,
 } from '../messaging/format.js';
 import { canResolveAlert, type AlertLink } from './alert-link.js';
+import {
+  findLaterConfirmation,
+  hasActiveDuressAlert,
+  hasOpenLaterAlert,
+  isEndedByUser,
+} from './later-alerts.js';
 import { createLocationView, type LocationView } from './location-view.js';
-import { findPhotoTime, hasOtherOpenAlert, listResponders, type Responder } from './queries.js';
+import { findPhotoTime, listResponders, type Responder } from './queries.js';
 
 interface BaseView {
   path: string;
@@ -131,32 +137,42 @@ export async function findPhotoCaption(db: Database, link: AlertLink): Promise<s
   return takenAt && `Taken at ${formatDateTime(takenAt, link.user.timeZone)}`;
 }
 
+/** While calling the user may be unsafe, the pages of their other alerts give the same advice. */
+function applyDuressAdvice(link: AlertLink): AlertLink {
+  return hasActiveDuressAlert(link.laterAlerts) && link.alert.reason !== 'test'
+    ? { ...link, alert: { ...link.alert, reason: 'duress' } }
+    : link;
+}
+
 export async function loadDetailsView(db: Database, link: AlertLink): Promise<DetailsView> {
   const isActive = link.alert.resolution === null;
   // The page of an active real alert already says that the user needs help.
   const mayReassure = !isActive || link.alert.reason === 'test';
-  const hasOtherAlert = mayReassure && (await hasOtherOpenAlert(db, link));
+  const hasOtherAlert = mayReassure && hasOpenLaterAlert(link.laterAlerts);
+  const adviceLink = applyDuressAdvice(link);
   const responders = await listResponders(db, link);
   return {
-    ...createBaseView(link),
+    ...createBaseView(adviceLink),
     banner: createBanner(link, hasOtherAlert),
-    notices: listNotices(link),
+    notices: listNotices(adviceLink),
     isActive,
     canResolve: canResolveAlert(link),
     hasOtherAlert,
     quotes: listQuotes(link),
     location: createLocationView(link),
     responders: responders.map(responder => createResponderView(responder, link)),
-    advice: listAdvice(link),
+    advice: listAdvice(adviceLink),
     emergencyNotes: listEmergencyNotes(link),
     photoCaption: await findPhotoCaption(db, link),
   };
 }
 
-export async function loadEndedView(db: Database, link: AlertLink): Promise<EndedView> {
+export function createEndedView(link: AlertLink): EndedView {
+  const { alert, laterAlerts } = link;
+  const confirmation = isEndedByUser(alert) ? alert : findLaterConfirmation(laterAlerts);
   return {
     ...createBaseView(link),
-    ending: describeEnding(link),
-    hasOtherAlert: await hasOtherOpenAlert(db, link),
+    ending: describeEnding({ ...link, alert: { ...alert, ...confirmation } }),
+    hasOtherAlert: hasOpenLaterAlert(laterAlerts),
   };
 }

@@ -163,7 +163,7 @@ describe('an ended alert of a user who raised another', () => {
 });
 
 describe('an unknown link', () => {
-  it.each(['/a/0123abcd', '/a/', '/a/%00', '/a/0123abcd/pho', '/opt-out/0123abcd'])(
+  it.each(['/a/0123abcd', '/a/', '/a/%00', '/a/0123abcd/pho', '/opt-out/0123abcd', '/opt-out/%00'])(
     'gets a page at %s',
     async path => {
       const { status, text } = await getPage(path);

@@ -66,3 +66,11 @@ it('undoes the opt-out', async () => {
   expect(text).toContain('Emails are back on');
   expect(await getOptedOutChannels(user)).toEqual([]);
 });
+
+it('opens a link that was copied with the punctuation after it', async () => {
+  const path = await receiveOptOutPath(await createUser());
+
+  const { text } = await getPage(`${path}).`);
+
+  expect(text).toContain(`action="${path}"`);
+});
