@@ -3,10 +3,10 @@ import { ApiError } from '../http/api-error.js';
 import { getUser } from '../users/get-user.js';
 import { runWithUserLock } from '../users/lock-user.js';
 import { applyContactUpdate, EMPTY_CONTACT_FIELDS } from './contact-fields.js';
-import { getContactResponse } from './contact-responses.js';
 import { listContacts } from './list-contacts.js';
 import { registerAddresses } from './register-addresses.js';
 import type { Contact, ContactInput } from './schemas.js';
+import { getSerializedContact } from './serialized-contacts.js';
 
 const MAX_CONTACT_COUNT = 20;
 
@@ -30,6 +30,6 @@ export function addContact(db: Database, userId: string, input: ContactInput): P
       .values({ ...fields, userId, sortOrder, createdAt: new Date() })
       .returning('id')
       .executeTakeFirstOrThrow();
-    return getContactResponse(transaction, userId, id);
+    return getSerializedContact(transaction, userId, id);
   });
 }

@@ -7,7 +7,7 @@ const FAILURE_COLUMN_BY_CHANNEL = {
   email: 'hasEmailFailed',
 } as const;
 
-export interface AddressResult {
+interface AddressResult {
   userId: string;
   /** An email address or an E.164 number. */
   address: string;

@@ -4,7 +4,7 @@ import type { Contact, ContactUpdate } from './schemas.js';
 
 const NO_ADDRESS_MESSAGE = 'Enter a phone number or an email address.';
 
-export type ContactFields = Pick<
+type ContactFields = Pick<
   Contact,
   'name' | 'phone' | 'email' | 'useSms' | 'useCall' | 'useEmail' | 'receivesCheckIn'
 >;
@@ -44,6 +44,6 @@ export function applyContactUpdate(
     useSms: phone !== null && (update.useSms ?? (current.useSms || current.phone === null)),
     useCall: phone !== null && (update.useCall ?? (current.useCall || current.phone === null)),
     useEmail: email !== null && (update.useEmail ?? (current.useEmail || current.email === null)),
-    receivesCheckIn: update.receivesCheckIn ?? current.receivesCheckIn,
+    receivesCheckIn: email !== null && (update.receivesCheckIn ?? current.receivesCheckIn),
   };
 }

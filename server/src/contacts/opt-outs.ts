@@ -1,9 +1,6 @@
 import type { Database } from '../db/database.js';
 import { formatUserName } from '../messaging/format.js';
 
-/** The format of `createRandomToken`. PostgreSQL would reject a token with a NUL byte. */
-const TOKEN_PATTERN = /^[0-9a-f]+$/;
-
 export interface EmailOptOut {
   /** The display name of the user whose emails the opt-out concerns. */
   userName: string;
@@ -12,9 +9,6 @@ export interface EmailOptOut {
 }
 
 export async function findEmailOptOut(db: Database, token: string): Promise<EmailOptOut | null> {
-  if (!TOKEN_PATTERN.test(token)) {
-    return null;
-  }
   const row = await db
     .selectFrom('contactAddresses')
     .innerJoin('users', 'users.id', 'contactAddresses.userId')

@@ -3,11 +3,11 @@ import type { Context } from '../context.js';
 import { parseResourceId } from '../http/field-schemas.js';
 import { requireSession } from '../http/sessions.js';
 import { addContact } from './add-contact.js';
-import { listContactResponses } from './contact-responses.js';
 import { deleteContact } from './delete-contact.js';
 import { introduceContact } from './introduce-contact.js';
 import { reorderContacts } from './reorder-contacts.js';
 import { contactInputSchema, contactOrderSchema, contactUpdateSchema } from './schemas.js';
+import { listSerializedContacts } from './serialized-contacts.js';
 import { updateContact } from './update-contact.js';
 
 export function createContactRouter(context: Context): Router {
@@ -16,7 +16,7 @@ export function createContactRouter(context: Context): Router {
 
   router.get('/contacts', async (request, response) => {
     const { userId } = await requireSession(db, request);
-    response.json(await listContactResponses(db, userId));
+    response.json(await listSerializedContacts(db, userId));
   });
 
   router.post('/contacts', async (request, response) => {
@@ -33,7 +33,7 @@ export function createContactRouter(context: Context): Router {
     const { userId } = await requireSession(db, request);
     const { ids } = contactOrderSchema.parse(request.body);
     await reorderContacts(db, userId, ids);
-    response.json(await listContactResponses(db, userId));
+    response.json(await listSerializedContacts(db, userId));
   });
 
   router.patch('/contacts/:id', async (request, response) => {

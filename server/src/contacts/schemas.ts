@@ -3,7 +3,7 @@ import { channelSchema, dateTimeSchema, idSchema } from '../http/field-schemas.j
 import { nameSchema, optionalEmailSchema, phoneInputSchema } from '../http/identity-schemas.js';
 import { describeRoute } from '../http/openapi.js';
 
-export const contactSchema = z
+const contactSchema = z
   .object({
     id: idSchema,
     name: z.string(),

@@ -2,9 +2,9 @@ import type { Database } from '../db/database.js';
 import { getUser } from '../users/get-user.js';
 import { runWithUserLock } from '../users/lock-user.js';
 import { applyContactUpdate } from './contact-fields.js';
-import { getContactResponse } from './contact-responses.js';
 import { registerAddresses } from './register-addresses.js';
 import type { Contact, ContactUpdate } from './schemas.js';
+import { getSerializedContact } from './serialized-contacts.js';
 
 export function updateContact(
   db: Database,
@@ -13,11 +13,11 @@ export function updateContact(
   update: ContactUpdate,
 ): Promise<Contact> {
   return runWithUserLock(db, userId, async transaction => {
-    const current = await getContactResponse(transaction, userId, contactId);
+    const current = await getSerializedContact(transaction, userId, contactId);
     const { countryCode } = await getUser(transaction, userId);
     const fields = applyContactUpdate(current, update, countryCode);
     await registerAddresses(transaction, userId, fields);
     await transaction.updateTable('contacts').set(fields).where('id', '=', contactId).execute();
-    return getContactResponse(transaction, userId, contactId);
+    return getSerializedContact(transaction, userId, contactId);
   });
 }

@@ -91,6 +91,15 @@ describe('updating a contact', () => {
     expect(response.body).toMatchObject({ useSms: true, useCall: true });
   });
 
+  it('turns check-ins off when the email address is removed', async () => {
+    const user = await createUser();
+    const { id } = await createContact(user, { phone: '+447700900123', receivesCheckIn: true });
+
+    const response = await user.api.patch(`/contacts/${id}`, { email: null });
+
+    expect(response.body).toMatchObject({ receivesCheckIn: false });
+  });
+
   it('refuses to remove the last address', async () => {
     const user = await createUser();
     const contact = await createContact(user);

@@ -3,7 +3,7 @@ import { createNotFoundError } from '../http/api-error.js';
 import { listContacts } from './list-contacts.js';
 import type { Contact } from './schemas.js';
 
-export async function listContactResponses(db: Database, userId: string): Promise<Contact[]> {
+export async function listSerializedContacts(db: Database, userId: string): Promise<Contact[]> {
   const contacts = await listContacts(db, userId);
   return contacts.map((contact, index) => ({
     id: contact.id,
@@ -22,12 +22,12 @@ export async function listContactResponses(db: Database, userId: string): Promis
 }
 
 /** Throws a 404 unless the contact belongs to the user. */
-export async function getContactResponse(
+export async function getSerializedContact(
   db: Database,
   userId: string,
   contactId: string,
 ): Promise<Contact> {
-  const contacts = await listContactResponses(db, userId);
+  const contacts = await listSerializedContacts(db, userId);
   const contact = contacts.find(({ id }) => id === contactId);
   if (contact === undefined) {
     throw createNotFoundError('contact');
