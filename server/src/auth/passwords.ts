@@ -13,7 +13,7 @@ const BCRYPT_COST = 12;
  */
 const runInBcryptQueue = pLimit(availableParallelism() > 2 ? 2 : 1);
 
-export interface SecretAttempt {
+interface SecretAttempt {
   /** A password or a reset code. */
   secret: string;
   /** Undefined if there is nothing to match, as for an unknown account. */
