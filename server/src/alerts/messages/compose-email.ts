@@ -12,7 +12,7 @@ import {
   formatOptOutUrl,
   formatUserName,
 } from '../../messaging/format.js';
-import { getContactPageUrl, getPhotoUrl } from './links.js';
+import { getContactPageUrl, getPhotoPageUrl } from './links.js';
 import type { AlertMessageInput } from './message-input.js';
 import { outlineMessage } from './outline.js';
 import { listAdvice, listQuotes } from './wording.js';
@@ -30,7 +30,7 @@ function listButtons(input: AlertMessageInput): EmailContent['buttons'] {
 }
 
 function createPhotoFacts(input: AlertMessageInput): EmailFact[] {
-  const url = getPhotoUrl(input);
+  const url = getPhotoPageUrl(input);
   return url === null ? [] : [{ label: 'Photo', value: 'See the photo', url }];
 }
 
@@ -68,9 +68,9 @@ function composeBody(input: AlertMessageInput): EmailBody {
   if (input.kind === 'sos') {
     return composeSosBody(input);
   }
-  // The user has ended the alert, so their location is private again.
   if (input.kind === 'all_clear') {
-    return { facts: createCallbackFacts(user) };
+    const locationFacts = alert.location === null ? [] : [createLocationFact(alert.location, now)];
+    return { facts: [...createCallbackFacts(user), ...locationFacts] };
   }
   return {
     buttons: listButtons(input),

@@ -1,5 +1,5 @@
 import { formatLocationQuality, formatMapUrl, formatShortName } from '../../messaging/format.js';
-import { getContactPageUrl, getPhotoUrl } from './links.js';
+import { getContactPageUrl, getPhotoPageUrl } from './links.js';
 import type { AlertMessageInput } from './message-input.js';
 import { outlineMessage } from './outline.js';
 import { listQuotes } from './wording.js';
@@ -26,16 +26,15 @@ function composeCallLine({ user, alert, kind }: AlertMessageInput): OptionalLine
 }
 
 function listBodyLines(input: AlertMessageInput): OptionalLine[] {
-  // The user has ended the alert, so their location is private again.
   if (input.kind === 'all_clear') {
-    return [composeCallLine(input)];
+    return [input.alert.location && composeLocationLine(input), composeCallLine(input)];
   }
   const pageUrl = getContactPageUrl(input);
   const linkLines = [composeLocationLine(input), pageUrl && `Details: ${pageUrl}`];
   if (input.kind !== 'sos') {
     return [...linkLines, composeCallLine(input)];
   }
-  const photoUrl = getPhotoUrl(input);
+  const photoUrl = getPhotoPageUrl(input);
   return [
     ...linkLines,
     photoUrl && `Photo: ${photoUrl}`,

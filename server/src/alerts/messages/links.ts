@@ -9,7 +9,7 @@ export function getContactPageUrl({ publicUrl, linkToken }: AlertMessageInput): 
   return linkToken === null ? null : `${publicUrl}${formatContactPagePath(linkToken)}`;
 }
 
-export function getPhotoUrl(input: AlertMessageInput): string | null {
+export function getPhotoPageUrl(input: AlertMessageInput): string | null {
   const pageUrl = getContactPageUrl(input);
   return pageUrl === null || input.alert.photoId === null ? null : `${pageUrl}/photo`;
 }

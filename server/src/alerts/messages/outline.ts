@@ -14,7 +14,7 @@ import {
 } from './wording.js';
 
 /** The opening of a message, which is the same in an email, a text and a call. */
-export interface MessageOutline {
+interface MessageOutline {
   tone: EmailContent['tone'];
   label: string;
   /** Starts with the user's name. */

@@ -1,6 +1,6 @@
 import type { AlertMessageInput } from '../../../src/alerts/messages/message-input.js';
 
-export const NOW = new Date('2027-01-15T21:00:05Z');
+const NOW = new Date('2027-01-15T21:00:05Z');
 export const MAP_URL = 'https://maps.google.com/?q=51.5007%2C-0.1246';
 export const PAGE_URL = 'https://holdfast.example/a/0123abcd';
 
