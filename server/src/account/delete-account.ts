@@ -15,7 +15,7 @@ export const DELETE_ACCOUNT_TASK = 'delete_account';
 const RETRY_INTERVAL_SEC = 10;
 
 /** What the user is told. It never depends on a duress alert. */
-export type DeletionState = 'pending' | 'deleted';
+type DeletionState = 'pending' | 'deleted';
 
 async function eraseAccount(transaction: Database, userId: string): Promise<void> {
   await transaction.deleteFrom('users').where('id', '=', userId).execute();

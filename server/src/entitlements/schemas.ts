@@ -4,7 +4,7 @@ import { describeRoute } from '../http/openapi.js';
 
 export const planSchema = z.enum(['free', 'monthly', 'annual', 'pass']).meta({ id: 'Plan' });
 
-export const entitlementSchema = z
+const entitlementSchema = z
   .object({
     plan: planSchema,
     active: z.boolean().describe('A paid plan is in effect.'),

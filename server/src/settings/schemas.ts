@@ -4,7 +4,7 @@ import { describeRoute } from '../http/openapi.js';
 
 export const sendModeSchema = z.enum(['simultaneous', 'sequential']).meta({ id: 'SendMode' });
 
-export const alertSettingsSchema = z
+const alertSettingsSchema = z
   .object({
     message: messageSchema,
     mode: sendModeSchema,

@@ -5,7 +5,7 @@ import { describeRoute } from '../http/openapi.js';
 
 const batteryPercentSchema = z.int().min(0).max(100).nullable();
 
-export const triggerDeviceSchema = z
+const triggerDeviceSchema = z
   .object({
     id: idSchema,
     name: z.string(),

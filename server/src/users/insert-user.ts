@@ -1,12 +1,13 @@
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Database } from '../db/database.js';
 import type { Users } from '../db/schema.generated.js';
+import type { UserRow } from './get-user.js';
 
 /** Inserts a user with default alert settings and the free plan. */
 export async function insertUser(
   transaction: Database,
   values: Omit<Insertable<Users>, 'createdAt'>,
-): Promise<Selectable<Users>> {
+): Promise<UserRow> {
   const user = await transaction
     .insertInto('users')
     .values({ ...values, createdAt: new Date() })

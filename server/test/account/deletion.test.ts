@@ -3,6 +3,7 @@ import { endAlert, sendAlert } from '../support/alerts.js';
 import { anonymousApi } from '../support/api-client.js';
 import { advanceClock, advanceClockWithoutJobs, runDueJobs } from '../support/clock.js';
 import { listDatabaseRows } from '../support/database-rows.js';
+import { findPagePath } from '../support/pages.js';
 import { createPopulatedUser } from '../support/populated-user.js';
 import { smtp, takeMessages } from '../support/server.js';
 import { createContact, createUser, PASSWORD, type TestUser } from '../support/users.js';
@@ -15,7 +16,7 @@ async function createUserWithAlert(reason: string) {
   const user = await createUser();
   await createContact(user, { receivesCheckIn: true });
   const alert = await sendAlert(user, { reason });
-  const [pagePath = ''] = smtp.takeEmails()[0]?.text.match(/\/a\/\w+/) ?? [];
+  const pagePath = findPagePath(smtp.takeEmails());
   expect(await anonymousApi.get(pagePath)).toMatchObject({ status: 200 });
   return { user, alertId: alert.id, pagePath };
 }
