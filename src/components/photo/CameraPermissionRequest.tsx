@@ -32,7 +32,11 @@ export function CameraPermissionRequest(): ReactElement {
       icon="photo-camera"
       title="Add a photo to your next SOS"
       body="A number plate, a door or what you’re wearing can help your contacts find you."
-      action={{ label: 'Allow camera', isLoading: requesting.isRunning, onPress: requesting.run }}
+      action={{
+        label: 'Allow camera',
+        isLoading: requesting.isRunning,
+        onPress: () => void requesting.run(),
+      }}
     />
   );
 }

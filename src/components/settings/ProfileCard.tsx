@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppSelector } from '../../store/hooks';
 import { selectDisplayName, selectUser } from '../../store/session/sessionSlice';
 import { spacing } from '../../theme';
@@ -11,6 +12,7 @@ export function ProfileCard(): ReactElement {
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);
   const displayName = useAppSelector(selectDisplayName);
+  const hasLargeText = useHasLargeText();
   const title = user?.name ?? 'Add your name';
   const subtitle = user?.phone ? formatPhone(user.phone) : 'No callback number';
 
@@ -18,7 +20,7 @@ export function ProfileCard(): ReactElement {
     <ListGroup>
       <ListRow
         aria-label={`Profile: ${title}, ${subtitle}`}
-        leading={<Avatar name={displayName} size={56} />}
+        leading={!hasLargeText && <Avatar name={displayName} size={56} />}
         title={title}
         subtitle={subtitle}
         onPress={() => navigation.navigate('Profile')}

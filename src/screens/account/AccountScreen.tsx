@@ -24,18 +24,9 @@ export function AccountScreen(): ReactElement {
           onPress={() => navigation.navigate('Reauthenticate')}
         />
       )}
-      {isDeletionPending && (
-        <Banner
-          isAnnounced
-          tone="warning"
-          icon="auto-delete"
-          title="Your account will be deleted when your alert ends"
-          body="You stay signed in until then, so that you can end it."
-        />
-      )}
-      <SectionHeader title="Signed in as" />
+      <SectionHeader title="This phone" />
       <ListGroup>
-        <ListRow icon="alternate-email" title={email} />
+        <ListRow icon="alternate-email" title="Signed in as" subtitle={email} />
         <ListRow
           icon="logout"
           title={isSigningOut ? 'Signing out…' : 'Sign out'}
@@ -52,19 +43,25 @@ export function AccountScreen(): ReactElement {
         />
         <SignOutOthersRow />
       </ListGroup>
-      {!isDeletionPending && (
-        <>
-          <SectionHeader title="Your data" />
-          <ListGroup>
-            <ListRow
-              isDestructive
-              icon="delete-forever"
-              title="Delete account"
-              subtitle="With your contacts and history"
-              onPress={() => navigation.navigate('DeleteAccount')}
-            />
-          </ListGroup>
-        </>
+      <SectionHeader title="Your data" />
+      {isDeletionPending ? (
+        <Banner
+          isAnnounced
+          tone="warning"
+          icon="auto-delete"
+          title="Your account will be deleted when your alert ends"
+          body="You stay signed in until then, so that you can end it."
+        />
+      ) : (
+        <ListGroup>
+          <ListRow
+            isDestructive
+            icon="delete-forever"
+            title="Delete account"
+            subtitle="With your contacts and history"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListGroup>
       )}
       {signOutPrompt}
     </Screen>
