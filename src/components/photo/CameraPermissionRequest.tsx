@@ -35,7 +35,9 @@ export function CameraPermissionRequest(): ReactElement {
       action={{
         label: 'Allow camera',
         isLoading: requesting.isRunning,
-        onPress: () => void requesting.run(),
+        onPress: () => {
+          void requesting.run();
+        },
       }}
     />
   );

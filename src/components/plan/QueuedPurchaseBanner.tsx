@@ -19,7 +19,9 @@ export function QueuedPurchaseBanner(): ReactElement {
         label: 'Retry now',
         icon: 'refresh',
         isLoading: retry.isRunning,
-        onPress: () => void retry.run(),
+        onPress: () => {
+          void retry.run();
+        },
       }}
     />
   );
