@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Alert } from '../../api/types';
 import { convertToPhoneTimeMs, type TrackedAlert } from '../../store/alerts/TrackedAlert';
-import { describeLatestFailure } from '../../utils/deliveryWording';
+import { describeLatestFailure } from '../../utils/alerts/deliveryWording';
 import { LoadingState, Screen, useAnnouncement } from '../common';
 import { ActiveAlertHeader } from './ActiveAlertHeader';
 import { DeliveryProblemBanner } from './DeliveryProblemBanner';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { spacing, useTheme } from '../../theme';
-import type { AlertNotice } from '../../utils/alertClosing';
+import type { AlertNotice } from '../../utils/alerts/alertClosing';
 import { AppText, FadeInView, HaloIcon, useAnnouncement } from '../common';
 
 export function ClosingNotice({ icon, tone, title, body }: AlertNotice): ReactElement {

@@ -5,7 +5,7 @@ import { selectIsConnected, selectPermissions } from '../../store/device/deviceS
 import { useAppSelector } from '../../store/hooks';
 import { selectLastFix } from '../../store/location/locationSlice';
 import { overlayColors, radii, spacing } from '../../theme';
-import { describePendingLocation } from '../../utils/alertLocation';
+import { describePendingLocation } from '../../utils/alerts/alertLocation';
 import type { IconLabel } from '../../utils/labels';
 import { StatusLine } from './StatusLine';
 

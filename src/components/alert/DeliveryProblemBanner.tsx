@@ -6,8 +6,8 @@ import {
   getCancelDeadlineMs,
   type TrackedAlert,
 } from '../../store/alerts/TrackedAlert';
-import { hasConfirmedDelivery } from '../../utils/deliveryResults';
-import { describeAlertFailure } from '../../utils/deliveryWording';
+import { hasConfirmedDelivery } from '../../utils/alerts/deliveryResults';
+import { describeAlertFailure } from '../../utils/alerts/deliveryWording';
 import { Banner, FadeInView, type ButtonProps } from '../common';
 import { useTelephony } from './useTelephony';
 

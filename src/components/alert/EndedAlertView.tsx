@@ -8,7 +8,7 @@ import { hasEndedWithoutUser, type TrackedAlert } from '../../store/alerts/Track
 import { triggerAlert } from '../../store/alerts/triggerAlert';
 import { useAppDispatch } from '../../store/hooks';
 import { useTheme } from '../../theme';
-import { describeConfirmedEnding } from '../../utils/alertClosing';
+import { describeConfirmedEnding } from '../../utils/alerts/alertClosing';
 import { AppText, Button, ListGroup, Screen } from '../common';
 import { AlertRow } from '../history/AlertRow';
 import { AllClearTextButton } from './AllClearTextButton';

@@ -6,7 +6,7 @@ import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { selectIsConnected } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { useTheme } from '../../theme';
-import { describeUnconfirmedEnding } from '../../utils/alertClosing';
+import { describeUnconfirmedEnding } from '../../utils/alerts/alertClosing';
 import { AppText, Button, Screen } from '../common';
 import { AllClearTextButton } from './AllClearTextButton';
 import { ClosingNotice } from './ClosingNotice';

@@ -6,7 +6,7 @@ import { selectPermissions } from '../../store/device/deviceSlice';
 import { enablePermission } from '../../store/device/permissionThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { locateDevice } from '../../store/location/locationThunks';
-import { describeSharedLocation } from '../../utils/alertLocation';
+import { describeSharedLocation } from '../../utils/alerts/alertLocation';
 import { Button } from '../common';
 import { StatusLine } from './StatusLine';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { Alert } from '../../api/types';
 import { useNow } from '../../hooks/useNow';
-import { listChannelResults } from '../../utils/deliveryResults';
+import { listChannelResults } from '../../utils/alerts/deliveryResults';
 import { formatClockTime, formatStopwatch } from '../../utils/time';
 import { ListGroup } from '../common';
 import { RecipientRow } from './RecipientRow';

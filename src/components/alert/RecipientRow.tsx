@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Recipient } from '../../api/types';
 import { useTheme } from '../../theme';
-import type { ChannelResult } from '../../utils/deliveryResults';
-import { describeResultError, getResultLabel } from '../../utils/deliveryWording';
+import type { ChannelResult } from '../../utils/alerts/deliveryResults';
+import { describeResultError, getResultLabel } from '../../utils/alerts/deliveryWording';
 import { CHANNEL_LABELS } from '../../utils/labels';
 import { formatClockTime } from '../../utils/time';
 import { AppText, Avatar, Chip, ChipRow, FadeInView, ListRow } from '../common';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Alert } from '../../api/types';
-import { getCurrentRound, listResponders } from '../../utils/deliveryResults';
+import { getCurrentRound, listResponders } from '../../utils/alerts/deliveryResults';
 import { formatNames } from '../../utils/text';
 import { Banner, FadeInView } from '../common';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { getWarningLeadMin } from '../../utils/checkInNotifications';
-import { formatGracePeriod } from '../../utils/scheduleText';
+import { getWarningLeadMin } from '../../utils/checkIns/checkInNotifications';
+import { formatGracePeriod } from '../../utils/checkIns/scheduleText';
 import { AppText, ChoiceChipGroup, SectionHeader } from '../common';
 
 const OPTIONS = [15, 30, 60, 120, 180, 240].map(graceMin => ({

@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { selectHasNoCheckInContacts } from '../../store/checkIns/checkInSelectors';
 import { updateSchedule } from '../../store/checkIns/checkInsThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { formatGracePeriod, formatSchedule } from '../../utils/scheduleText';
+import { formatGracePeriod, formatSchedule } from '../../utils/checkIns/scheduleText';
 import { Banner, ConfirmSheet, SwitchRow } from '../common';
 import { GracePeriodPicker } from './GracePeriodPicker';
 

@@ -8,7 +8,7 @@ import { useServices } from '../../services/ServicesContext';
 import { updateSchedule } from '../../store/checkIns/checkInsThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { useTheme } from '../../theme';
-import { formatResumeDate } from '../../utils/scheduleText';
+import { formatResumeDate } from '../../utils/checkIns/scheduleText';
 import { Button, ListRow } from '../common';
 
 export function PauseRow({ pausedUntil }: { pausedUntil: string | null }): ReactElement {

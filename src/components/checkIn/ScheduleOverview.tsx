@@ -4,7 +4,7 @@ import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { selectSchedule } from '../../store/checkIns/checkInsSlice';
 import { refreshCheckIns } from '../../store/checkIns/checkInsThunks';
 import { useAppSelector } from '../../store/hooks';
-import { formatSchedule } from '../../utils/scheduleText';
+import { formatSchedule } from '../../utils/checkIns/scheduleText';
 import { Banner, ListGroup, ListRow, LoadingState } from '../common';
 import { MissedAlertRow } from './MissedAlertRow';
 import { PauseRow } from './PauseRow';

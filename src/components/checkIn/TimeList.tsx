@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { spacing, useTheme } from '../../theme';
-import { insertTime, MAX_TIMES_PER_DAY } from '../../utils/scheduleForm';
+import { insertTime, MAX_TIMES_PER_DAY } from '../../utils/checkIns/scheduleForm';
 import { AppText, IconButton, IconTile, ListGroup, ListRow, Touchable } from '../common';
 
 const SUGGESTED_TIME = '18:00';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { WEEKDAYS } from '../../utils/scheduleText';
+import { WEEKDAYS } from '../../utils/checkIns/scheduleText';
 import { ChoiceChip } from '../common';
 
 interface WeekdayPickerProps {

@@ -1,7 +1,7 @@
 import { useNow } from '../../hooks/useNow';
 import { selectDueTimes } from '../../store/checkIns/checkInSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { findNextDueTime, type DueTime } from '../../utils/checkInDueTimes';
+import { findNextDueTime, type DueTime } from '../../utils/checkIns/checkInDueTimes';
 
 const TICK_INTERVAL_MS = 5_000;
 

@@ -13,6 +13,7 @@ export * from './ErrorState';
 export * from './FadeInView';
 export * from './FieldMessage';
 export * from './FocusedStatusBar';
+export * from './Footnote';
 export * from './FormTextField';
 export * from './Gradient';
 export * from './HaloIcon';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import type { AlertSummary } from '../../store/alerts/AlertSummary';
-import { ALERT_REASON_LABELS } from '../../utils/alertLabels';
-import { describeAlertOutcome } from '../../utils/alertStatus';
+import { ALERT_REASON_LABELS } from '../../utils/alerts/alertLabels';
+import { describeAlertOutcome } from '../../utils/alerts/alertStatus';
 import { AppText, Banner, ListGroup, ListRow } from '../common';
 import { AlertStatusChip } from './AlertStatusChip';
 

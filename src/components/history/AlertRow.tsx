@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { AlertSummary } from '../../store/alerts/AlertSummary';
-import { ALERT_REASON_LABELS } from '../../utils/alertLabels';
-import { describeAlertOutcome } from '../../utils/alertStatus';
+import { ALERT_REASON_LABELS } from '../../utils/alerts/alertLabels';
+import { describeAlertOutcome } from '../../utils/alerts/alertStatus';
 import { formatClockTime, formatDate } from '../../utils/time';
 import { AppText, ListRow } from '../common';
 import { AlertStatusChip } from './AlertStatusChip';

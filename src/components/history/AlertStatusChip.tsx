@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { selectIsDiscreet } from '../../store/alerts/alertSelectors';
 import type { AlertSummary } from '../../store/alerts/AlertSummary';
 import { useAppSelector } from '../../store/hooks';
-import { getAlertStatusLabel } from '../../utils/alertStatus';
+import { getAlertStatusLabel } from '../../utils/alerts/alertStatus';
 import { Chip } from '../common';
 
 export function AlertStatusChip({ alert }: { alert: AlertSummary }): ReactElement {

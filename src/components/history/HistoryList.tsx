@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import type { AlertSummary } from '../../store/alerts/AlertSummary';
 import { sizes, useTheme } from '../../theme';
-import { groupAlertsByMonth, type MonthSection } from '../../utils/alertMonths';
+import { groupAlertsByMonth, type MonthSection } from '../../utils/history/alertMonths';
 import { Button, EmptyState, screenContentStyle, SectionHeader } from '../common';
 import { HistoryCell } from './HistoryCell';
 import { useNextHistoryPage } from './useNextHistoryPage';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { selectLastAlert } from '../../store/history/historySelectors';
 import { selectIsHistoryLoaded } from '../../store/history/historySlice';
 import { useAppSelector } from '../../store/hooks';
-import { describeAlertOutcome } from '../../utils/alertStatus';
+import { describeAlertOutcome } from '../../utils/alerts/alertStatus';
 import { formatDate } from '../../utils/time';
 import { ListGroup, ListRow, type ListRowProps } from '../common';
 import { AlertStatusChip } from './AlertStatusChip';

@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message';
 import type { Location } from '../../api/types';
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme';
-import { formatAccuracy } from '../../utils/alertLocation';
+import { formatAccuracy } from '../../utils/alerts/alertLocation';
 import { createMapUrl, formatCoordinates } from '../../utils/location';
 import { formatDayAndTime } from '../../utils/time';
 import { Card, Icon, ListGroup, ListRow } from '../common';

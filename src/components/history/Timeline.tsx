@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Alert } from '../../api/types';
 import { spacing, useTheme } from '../../theme';
-import { listTimelineEvents } from '../../utils/alertTimeline';
+import { listTimelineEvents } from '../../utils/history/alertTimeline';
 import { formatClockTime, formatDayAndTime } from '../../utils/time';
 import { AppText, Card, IconTile } from '../common';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { selectCurrentAlert, selectHasDiscreetAlert } from '../../store/alerts/alertSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { getAlertBanner } from '../../utils/alertBanner';
-import type { AlertNotice } from '../../utils/alertClosing';
+import { getAlertBanner } from '../../utils/alerts/alertBanner';
+import type { AlertNotice } from '../../utils/alerts/alertClosing';
 import { Banner } from '../common';
 import { ReadinessBanner } from '../readiness/ReadinessBanner';
 

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ProductId } from '../../services/billing/BillingService';
 import { spacing } from '../../theme';
 import { getAnnualSavingPercent, type ProductAvailability } from '../../utils/plans';
-import { Banner, LoadingState } from '../common';
-import { Footnote } from '../settings/Footnote';
+import { Banner, Footnote, LoadingState } from '../common';
 import { ProductCard } from './ProductCard';
 import type { ProductQuery } from './useProducts';
 

@@ -5,10 +5,9 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsDiscreetModeOn } from '../../store/preferences/preferencesSlice';
 import { updatePreferences } from '../../store/settings/settingsThunks';
 import { formatShortDuration } from '../../utils/time';
-import { ListGroup, SectionHeader, Stepper, SwitchRow } from '../common';
+import { Footnote, ListGroup, SectionHeader, Stepper, SwitchRow } from '../common';
 import { SendModeControl } from '../contacts/SendModeControl';
 import { EmergencyNumberRow } from './EmergencyNumberRow';
-import { Footnote } from './Footnote';
 import { useSaveSettings } from './useSaveSettings';
 
 const WAIT_RANGE_SEC = { min: 60, max: 600, step: 60 };

@@ -6,7 +6,7 @@ import {
   createDurationFields,
   parseDurationSec,
   type TimerFormValues,
-} from '../../utils/timerForm';
+} from '../../utils/timer/timerForm';
 import { ChoiceChipGroup, FadeInView, FieldMessage, TextField, type ChoiceOption } from '../common';
 
 /** A duration in seconds, or the choice to type one. */

@@ -5,7 +5,7 @@ import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useNow } from '../../hooks/useNow';
 import { radii, spacing } from '../../theme';
 import { formatClockTime } from '../../utils/time';
-import { getDurationError } from '../../utils/timerForm';
+import { getDurationError } from '../../utils/timer/timerForm';
 import { AppText, Gradient } from '../common';
 
 const TICK_INTERVAL_MS = 1_000;

@@ -9,7 +9,7 @@ import {
 } from '../../store/timer/timerSelectors';
 import { selectTimerNotice } from '../../store/timer/timerSlice';
 import { formatClockTime, formatShortDuration } from '../../utils/time';
-import { describeTimerNotice } from '../../utils/timerMessages';
+import { describeTimerNotice } from '../../utils/timer/timerMessages';
 import { ToolCard } from '../home/ToolCard';
 
 const TICK_INTERVAL_MS = 1_000;

@@ -3,7 +3,7 @@ import { useIsPast } from '../../hooks/useIsPast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCancellingTimer, type TrackedTimer } from '../../store/timer/timerSelectors';
 import { selectTimerNotice, timerNoticeDismissed } from '../../store/timer/timerSlice';
-import { describeTimerNotice, describeUnconfirmedCancel } from '../../utils/timerMessages';
+import { describeTimerNotice, describeUnconfirmedCancel } from '../../utils/timer/timerMessages';
 import { Banner } from '../common';
 import { NotificationNotice } from './NotificationNotice';
 import { UnconfirmedBanner } from './UnconfirmedBanner';

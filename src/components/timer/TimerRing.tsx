@@ -7,7 +7,7 @@ import type { TrackedTimer } from '../../store/timer/timerSelectors';
 import { PINNED_TEXT_MAX_FONT_SCALE, useTheme } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { formatClockTime, formatStopwatch } from '../../utils/time';
-import { getWarningTimeMs } from '../../utils/timerDuration';
+import { getWarningTimeMs } from '../../utils/timer/timerDuration';
 import { AppText, ProgressRing } from '../common';
 
 const TICK_INTERVAL_MS = 1_000;

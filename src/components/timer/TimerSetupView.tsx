@@ -8,7 +8,11 @@ import { selectTimerNotice } from '../../store/timer/timerSlice';
 import { startTimer } from '../../store/timer/timerThunks';
 import { spacing } from '../../theme';
 import { MAX_TEXT_LENGTH } from '../../utils/fieldSchemas';
-import { createDurationFields, parseDurationSec, timerFormSchema } from '../../utils/timerForm';
+import {
+  createDurationFields,
+  parseDurationSec,
+  timerFormSchema,
+} from '../../utils/timer/timerForm';
 import { Button, FormTextField, Screen, SectionHeader } from '../common';
 import { DurationPicker } from './DurationPicker';
 import { ExpiryPreview } from './ExpiryPreview';

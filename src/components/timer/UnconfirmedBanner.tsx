@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useIsJustMounted } from '../../hooks/useIsJustMounted';
 import { selectIsConnected } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import type { TimerMessage } from '../../utils/timerMessages';
+import type { TimerMessage } from '../../utils/timer/timerMessages';
 import { Banner } from '../common';
 
 /** A working connection confirms a request sooner, so the warning doesn't flash. */

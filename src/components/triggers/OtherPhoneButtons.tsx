@@ -4,8 +4,7 @@ import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../store/hooks';
 import { selectOtherPhoneDevices } from '../../store/triggers/triggersSlice';
 import { formatDayAndTime } from '../../utils/time';
-import { IconButton, ListGroup, ListRow, SectionHeader } from '../common';
-import { Footnote } from '../settings/Footnote';
+import { Footnote, IconButton, ListGroup, ListRow, SectionHeader } from '../common';
 import { useButtonRemoval } from './useButtonRemoval';
 
 function OtherPhoneButtonRow({ device }: { device: TriggerDevice }): ReactElement {

@@ -4,8 +4,16 @@ import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme';
 import { describeProximity, getDeviceName } from '../../utils/triggers/discoveredDevices';
-import { Banner, Button, FadeInView, HaloIcon, ListGroup, ListRow, SectionHeader } from '../common';
-import { Footnote } from '../settings/Footnote';
+import {
+  Banner,
+  Button,
+  FadeInView,
+  Footnote,
+  HaloIcon,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+} from '../common';
 import { PairingLayout } from './PairingLayout';
 import { PulsingIcon } from './PulsingIcon';
 import { StatusMessage } from './StatusMessage';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { ListGroup, RadioRow, Screen } from '../../components/common';
-import { Footnote } from '../../components/settings/Footnote';
+import { Footnote, ListGroup, RadioRow, Screen } from '../../components/common';
 import { THEME_LABELS } from '../../components/settings/themeLabels';
 import { ThemeThumbnail } from '../../components/settings/ThemeThumbnail';
 import { showError } from '../../hooks/showError';

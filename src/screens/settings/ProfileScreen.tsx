@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { AppText, Avatar, Button, ListGroup, Screen } from '../../components/common';
+import { AppText, Avatar, Button, Footnote, ListGroup, Screen } from '../../components/common';
 import { ProfileFields } from '../../components/onboarding/ProfileFields';
-import { Footnote } from '../../components/settings/Footnote';
 import { HomeCountryRow } from '../../components/settings/HomeCountryRow';
 import { showFormError } from '../../hooks/showError';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';

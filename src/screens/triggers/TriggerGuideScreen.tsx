@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, ListGroup, Screen } from '../../components/common';
-import { Footnote } from '../../components/settings/Footnote';
+import { Button, Footnote, ListGroup, Screen } from '../../components/common';
 import { BackgroundNotices } from '../../components/triggers/BackgroundNotices';
 import { EarphoneSwitchRow } from '../../components/triggers/EarphoneSwitchRow';
 import { GuideIllustration } from '../../components/triggers/GuideIllustration';

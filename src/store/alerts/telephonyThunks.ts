@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { composeAllClearText, composeSosText } from '../../utils/smsText';
+import { composeAllClearText, composeSosText } from '../../utils/alerts/smsText';
 import { selectContacts } from '../contacts/contactsSlice';
 import { selectLastFix } from '../location/locationSlice';
 import { selectEmergencyNumber } from '../region/selectEmergencyNumber';

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { CheckIn } from '../../api/types';
-import { createDueTime } from '../../utils/checkInDueTimes';
+import { createDueTime } from '../../utils/checkIns/checkInDueTimes';
 import { canReceiveCheckIns } from '../../utils/contactChannels';
 import { selectAreContactsLoaded, selectContacts } from '../contacts/contactsSlice';
 import { selectOutboxEntries } from '../outbox/outboxSlice';

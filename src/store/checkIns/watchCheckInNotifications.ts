@@ -6,7 +6,7 @@ import type {
 import {
   CHECK_IN_NOTIFICATION_ID_PREFIX,
   planCheckInNotifications,
-} from '../../utils/checkInNotifications';
+} from '../../utils/checkIns/checkInNotifications';
 import { selectIsForeground, selectPermissions } from '../device/deviceSlice';
 import type { AppStore } from '../types';
 import { watchState } from '../watchState';

@@ -1,5 +1,5 @@
 import { ignoreApiError } from '../../api/ApiError';
-import { findNextDueTime } from '../../utils/checkInDueTimes';
+import { findNextDueTime } from '../../utils/checkIns/checkInDueTimes';
 import { refreshContacts } from '../contacts/contactsThunks';
 import { selectIsForeground } from '../device/deviceSlice';
 import { selectHasValidSession, selectUser } from '../session/sessionSlice';

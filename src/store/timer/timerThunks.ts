@@ -1,5 +1,5 @@
 import * as timersApi from '../../api/timersApi';
-import { getExtensionSec } from '../../utils/timerDuration';
+import { getExtensionSec } from '../../utils/timer/timerDuration';
 import { selectOpenAlerts } from '../alerts/alertSelectors';
 import { submitEnding } from '../alerts/endAlerts';
 import { submitRequest } from '../outbox/outboxThunks';

@@ -1,7 +1,7 @@
 import type { NotificationsService } from '../../services/notifications/NotificationsService';
 import { formatClockTime } from '../../utils/time';
-import { getWarningTimeMs } from '../../utils/timerDuration';
-import { describeTimerNotice, describeUnconfirmedCancel } from '../../utils/timerMessages';
+import { getWarningTimeMs } from '../../utils/timer/timerDuration';
+import { describeTimerNotice, describeUnconfirmedCancel } from '../../utils/timer/timerMessages';
 import { selectIsForeground, selectPermissions } from '../device/deviceSlice';
 import type { AppStore, RootState } from '../types';
 import { watchState } from '../watchState';

@@ -1,5 +1,5 @@
 import type { ButtonConnection, PairedButton } from '../../store/triggers/PairedButton';
-import type { StatusLabel } from '../alertLabels';
+import type { StatusLabel } from '../alerts/alertLabels';
 import type { IconLabel } from '../labels';
 import { LOW_BATTERY_PERCENT } from '../readiness/checkButtons';
 import { formatDayAndTime, formatShortDuration } from '../time';

@@ -1,9 +1,9 @@
 import type { Alert } from '../../api/types';
 import type { LocalNotification } from '../../services/notifications/NotificationsService';
 import { getAlertPhase, type TrackedAlert } from '../../store/alerts/TrackedAlert';
-import { describeConfirmedEnding, describeUnconfirmedEnding } from '../alertClosing';
-import { describeAlertProgress } from '../alertStatus';
-import { countReachedRecipients } from '../deliveryResults';
+import { describeConfirmedEnding, describeUnconfirmedEnding } from '../alerts/alertClosing';
+import { describeAlertProgress } from '../alerts/alertStatus';
+import { countReachedRecipients } from '../alerts/deliveryResults';
 
 export const TRIGGER_NOTIFICATION_ID = 'external-trigger';
 

@@ -1,6 +1,6 @@
-import { createMapUrl } from '../../src/utils/location';
-import { composeSosText } from '../../src/utils/smsText';
-import { START_TIME } from '../support/fixtures';
+import { createMapUrl } from '../../../src/utils/location';
+import { composeSosText } from '../../../src/utils/alerts/smsText';
+import { START_TIME } from '../../support/fixtures';
 
 const INPUT = { userName: 'Maya', triggeredAtMs: Date.parse(START_TIME), message: '', note: '' };
 

@@ -1,4 +1,4 @@
-import { getDurationError, parseDurationSec } from '../../src/utils/timerForm';
+import { getDurationError, parseDurationSec } from '../../../src/utils/timer/timerForm';
 
 it.each([
   ['1', '30', 5_400],

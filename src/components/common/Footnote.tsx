@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { AppText, Icon, type IconName } from '../common';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface FootnoteProps {
   icon?: IconName;

@@ -1,9 +1,9 @@
-import type { Alert, AlertResolution } from '../api/types';
-import type { AlertSummary } from '../store/alerts/AlertSummary';
-import type { AlertPhase } from '../store/alerts/TrackedAlert';
+import type { Alert, AlertResolution } from '../../api/types';
+import type { AlertSummary } from '../../store/alerts/AlertSummary';
+import type { AlertPhase } from '../../store/alerts/TrackedAlert';
 import type { StatusLabel } from './alertLabels';
 import { countReachedRecipients } from './deliveryResults';
-import { formatCount } from './text';
+import { formatCount } from '../text';
 
 const NOT_SENT_LABEL: StatusLabel = { label: 'Not sent', tone: 'warning' };
 

@@ -1,4 +1,4 @@
-import { formatSchedule } from '../../src/utils/scheduleText';
+import { formatSchedule } from '../../../src/utils/checkIns/scheduleText';
 
 it.each([
   [[1, 2, 3, 4, 5, 6, 7], 'Every day at 10:00 and 18:00'],

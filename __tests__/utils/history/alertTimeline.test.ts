@@ -1,5 +1,5 @@
-import { listTimelineEvents } from '../../src/utils/alertTimeline';
-import { createAlert, createDelivery, createRecipient } from '../support/fixtures';
+import { listTimelineEvents } from '../../../src/utils/history/alertTimeline';
+import { createAlert, createDelivery, createRecipient } from '../../support/fixtures';
 
 it('lists the events of an alert in time order', () => {
   const alert = createAlert({

@@ -1,4 +1,4 @@
-import type { CheckInSchedule } from '../api/types';
+import type { CheckInSchedule } from '../../api/types';
 
 /** A due time of the schedule, on the phone's clock. */
 export interface DueTime {

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { CheckInSchedule } from '../api/types';
-import { formatCount, formatList } from './text';
+import type { CheckInSchedule } from '../../api/types';
+import { formatCount, formatList } from '../text';
 
 /** In ISO order: weekday 1 is Monday. */
 export const WEEKDAYS = [

@@ -1,7 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import type { LocationFix } from '../services/location/LocationService';
-import { createMapUrl, isFixApproximate } from './location';
-import { formatClockTime } from './time';
+import type { LocationFix } from '../../services/location/LocationService';
+import { createMapUrl, isFixApproximate } from '../location';
+import { formatClockTime } from '../time';
 
 interface SosTextInput {
   userName: string;

@@ -1,7 +1,7 @@
-import type { Alert, DeliveryError, DeliveryState } from '../api/types';
+import type { Alert, DeliveryError, DeliveryState } from '../../api/types';
 import type { StatusLabel } from './alertLabels';
 import type { ChannelResult } from './deliveryResults';
-import { CHANNEL_LABELS } from './labels';
+import { CHANNEL_LABELS } from '../labels';
 
 const STATE_LABELS: Record<DeliveryState, StatusLabel> = {
   queued: { label: 'Queued', tone: 'neutral' },

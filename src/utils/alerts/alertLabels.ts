@@ -1,6 +1,6 @@
-import type { AlertReason } from '../api/types';
-import type { Tone } from '../theme';
-import type { IconLabel } from './labels';
+import type { AlertReason } from '../../api/types';
+import type { Tone } from '../../theme';
+import type { IconLabel } from '../labels';
 
 export interface StatusLabel {
   label: string;

@@ -1,11 +1,11 @@
-import type { Delivery } from '../../src/api/types';
-import { listChannelResults } from '../../src/utils/deliveryResults';
+import type { Delivery } from '../../../src/api/types';
+import { listChannelResults } from '../../../src/utils/alerts/deliveryResults';
 import {
   describeAlertFailure,
   describeResultError,
   getResultLabel,
-} from '../../src/utils/deliveryWording';
-import { createAlert, createDelivery } from '../support/fixtures';
+} from '../../../src/utils/alerts/deliveryWording';
+import { createAlert, createDelivery } from '../../support/fixtures';
 
 const UNANSWERED_CALL: Partial<Delivery> = { channel: 'call', state: 'failed', error: 'no_answer' };
 

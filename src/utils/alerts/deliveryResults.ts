@@ -1,5 +1,5 @@
-import type { Alert, Delivery, DeliveryState, Recipient } from '../api/types';
-import { CHANNELS } from './labels';
+import type { Alert, Delivery, DeliveryState, Recipient } from '../../api/types';
+import { CHANNELS } from '../labels';
 
 /** A later attempt never hides that an earlier one got through. */
 const STATES_BY_PRECEDENCE: DeliveryState[] = ['delivered', 'sent', 'queued', 'failed', 'skipped'];

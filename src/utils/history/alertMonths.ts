@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
-import type { AlertSummary } from '../store/alerts/AlertSummary';
+import type { AlertSummary } from '../../store/alerts/AlertSummary';
 
 export interface MonthSection {
   key: string;

@@ -1,8 +1,8 @@
-import type { LocationFix } from '../services/location/LocationService';
-import { convertToPhoneTimeMs, type TrackedAlert } from '../store/alerts/TrackedAlert';
-import type { IconLabel } from './labels';
-import { isFixApproximate } from './location';
-import { formatClockTime, formatShortDuration } from './time';
+import type { LocationFix } from '../../services/location/LocationService';
+import { convertToPhoneTimeMs, type TrackedAlert } from '../../store/alerts/TrackedAlert';
+import type { IconLabel } from '../labels';
+import { isFixApproximate } from '../location';
+import { formatClockTime, formatShortDuration } from '../time';
 
 export function formatAccuracy(accuracyM: number): string {
   return accuracyM < 1000 ? `${Math.ceil(accuracyM)} m` : `${Math.ceil(accuracyM / 1000)} km`;

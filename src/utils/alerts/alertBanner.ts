@@ -3,7 +3,7 @@ import {
   hasEndedWithoutUser,
   wasCancelledTooLate,
   type TrackedAlert,
-} from '../store/alerts/TrackedAlert';
+} from '../../store/alerts/TrackedAlert';
 import { describeConfirmedEnding, type AlertNotice } from './alertClosing';
 import { describeAlertProgress } from './alertStatus';
 

@@ -1,8 +1,8 @@
-import type { IconName } from '../components/common';
-import type { TrackedTimer } from '../store/timer/timerSelectors';
-import type { TimerNotice } from '../store/timer/timerTransitions';
-import type { Tone } from '../theme';
-import { formatClockTime } from './time';
+import type { IconName } from '../../components/common';
+import type { TrackedTimer } from '../../store/timer/timerSelectors';
+import type { TimerNotice } from '../../store/timer/timerTransitions';
+import type { Tone } from '../../theme';
+import { formatClockTime } from '../time';
 
 export interface TimerMessage {
   tone: Tone;

@@ -1,6 +1,6 @@
-import type { Alert, AlertResolution } from '../api/types';
-import { ALERT_REASON_LABELS, type StatusLabel } from './alertLabels';
-import type { IconLabel } from './labels';
+import type { Alert, AlertResolution } from '../../api/types';
+import { ALERT_REASON_LABELS, type StatusLabel } from '../alerts/alertLabels';
+import type { IconLabel } from '../labels';
 
 /** A shorter delay between the trigger and its arrival isn't worth an event. */
 const MIN_LATE_ARRIVAL_MS = 30_000;

@@ -1,11 +1,11 @@
-import type { Alert } from '../api/types';
-import type { IconName } from '../components/common';
-import { summarizeServerAlert } from '../store/alerts/AlertSummary';
-import { wasCancelledTooLate, type TrackedAlert } from '../store/alerts/TrackedAlert';
-import type { Tone } from '../theme';
+import type { Alert } from '../../api/types';
+import type { IconName } from '../../components/common';
+import { summarizeServerAlert } from '../../store/alerts/AlertSummary';
+import { wasCancelledTooLate, type TrackedAlert } from '../../store/alerts/TrackedAlert';
+import type { Tone } from '../../theme';
 import { describeAlertOutcome } from './alertStatus';
 import { listAttemptedRecipients } from './deliveryResults';
-import { formatNames, getShortName } from './text';
+import { formatNames, getShortName } from '../text';
 
 export interface AlertNotice {
   icon: IconName;
