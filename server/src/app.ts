@@ -11,6 +11,7 @@ import type { Context } from './context.js';
 import type { PurchaseVerifier } from './entitlements/purchase-verifier.js';
 import { createEntitlementRouter } from './entitlements/router.js';
 import { createNotFoundError } from './http/api-error.js';
+import { setApiVersionHeader } from './http/api-version.js';
 import { handleError } from './http/error-handler.js';
 import { createHealthRouter } from './http/health.js';
 import { setPrivacyHeaders } from './http/privacy-headers.js';
@@ -45,6 +46,7 @@ export function createApp(dependencies: AppDependencies): Express {
     createRequestLogger(context.logger),
     helmet(),
     setPrivacyHeaders,
+    setApiVersionHeader,
     express.json({ limit: '32kb' }),
   );
   app.use(

@@ -20,3 +20,9 @@ it('answers a body over 32 kB with 413', async () => {
 
   expect(response).toMatchObject({ status: 413, body: { code: 'too_large' } });
 });
+
+it('sets the API version header even when the body cannot be parsed', async () => {
+  const response = await supertest(httpServer).post('/alerts').type('json').send('{"id":');
+
+  expect(response.get('Holdfast-Api-Version')).toBe('1');
+});
