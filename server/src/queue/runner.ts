@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { Logger as WorkerLogger, parseCronItems, run, type WorkerEvents } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
@@ -6,6 +7,9 @@ import { createTaskList, type TaskGroup } from './tasks.js';
 
 /** A prefetched job that no local worker has started by then is offered to the other instances. */
 const PREFETCH_TTL_MS = 2000;
+/** How long a stopping runner has to store the results of its last jobs. */
+const SHUTDOWN_TIMEOUT_MS = 2000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 /** Every day at 03:17 UTC. */
 const DAILY_SCHEDULE = '17 3 * * *';
 
@@ -35,12 +39,18 @@ function createWorkerLogger(logger: Logger): WorkerLogger {
 export async function startRunner(group: TaskGroup, options: RunnerOptions): Promise<GroupRunner> {
   const { concurrency, pollIntervalMs, handlers, dailyTasks = {} } = group;
   const logger = options.logger.child({ taskGroup: group.name });
+  let workerPoolId: string;
   let isTakingJobs = true;
+  let runningJobCount = 0;
 
   const events: WorkerEvents = new EventEmitter();
-  events.on('pool:create', ({ workerPool }) => options.workerPoolIds.add(workerPool.id));
-  events.on('pool:release', ({ workerPool }) => options.workerPoolIds.delete(workerPool.id));
+  events.on('pool:create', ({ workerPool }) => {
+    workerPoolId = workerPool.id;
+    options.workerPoolIds.add(workerPoolId);
+  });
   events.on('pool:gracefulShutdown', () => (isTakingJobs = false));
+  events.on('job:start', () => (runningJobCount += 1));
+  events.on('job:complete', () => (runningJobCount -= 1));
   events.on('job:error', ({ job, error }) => {
     const { task_identifier: task, payload, attempts: attemptCount } = job;
     logger.error({ err: error, task, payload, attemptCount }, 'Job failed');
@@ -74,11 +84,21 @@ export async function startRunner(group: TaskGroup, options: RunnerOptions): Pro
     },
   });
 
+  async function waitForShutdownTimeout(): Promise<void> {
+    do {
+      await setTimeout(IDLE_CHECK_INTERVAL_MS);
+    } while (runningJobCount > 0);
+    await setTimeout(SHUTDOWN_TIMEOUT_MS);
+  }
+
   return {
     isTakingJobs: () => isTakingJobs,
     stop: async () => {
       // `stop` rejects if the runner has already stopped by itself.
-      await Promise.allSettled([runner.stop(), runner.promise]);
+      const stopped = Promise.allSettled([runner.stop(), runner.promise]);
+      // graphile-worker 0.17 can stay in its shutdown forever once it has failed to store results.
+      await Promise.race([stopped, waitForShutdownTimeout()]);
+      options.workerPoolIds.delete(workerPoolId);
     },
   };
 }

@@ -43,12 +43,25 @@ async function superviseGroup(group: TaskGroup, options: SupervisorOptions): Pro
   await Promise.all(runnerStops);
 }
 
+/**
+ * graphile-worker 0.17 leaves rejections unhandled when a runner stops during a database outage.
+ * The heartbeat unlocks the jobs concerned. Any other unhandled rejection still ends the process.
+ */
+function logRunnerRejection(reason: unknown, logger: Logger): void {
+  if (!(reason instanceof Error && reason.stack?.includes('graphile-worker'))) {
+    throw reason;
+  }
+  logger.error({ err: reason }, 'Job runner failed to stop');
+}
+
 export interface Queue {
   /** Stops taking jobs. Resolves when the jobs in progress have finished. */
   stop: () => Promise<void>;
 }
 
 export function startQueue(databaseUrl: string, groups: TaskGroup[], logger: Logger): Queue {
+  const handleRejection = (reason: unknown): void => logRunnerRejection(reason, logger);
+  process.on('unhandledRejection', handleRejection);
   const heartbeat = startHeartbeat(databaseUrl, logger);
   const pool = createPool(databaseUrl, groups.length + QUERY_CONNECTION_COUNT, logger);
   let lostConnectionCount = 0;
@@ -72,6 +85,7 @@ export function startQueue(databaseUrl: string, groups: TaskGroup[], logger: Log
       // The heartbeat stops last, or another instance would repeat the jobs in progress.
       await heartbeat.stop();
       await pool.end();
+      process.off('unhandledRejection', handleRejection);
     },
   };
 }

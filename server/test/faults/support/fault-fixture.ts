@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { pino } from 'pino';
-import { assert, expect, onTestFinished, vi } from 'vitest';
+import { assert, expect, onTestFailed, onTestFinished, vi } from 'vitest';
 import { BUILT_SERVER_PATH, findServerUrl } from '../../../bench/support/processes.js';
 import { postAlert } from '../../../bench/support/requests.js';
 import {
@@ -11,7 +11,6 @@ import {
 } from '../../../bench/support/seed-users.js';
 import { SlowSmtpListener, type EmailReceipt } from '../../../bench/support/slow-smtp-listener.js';
 import { createDatabase, createPool } from '../../../src/db/database.js';
-import { migrateDatabase } from '../../../src/db/migrate.js';
 import { DEFAULT_SEND_LIMITS } from '../../../src/task-groups.js';
 import { POLL_OPTIONS, startProgram } from '../../operations/support/programs.js';
 import { createTestDatabase } from '../../support/test-database.js';
@@ -21,6 +20,7 @@ export const MAX_SENDS_IN_FLIGHT = DEFAULT_SEND_LIMITS.maxEmails;
 
 /** The latest alerts are still pending when a fault that follows their POST begins. */
 const CANCEL_WINDOW_REMAINING_MS = 3000;
+const LOG_TAIL_LENGTH = 4000;
 const SETTLE_POLL_OPTIONS = { timeout: 90_000, interval: 250 };
 
 async function createDatabaseUrl() {
@@ -49,11 +49,11 @@ export async function createFaultFixture(options: { userCount: number; databaseU
   });
   const userIds = createUserIds(options.userCount);
   const addresses = listContactAddresses(userIds);
-  await migrateDatabase(pool);
   await seedUsers(db, userIds);
 
   async function startInstance() {
     const program = startProgram(process.execPath, [BUILT_SERVER_PATH], { env: settings });
+    onTestFailed(() => console.error(program.getOutput().slice(-LOG_TAIL_LENGTH)));
     const url = await vi.waitUntil(() => findServerUrl(program.getOutput()), POLL_OPTIONS);
     return { ...program, url };
   }
