@@ -23,6 +23,17 @@ export async function assertHasContact(db: Database, userId: string): Promise<vo
   }
 }
 
+/** A timer's alert has the timer's id, and its request can be overtaken by the cancel. */
+async function isTimerCancelled(db: Database, { id, userId }: NewAlert): Promise<boolean> {
+  const timer = await db
+    .selectFrom('timers')
+    .select('state')
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return timer?.state === 'cancelled';
+}
+
 async function handleFirstRequest(
   transaction: Database,
   trigger: NewAlert,
@@ -30,6 +41,14 @@ async function handleFirstRequest(
 ): Promise<void> {
   if (ending !== null) {
     await storeEndedAlert(transaction, trigger, ending);
+    return;
+  }
+  if (trigger.reason === 'timer' && (await isTimerCancelled(transaction, trigger))) {
+    await storeEndedAlert(transaction, trigger, {
+      triggerId: trigger.id,
+      resolution: 'cancelled',
+      pressedAt: new Date(),
+    });
     return;
   }
   const activeAlert = await mergeDuplicateTrigger(transaction, trigger);

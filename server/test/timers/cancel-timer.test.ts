@@ -117,3 +117,13 @@ describe('after firing', () => {
     expect(await getAlert(user, alert.id)).toMatchObject({ resolution: 'stopped' });
   });
 });
+
+it('alerts nobody when the phone fires a timer that has been cancelled', async () => {
+  const { user, timer } = await createUserWithTimer();
+  await putTimer(user, timer.id, { state: 'cancelled' });
+
+  const alert = await sendAlert(user, { id: timer.id, reason: 'timer' });
+
+  expect(alert.state).toBe('cancelled');
+  expect(smtp.takeEmails()).toEqual([]);
+});
