@@ -7,6 +7,7 @@ import type { Users } from '../db/schema.generated.js';
 import { ApiError, createNotFoundError } from '../http/api-error.js';
 import {
   findLaterConfirmation,
+  hasActiveDuressAlert,
   isEndedByUser,
   listLaterAlerts,
   type LaterAlert,
@@ -55,7 +56,8 @@ export async function getAlertLink(db: Database, pathSegment: string): Promise<A
     .where('id', '=', alert.userId)
     .executeTakeFirstOrThrow(() => createNotFoundError('link'));
   const laterAlerts = await listLaterAlerts(db, alert, now);
-  return { token, recipientId, alert, user, laterAlerts, now };
+  const hasOtherDuressAlert = hasActiveDuressAlert(laterAlerts);
+  return { token, recipientId, alert, user, laterAlerts, hasOtherDuressAlert, now };
 }
 
 /** The location, message and photo stay visible until the user has confirmed that they are safe. */

@@ -7,6 +7,7 @@ import {
   describeEnding,
   describeTrigger,
   formatEventTime,
+  getAdviceReason,
   listAdvice,
   listQuotes,
   WORDING_BY_REASON,
@@ -23,12 +24,7 @@ import {
   formatUserName,
 } from '../messaging/format.js';
 import { canResolveAlert, type AlertLink } from './alert-link.js';
-import {
-  findLaterConfirmation,
-  hasActiveDuressAlert,
-  hasOpenLaterAlert,
-  isEndedByUser,
-} from './later-alerts.js';
+import { findLaterConfirmation, hasOpenLaterAlert, isEndedByUser } from './later-alerts.js';
 import { createLocationView, type LocationView } from './location-view.js';
 import { findPhotoTime, listResponders, type Responder } from './queries.js';
 
@@ -137,31 +133,24 @@ export async function findPhotoCaption(db: Database, link: AlertLink): Promise<s
   return takenAt && `Taken at ${formatDateTime(takenAt, link.user.timeZone)}`;
 }
 
-/** While calling the user may be unsafe, the pages of their other alerts give the same advice. */
-function applyDuressAdvice(link: AlertLink): AlertLink {
-  return hasActiveDuressAlert(link.laterAlerts) && link.alert.reason !== 'test'
-    ? { ...link, alert: { ...link.alert, reason: 'duress' } }
-    : link;
-}
-
 export async function loadDetailsView(db: Database, link: AlertLink): Promise<DetailsView> {
   const isActive = link.alert.resolution === null;
   // The page of an active real alert already says that the user needs help.
   const mayReassure = !isActive || link.alert.reason === 'test';
   const hasOtherAlert = mayReassure && hasOpenLaterAlert(link.laterAlerts);
-  const adviceLink = applyDuressAdvice(link);
   const responders = await listResponders(db, link);
   return {
-    ...createBaseView(adviceLink),
+    ...createBaseView(link),
+    reason: getAdviceReason(link),
     banner: createBanner(link, hasOtherAlert),
-    notices: listNotices(adviceLink),
+    notices: listNotices(link),
     isActive,
     canResolve: canResolveAlert(link),
     hasOtherAlert,
     quotes: listQuotes(link),
     location: createLocationView(link),
     responders: responders.map(responder => createResponderView(responder, link)),
-    advice: listAdvice(adviceLink),
+    advice: listAdvice(link),
     emergencyNotes: listEmergencyNotes(link),
     photoCaption: await findPhotoCaption(db, link),
   };

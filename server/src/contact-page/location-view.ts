@@ -9,6 +9,8 @@ import {
 import type { AlertLink } from './alert-link.js';
 import { describeMovement } from './movement.js';
 
+const MIN_REPORTED_AGE_MS = 5000;
+
 export interface LocationView {
   coordinates: string;
   mapUrl: string;
@@ -26,13 +28,14 @@ export function createLocationView({ alert, now }: AlertLink): LocationView | nu
   if (location === null) {
     return null;
   }
+  const ageMs = getLocationAgeMs(location, now);
   return {
     coordinates: formatCoordinates(location),
     mapUrl: formatMapUrl(location),
     movement: describeMovement(initialLocation, location),
     isApproximate: isLocationApproximate(location, now),
     hasUpdated: location.capturedAt !== initialLocation?.capturedAt,
-    age: `${formatDuration(getLocationAgeMs(location, now))} ago`,
+    age: ageMs < MIN_REPORTED_AGE_MS ? 'Just now' : `${formatDuration(ageMs)} ago`,
     accuracy: formatDistance(location.accuracyM),
     battery: location.batteryPercent === null ? null : `${Math.round(location.batteryPercent)}%`,
   };

@@ -229,3 +229,15 @@ describe('responses', () => {
     ]);
   });
 });
+
+it('advises against calling the user in every alert while a duress alert is active', async () => {
+  const user = await createUserWithContacts({ plan: 'monthly', contacts: [SAM] });
+  await startAlert(user, { reason: 'duress' });
+
+  await sendAlert(user, { reason: 'button' });
+
+  const { emails, texts, calls } = takeMessages();
+  expect(emails[0]?.text).toContain('Don’t call or text Maya.');
+  expect(texts[0]?.text).toContain('Call 999, not Maya');
+  expect(calls[0]?.speech).toContain('Don’t call or text Maya.');
+});

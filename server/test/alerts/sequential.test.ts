@@ -204,3 +204,14 @@ it('goes round again, in turns, 5 minutes after the last contact was tried', asy
     null,
   ]);
 });
+
+it('does not tell a later turn of a repeat that nobody has responded once someone has', async () => {
+  const alert = await sendAlert(await createSequentialUser());
+  await advanceClock(7 * MINUTE_MS);
+  gateway.takeTexts();
+
+  await recordResponse(db, getRecipientId(alert, SAM.name));
+  await advanceClock(MINUTE_MS);
+
+  expect(gateway.takeTexts()[0]?.text).toContain('raised 8 minutes ago and is still active.');
+});

@@ -45,6 +45,14 @@ it('shows the latest fix with its age, the movement and the battery level', asyn
   expect(text).toContain('<dd>34%</dd>');
 });
 
+it('shows a fix that is under 5 seconds old as "Just now"', async () => {
+  const user = await createUserWithContacts();
+  const alert = await sendLinkedAlert(user);
+  await user.api.post(`/alerts/${alert.id}/location`, { location: LOCATION });
+
+  expect((await getPage(alert.samPath)).text).toContain('<dd>Just now</dd>');
+});
+
 it('does not call a single fix live', async () => {
   const alert = await sendLinkedAlert(await createUserWithContacts());
 

@@ -17,6 +17,8 @@ export interface LoadedDelivery extends Omit<DeliveryRow, AttemptColumn> {
   isOptedOut: boolean;
   /** True if the last delivery to `address` failed permanently on any channel. */
   hasAddressFailed: boolean;
+  hasResponse: boolean;
+  hasOtherDuressAlert: boolean;
 }
 
 type JoinedRow = Omit<LoadedDelivery, 'user' | 'alert'> & MessageUser & MessageAlert;
@@ -45,7 +47,16 @@ const LOAD_DELIVERY_STATEMENT = {
       opted_out_at is not null or (
         channel = 'sms' and exists (select from sms_opt_outs where phone = destination.address)
       ) as "isOptedOut",
-      (has_sms_failed or has_call_failed or has_email_failed) is true as "hasAddressFailed"
+      (has_sms_failed or has_call_failed or has_email_failed) is true as "hasAddressFailed",
+      exists (
+        select from recipients as responders
+        where responders.alert_id = alerts.id and responders.responded_at is not null
+      ) as "hasResponse",
+      exists (
+        select from alerts as others
+        where others.user_id = users.id and others.id != alerts.id
+          and others.reason = 'duress' and others.resolved_at is null
+      ) as "hasOtherDuressAlert"
     from deliveries
     join recipients on recipients.id = deliveries.recipient_id
     join alerts on alerts.id = deliveries.alert_id

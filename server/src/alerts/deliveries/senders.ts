@@ -16,19 +16,7 @@ function createMessageInput(
   delivery: LoadedDelivery,
   channels = [delivery.channel],
 ): AlertMessageInput {
-  const { kind, round, user, alert, linkToken, optOutToken, hasNewLocation } = delivery;
-  return {
-    kind,
-    round,
-    user,
-    alert,
-    linkToken,
-    optOutToken,
-    hasNewLocation,
-    channels,
-    publicUrl,
-    now: new Date(),
-  };
+  return { ...delivery, channels, publicUrl, now: new Date() };
 }
 
 /** Returns the channels on which the SOS has gone or is going to the recipient without an error. */

@@ -15,7 +15,7 @@ import {
 import { getContactPageUrl, getPhotoPageUrl } from './links.js';
 import type { AlertMessageInput } from './message-input.js';
 import { outlineMessage } from './outline.js';
-import { listAdvice, listQuotes } from './wording.js';
+import { getAdviceReason, listMessageAdvice, listQuotes } from './wording.js';
 
 type EmailBody = Pick<EmailContent, 'quotes' | 'buttons' | 'facts' | 'steps'>;
 
@@ -35,9 +35,9 @@ function createPhotoFacts(input: AlertMessageInput): EmailFact[] {
 }
 
 /** Under duress the number is not a link, so that nobody calls it by reflex. */
-function createPhoneFacts({ user, alert }: AlertMessageInput): EmailFact[] {
-  const facts = createCallbackFacts(user);
-  return alert.reason === 'duress'
+function createPhoneFacts(input: AlertMessageInput): EmailFact[] {
+  const facts = createCallbackFacts(input.user);
+  return getAdviceReason(input) === 'duress'
     ? facts.map(({ label, value }) => ({ label, value, detail: 'calling may be unsafe' }))
     : facts;
 }
@@ -56,7 +56,7 @@ function composeSosBody(input: AlertMessageInput): EmailBody {
     steps: {
       title: 'What to do',
       items: [
-        ...listAdvice(input),
+        ...listMessageAdvice(input),
         'Open the alert and press “I’m responding”, so that the others know.',
       ],
     },

@@ -6,7 +6,7 @@ import {
 } from '../../messaging/format.js';
 import type { AlertMessageInput } from './message-input.js';
 import { outlineMessage } from './outline.js';
-import { listAdvice, listQuotes } from './wording.js';
+import { listMessageAdvice, listQuotes } from './wording.js';
 
 /** Four decimals are about ten metres, and short enough to write down. */
 const SPOKEN_DECIMAL_COUNT = 4;
@@ -48,7 +48,7 @@ export function composeAlertSpeech(input: AlertMessageInput): string {
     'This is an automatic call from Holdfast. Press 1 if you’re responding.',
     ...listQuotes(input).map(({ label, text }) => `${label}: ${text}.`),
     describeLocation(input),
-    ...listAdvice({ ...input, user: spokenUser }),
+    ...listMessageAdvice({ ...input, user: spokenUser }),
     user.phone && `${formatShortName(user)}’s number is ${spellDigits(user.phone)}.`,
   ];
   return sentences.filter(Boolean).join(' ');

@@ -2,7 +2,7 @@ import { formatLocationQuality, formatMapUrl, formatShortName } from '../../mess
 import { getContactPageUrl, getPhotoPageUrl } from './links.js';
 import type { AlertMessageInput } from './message-input.js';
 import { outlineMessage } from './outline.js';
-import { listQuotes } from './wording.js';
+import { getAdviceReason, listQuotes } from './wording.js';
 
 type OptionalLine = string | null | undefined;
 
@@ -17,8 +17,9 @@ function composeLocationLine({ alert: { location }, now }: AlertMessageInput): s
     : `Map (${formatLocationQuality(location, now)}): ${formatMapUrl(location)}`;
 }
 
-function composeCallLine({ user, alert, kind }: AlertMessageInput): OptionalLine {
-  if (alert.reason === 'duress' && kind !== 'all_clear') {
+function composeCallLine(input: AlertMessageInput): OptionalLine {
+  const { user, kind } = input;
+  if (getAdviceReason(input) === 'duress' && kind !== 'all_clear') {
     const advice = `Call ${user.emergencyNumber}, not ${formatShortName(user)}`;
     return user.phone === null ? advice : `${advice} (${user.phone})`;
   }

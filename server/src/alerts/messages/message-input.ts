@@ -23,13 +23,17 @@ export type MessageAlert = Pick<
 export interface AlertSnapshot {
   user: MessageUser;
   alert: MessageAlert;
+  /** True if another alert of the user is an active duress alert. */
+  hasOtherDuressAlert: boolean;
   now: Date;
 }
 
 export interface AlertMessageInput extends AlertSnapshot {
   kind: DeliveryKind;
-  /** Above 1, an SOS is being repeated because nobody has responded. */
+  /** Above 1, an SOS is being repeated because nobody had responded. */
   round: number;
+  /** A contact can respond while a repeat waits for its turn or is being retried. */
+  hasResponse: boolean;
   publicUrl: string;
   /** Null leaves out the links to the contact page and the photo. */
   linkToken: string | null;

@@ -36,7 +36,7 @@ function outlineSos(input: AlertMessageInput): MessageOutline {
     heading,
     summary: describeTrigger(input),
     notice: composeReasonNotice(input),
-    detail: describeDelay(input, input.round),
+    detail: describeDelay(input),
   };
 }
 

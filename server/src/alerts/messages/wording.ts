@@ -8,10 +8,14 @@ import {
   formatTime,
   formatUserName,
 } from '../../messaging/format.js';
-import type { AlertSnapshot } from './message-input.js';
+import type { AlertMessageInput, AlertSnapshot } from './message-input.js';
 
 /** An SOS that goes out later than this says how long ago it was raised. */
 const LATE_ALERT_AGE_MS = 2 * 60 * 1000;
+
+/** The emergency number in a message is the user's, and may not work where the reader is. */
+const ABROAD_ADVICE =
+  'If you’re in another country, call your local police and ask them to pass the alert on.';
 
 export interface Notice {
   title: string;
@@ -94,25 +98,38 @@ export function describeTrigger(snapshot: AlertSnapshot): string {
 }
 
 /** Returns null for an SOS that goes out on time. */
-export function describeDelay({ alert, now }: AlertSnapshot, round: number): string | null {
+export function describeDelay({
+  alert,
+  now,
+  round,
+  hasResponse,
+}: AlertMessageInput): string | null {
   const ageMs = now.getTime() - alert.triggeredAt.getTime();
   const sentence = `This alert was raised ${formatDuration(ageMs)} ago`;
   if (round > 1) {
-    return `${sentence}, and nobody has responded yet.`;
+    return hasResponse
+      ? `${sentence} and is still active.`
+      : `${sentence}, and nobody has responded yet.`;
   }
   return ageMs > LATE_ALERT_AGE_MS ? `${sentence} and is only reaching you now.` : null;
 }
 
+/** While calling the user may be unsafe, all of their real alerts give the advice for duress. */
+export function getAdviceReason({ alert, hasOtherDuressAlert }: AlertSnapshot): AlertReason {
+  return hasOtherDuressAlert && alert.reason !== 'test' ? 'duress' : alert.reason;
+}
+
 /** Returns what the reader must know before they act, for the reasons that have such a thing. */
-export function composeReasonNotice({ user, alert }: AlertSnapshot): Notice | undefined {
-  const name = formatShortName(user);
-  if (alert.reason === 'duress') {
+export function composeReasonNotice(snapshot: AlertSnapshot): Notice | undefined {
+  const name = formatShortName(snapshot.user);
+  const reason = getAdviceReason(snapshot);
+  if (reason === 'duress') {
     return {
       title: 'Calling may be unsafe',
       text: `${name} may have been forced to cancel an alert or a timer. Someone may be watching their phone.`,
     };
   }
-  if (alert.reason === 'test') {
+  if (reason === 'test') {
     return {
       title: 'This is only a test',
       text: `${name} wants you to know what to expect from a real alert.`,
@@ -130,11 +147,12 @@ export function listQuotes({ user, alert }: AlertSnapshot): LabelledText[] {
 }
 
 /** Returns what the reader should do, in order. */
-export function listAdvice({ user, alert }: AlertSnapshot): string[] {
+export function listAdvice(snapshot: AlertSnapshot): string[] {
+  const { user, alert } = snapshot;
   const name = formatShortName(user);
   const details = alert.location === null ? 'tell them what you know' : 'give them the location';
   const emergencyCall = `${user.emergencyNumber} and ${details}`;
-  switch (alert.reason) {
+  switch (getAdviceReason(snapshot)) {
     case 'duress':
       return [`Don’t call or text ${name}.`, `Call ${emergencyCall}.`];
     case 'earphone':
@@ -156,6 +174,14 @@ export function listAdvice({ user, alert }: AlertSnapshot): string[] {
     default:
       return [`Call ${name} now.`, `If there’s no answer, call ${emergencyCall}.`];
   }
+}
+
+/** For emails and calls. The contact page gives the advice for readers abroad in a caption. */
+export function listMessageAdvice(snapshot: AlertSnapshot): string[] {
+  const steps = listAdvice(snapshot);
+  return snapshot.alert.reason === 'test'
+    ? steps
+    : steps.with(-1, `${steps.at(-1)} ${ABROAD_ADVICE}`);
 }
 
 /** Says who ended the alert, and when. */

@@ -159,3 +159,7 @@ describe('ending email', () => {
     expect(email.text).toContain('Maya has not confirmed');
   });
 });
+
+it('says whom to call from another country', () => {
+  expect(composeAlertEmail(createMessageInput()).text).toContain('call your local police');
+});

@@ -48,3 +48,7 @@ it('marks a test in its first sentence', () => {
 
   expect(speech).toMatch(/^Maya Lindqvist sent a test alert\./);
 });
+
+it('says whom to call from another country', () => {
+  expect(composeAlertSpeech(createMessageInput())).toContain('call your local police');
+});

@@ -41,6 +41,8 @@ export function createMessageInput({
   return {
     kind,
     round: 1,
+    hasResponse: false,
+    hasOtherDuressAlert: false,
     now: NOW,
     publicUrl: 'https://holdfast.example',
     linkToken: '0123abcd',
