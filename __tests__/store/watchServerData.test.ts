@@ -1,4 +1,6 @@
+import { ignoreApiError } from '../../src/api/ApiError';
 import { selectContacts } from '../../src/store/contacts/contactsSlice';
+import { refreshContacts } from '../../src/store/contacts/contactsThunks';
 import { selectPlan } from '../../src/store/entitlement/entitlementSlice';
 import { createEntitlement } from '../support/fixtures';
 import { advanceTime, restartApplication, startApplication } from '../support/startApplication';
@@ -8,6 +10,15 @@ it('has the cached contacts after a restart with no network', async () => {
   app.server.network = 'offline';
 
   const { store } = await restartApplication(app);
+
+  expect(selectContacts(store.getState())).toMatchObject([{ name: 'Sam Okafor' }]);
+});
+
+it('keeps the cached contacts when a Wi-Fi login service answers', async () => {
+  const { store, server } = await startApplication();
+  server.network = 'captivePortal';
+
+  await store.dispatch(refreshContacts()).catch(ignoreApiError);
 
   expect(selectContacts(store.getState())).toMatchObject([{ name: 'Sam Okafor' }]);
 });

@@ -23,10 +23,15 @@ import {
   createUser,
 } from './fixtures';
 
+const SERVER_HEADERS = { 'holdfast-api-version': '1' };
+
 /** What the mocked server holds. A test may change it at any time. */
 export interface ServerState {
-  /** With `losingResponses`, the server acts on each request and the app sees a network error. */
-  network: 'online' | 'offline' | 'losingResponses';
+  /**
+   * With `losingResponses`, the server acts on each request and the app sees a network error. With
+   * `captivePortal`, a Wi-Fi login service answers each request with status 200 and its own JSON.
+   */
+  network: 'online' | 'offline' | 'losingResponses' | 'captivePortal';
   user: User;
   contacts: Contact[];
   settings: AlertSettings;
@@ -78,11 +83,14 @@ export function mockApi(apiClient: AxiosInstance, server: ServerState) {
   const sendToMock = getAdapter(apiClient.defaults.adapter);
   apiClient.defaults.adapter = async config => {
     const { network } = server;
+    if (network === 'captivePortal') {
+      return { status: 200, statusText: 'OK', headers: {}, data: { captive: true }, config };
+    }
     const response = network === 'offline' ? null : await sendToMock(config);
     if (response === null || network === 'losingResponses') {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    return response;
+    return { ...response, headers: SERVER_HEADERS };
   };
   return api;
 }

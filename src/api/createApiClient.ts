@@ -4,6 +4,7 @@ import type { TokenStore } from './createTokenStore';
 import type { ErrorBody } from './types';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const SERVER_HEADER_NAME = 'holdfast-api-version';
 
 function isObject(body: unknown): body is object {
   return typeof body === 'object' && body !== null;
@@ -13,8 +14,11 @@ function isErrorBody(body: unknown): body is ErrorBody {
   return isObject(body) && 'code' in body && typeof body.code === 'string' && 'message' in body;
 }
 
-/** A Wi-Fi login page or a proxy can answer with any status, but not with the server's JSON. */
-function validateResponse({ status, data }: AxiosResponse<unknown>): void {
+/** A Wi-Fi login page or a proxy can answer with any status and body, but lacks the header. */
+function validateResponse({ status, headers, data }: AxiosResponse<unknown>): void {
+  if (!headers[SERVER_HEADER_NAME]) {
+    throw createUnreachableError();
+  }
   if (status >= 300) {
     throw isErrorBody(data) ? new ApiError(status, data) : createUnreachableError();
   }

@@ -65,6 +65,17 @@ it('retries an ending after a restart, with the age of the press', async () => {
   expect(listRequestBodies(restartedApp.api, 'post', '/stop')).toEqual([{ ageMs: 60_100 }]);
 });
 
+it('retries an ending that a Wi-Fi login service answered', async () => {
+  const app = await startApplication({ alerts: [createAlert()] });
+  app.server.network = 'captivePortal';
+  await startThunk(app, endAlerts('safe'));
+
+  app.server.network = 'online';
+  await advanceTime(4_000);
+
+  expect(app.server.alerts).toMatchObject([{ resolution: 'safe' }]);
+});
+
 it('never dispatches an alert that was ended while offline', async () => {
   const app = await startApplication();
   app.server.network = 'offline';

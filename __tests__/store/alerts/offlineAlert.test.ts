@@ -51,11 +51,19 @@ it('posts the alert and opens no composer when the system wrongly reports no con
 
 it.each([
   ['a login page with status 200', 200, '<html>Sign in to Wi-Fi</html>'],
-  ['other JSON with status 200', 200, { captive: true }],
   ['a proxy error', 502, 'Bad Gateway'],
 ])('does not take %s as a confirmation', async (_description, status, body) => {
   const app = await startApplication();
   app.api.onPost('/alerts').reply(status, body);
+
+  await sendSos(app);
+
+  expect(getCurrentPhase(app)).toBe('offline_sms');
+});
+
+it('does not take JSON from a Wi-Fi login service as a confirmation', async () => {
+  const app = await startApplication();
+  app.server.network = 'captivePortal';
 
   await sendSos(app);
 

@@ -17,6 +17,7 @@ const STEPS = [
   'online',
   'offline',
   'losingResponses',
+  'captivePortal',
   'crash',
   'wait 1 s',
   'wait 31 s',

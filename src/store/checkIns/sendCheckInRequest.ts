@@ -1,4 +1,4 @@
-import { createUnreachableError, ignoreApiError } from '../../api/ApiError';
+import { ignoreApiError } from '../../api/ApiError';
 import * as checkInsApi from '../../api/checkInsApi';
 import { createLocationInput, isFixApproximate } from '../../utils/location';
 import type { CheckInRequest } from '../outbox/OutboxEntry';
@@ -18,10 +18,6 @@ export function sendCheckInRequest({ id, checkedInAtMs, fix }: CheckInRequest): 
         isApproximate: isFixApproximate(fix, checkedInAtMs),
       },
     });
-    // JSON from anything but the server, such as a Wi-Fi login service, confirms nothing.
-    if (checkIn.id !== id) {
-      throw createUnreachableError();
-    }
     dispatch(checkInReceived(checkIn));
     dispatch(refreshSchedule()).catch(ignoreApiError);
   };

@@ -1,5 +1,4 @@
 import * as alertsApi from '../../api/alertsApi';
-import { createUnreachableError } from '../../api/ApiError';
 import { alertConfirmed, alertReceived } from '../alerts/alertsSlice';
 import { sendCheckInRequest } from '../checkIns/sendCheckInRequest';
 import { selectLocationInput } from '../location/selectLocationInput';
@@ -21,10 +20,6 @@ function sendAlertRequest(request: AlertRequest): AppThunk {
       resolution: ending?.resolution,
       resolutionAgeMs: ending && nowMs - ending.pressedAtMs,
     });
-    // JSON from anything but the server, such as a Wi-Fi login service, confirms nothing.
-    if (!Array.isArray(alert.deliveries)) {
-      throw createUnreachableError();
-    }
     dispatch(alertConfirmed({ requestId: id, alert, receivedAtMs: Date.now() }));
   };
 }

@@ -61,10 +61,6 @@ export function sendTimerRequest(request: TimerRequest): AppThunk {
       ageMs: Math.max(0, sentAtMs - startedAtMs),
       location: isCancel ? null : selectLocationInput(getState(), sentAtMs),
     });
-    // JSON from anything but the server, such as a Wi-Fi login service, confirms nothing.
-    if (timer.id !== id) {
-      throw createUnreachableError();
-    }
     await dispatch(
       storeTimerResponse({ timer, sentAtMs, receivedAtMs: Date.now(), isLocal: true }),
     );
