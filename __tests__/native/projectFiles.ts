@@ -2,7 +2,7 @@ import { DOMParser, onWarningStopParsing, type Element } from '@xmldom/xmldom';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const ANDROID_SOURCE_DIRECTORY = 'android/app/src/main';
 
 const IOS_SOURCE_DIRECTORIES = [

@@ -39,3 +39,14 @@ export function ignoreApiError(error: unknown): void {
     throw error;
   }
 }
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}
+
+/** A `catch` handler for a resource that may already be deleted. Other errors are rethrown. */
+export function ignoreNotFoundError(error: unknown): void {
+  if (!isNotFoundError(error)) {
+    throw error;
+  }
+}

@@ -1,10 +1,7 @@
+import { fromByteArray, toByteArray } from 'base64-js';
 import { BleManager, ScanMode, type Characteristic, type State } from 'react-native-ble-plx';
 import type { BleClient } from './BleClient';
 import type { AdapterState } from './BluetoothService';
-
-// Hermes provides these globals, but React Native's types omit them.
-declare function atob(base64: string): string;
-declare function btoa(binary: string): string;
 
 const ADAPTER_STATES: Record<State, AdapterState> = {
   PoweredOn: 'on',
@@ -16,7 +13,7 @@ const ADAPTER_STATES: Record<State, AdapterState> = {
 };
 
 function decodeValue({ value }: Characteristic): number[] {
-  return [...atob(value ?? '')].map(character => character.charCodeAt(0));
+  return [...toByteArray(value ?? '')];
 }
 
 export function createNativeBleClient(): BleClient {
@@ -98,7 +95,7 @@ export function createNativeBleClient(): BleClient {
     readCharacteristic: async (bleId, { serviceUuid, uuid }) =>
       decodeValue(await getManager().readCharacteristicForDevice(bleId, serviceUuid, uuid)),
     writeCharacteristic: async (bleId, { serviceUuid, uuid }, bytes) => {
-      const base64 = btoa(String.fromCharCode(...bytes));
+      const base64 = fromByteArray(Uint8Array.from(bytes));
       await getManager().writeCharacteristicWithResponseForDevice(bleId, serviceUuid, uuid, base64);
     },
   };

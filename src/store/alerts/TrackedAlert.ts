@@ -2,7 +2,7 @@ import type { Alert, AlertReason, UserResolution } from '../../api/types';
 import type { Refusal } from '../outbox/OutboxEntry';
 
 export const CANCEL_WINDOW_MS = 5_000;
-export const LOCATION_SHARING_DURATION_MS = 2 * 60 * 60 * 1000;
+const LOCATION_SHARING_DURATION_MS = 2 * 60 * 60 * 1000;
 
 const REASONS_WITHOUT_CANCEL_WINDOW: AlertReason[] = ['timer', 'missed_checkin', 'duress'];
 

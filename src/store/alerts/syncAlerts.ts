@@ -1,5 +1,5 @@
 import * as alertsApi from '../../api/alertsApi';
-import { ApiError, ignoreApiError } from '../../api/ApiError';
+import { ignoreApiError, ignoreNotFoundError } from '../../api/ApiError';
 import { selectLastFix } from '../location/locationSlice';
 import { selectLocationInput } from '../location/selectLocationInput';
 import type { AppThunk, RootState } from '../types';
@@ -46,14 +46,8 @@ export function postNewFix(): AppThunk {
 
 export function refreshAlert(id: string): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
-    try {
-      dispatch(alertReceived(await alertsApi.getAlert(apiClient, id)));
-    } catch (error) {
-      if (!(error instanceof ApiError && error.status === 404)) {
-        throw error;
-      }
-      dispatch(alertRemoved(id));
-    }
+    const alert = await alertsApi.getAlert(apiClient, id).catch(ignoreNotFoundError);
+    dispatch(alert ? alertReceived(alert) : alertRemoved(id));
   };
 }
 

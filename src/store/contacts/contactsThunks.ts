@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/ApiError';
+import { ignoreNotFoundError } from '../../api/ApiError';
 import * as contactsApi from '../../api/contactsApi';
 import type { ContactInput } from '../../api/types';
 import { requirePinWhileActive } from '../pin/requirePin';
@@ -40,12 +40,7 @@ export function updateContact(id: string, input: ContactInput): AppThunk {
 export function deleteContact(id: string): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
     await dispatch(requirePinWhileActive());
-    await contactsApi.deleteContact(apiClient, id).catch((error: unknown) => {
-      const isAlreadyDeleted = error instanceof ApiError && error.status === 404;
-      if (!isAlreadyDeleted) {
-        throw error;
-      }
-    });
+    await contactsApi.deleteContact(apiClient, id).catch(ignoreNotFoundError);
     dispatch(contactDeleted(id));
   };
 }

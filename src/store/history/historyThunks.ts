@@ -1,5 +1,5 @@
 import * as alertsApi from '../../api/alertsApi';
-import { ApiError } from '../../api/ApiError';
+import { ignoreNotFoundError } from '../../api/ApiError';
 import { alertRemoved, endedAlertsRemoved } from '../alerts/alertsSlice';
 import { requirePinWhileActive } from '../pin/requirePin';
 import type { AppThunk } from '../types';
@@ -24,14 +24,7 @@ export function loadNextHistoryPage(): AppThunk {
 export function deleteAlert(id: string): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
     await dispatch(requirePinWhileActive());
-    try {
-      await alertsApi.deleteAlert(apiClient, id);
-    } catch (error) {
-      const isAlreadyDeleted = error instanceof ApiError && error.status === 404;
-      if (!isAlreadyDeleted) {
-        throw error;
-      }
-    }
+    await alertsApi.deleteAlert(apiClient, id).catch(ignoreNotFoundError);
     dispatch(alertRemoved(id));
   };
 }

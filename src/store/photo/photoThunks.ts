@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/ApiError';
+import { ApiError, isNotFoundError } from '../../api/ApiError';
 import * as photosApi from '../../api/photosApi';
 import { requirePinWhileActive } from '../pin/requirePin';
 import type { AppThunk } from '../types';
@@ -51,7 +51,7 @@ export function removePhoto(id: string): AppThunk {
       dispatch(photoReceived(null));
     } catch (error) {
       // An alert has used the photo, or another phone has replaced it.
-      if (error instanceof ApiError && error.status === 404) {
+      if (isNotFoundError(error)) {
         await dispatch(refreshPhoto());
       }
       throw error;
