@@ -1,5 +1,7 @@
+import { signOut, startSession } from '../../../src/store/session/sessionThunks';
 import { setEarphoneTrigger } from '../../../src/store/triggers/triggersThunks';
 import { listPostedAlerts, startThunk } from '../../support/alerts';
+import { createUser } from '../../support/fixtures';
 import { restartApplication, startApplication } from '../../support/startApplication';
 import { pressVolumeUp, setForeground, triplePressVolumeUp } from '../../support/triggers';
 
@@ -73,4 +75,21 @@ it('stays on after a restart', async () => {
   const { services } = await restartApplication(await startWithEarphoneOn());
 
   expect(services.volume.isListening()).toBe(true);
+});
+
+it('does not listen while signed out', async () => {
+  const app = await startWithEarphoneOn();
+
+  await startThunk(app, signOut());
+
+  expect(app.services.volume.isListening()).toBe(false);
+});
+
+it('listens again after a sign-out and a sign-in', async () => {
+  const app = await startWithEarphoneOn();
+  await startThunk(app, signOut());
+
+  await startThunk(app, startSession({ token: 'token-2', user: createUser() }));
+
+  expect(app.services.volume.isListening()).toBe(true);
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsEarphoneOn } from '../../store/triggers/triggersSlice';
+import { selectIsEarphoneOn } from '../../store/preferences/preferencesSlice';
 import { EarphoneSwitchRow } from './EarphoneSwitchRow';
 import { TriggerCard } from './TriggerCard';
 import { VolumeNotice } from './VolumeNotice';

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectIsEarphoneOn } from '../../store/triggers/triggersSlice';
+import { selectIsEarphoneOn } from '../../store/preferences/preferencesSlice';
 import { setEarphoneTrigger } from '../../store/triggers/triggersThunks';
 import { getTriggerGuide } from '../../utils/triggers/guides';
 import { SwitchRow } from '../common';
@@ -12,12 +11,11 @@ export function EarphoneSwitchRow(): ReactElement {
   const dispatch = useAppDispatch();
   const isOn = useAppSelector(selectIsEarphoneOn);
   const { icon, title, summary } = getTriggerGuide('earphone', useServices().device);
-  const hasLargeText = useHasLargeText();
   const toggle = useAction((value: boolean) => dispatch(setEarphoneTrigger(value)));
 
   return (
     <SwitchRow
-      icon={hasLargeText ? undefined : icon}
+      icon={icon}
       title={title}
       subtitle={summary}
       value={isOn}

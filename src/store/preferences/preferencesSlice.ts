@@ -5,6 +5,7 @@ import type { ThemePreference } from '../../theme';
 interface PreferencesState {
   theme: ThemePreference;
   isDiscreetModeOn: boolean;
+  isEarphoneOn: boolean;
   /** The trigger devices that were paired on this phone. They work again after a sign-in. */
   pairedDeviceIds: string[];
 }
@@ -12,6 +13,7 @@ interface PreferencesState {
 const initialState: PreferencesState = {
   theme: 'system',
   isDiscreetModeOn: false,
+  isEarphoneOn: false,
   pairedDeviceIds: [],
 };
 
@@ -27,10 +29,15 @@ export const preferencesSlice = createSlice({
   selectors: {
     selectThemePreference: state => state.theme,
     selectIsDiscreetModeOn: state => state.isDiscreetModeOn,
+    selectIsEarphoneOn: state => state.isEarphoneOn,
     selectPairedDeviceIds: state => state.pairedDeviceIds,
   },
 });
 
 export const { preferencesChanged } = preferencesSlice.actions;
-export const { selectThemePreference, selectIsDiscreetModeOn, selectPairedDeviceIds } =
-  preferencesSlice.selectors;
+export const {
+  selectThemePreference,
+  selectIsDiscreetModeOn,
+  selectIsEarphoneOn,
+  selectPairedDeviceIds,
+} = preferencesSlice.selectors;

@@ -1,10 +1,10 @@
 import Toast from 'react-native-toast-message';
 import { selectIsForeground } from '../device/deviceSlice';
 import { requirePinWhileActive } from '../pin/requirePin';
+import { selectIsEarphoneOn } from '../preferences/preferencesSlice';
 import type { AppStore, AppThunk, RootState } from '../types';
 import { runAtDeadline } from '../watchState';
 import {
-  selectIsEarphoneOn,
   selectTriggerTest,
   testEnded,
   testStarted,

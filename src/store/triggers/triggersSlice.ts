@@ -20,7 +20,6 @@ interface TriggersState {
   devices: TriggerDevice[];
   observationsById: Record<string, ButtonObservation>;
   buttonsReportedAtMs: number;
-  isEarphoneOn: boolean;
   /** The alerts triggered from outside the app since it last entered the foreground. */
   externalAlertIds: string[];
   transient: {
@@ -35,7 +34,6 @@ const initialState: TriggersState = {
   devices: [],
   observationsById: {},
   buttonsReportedAtMs: 0,
-  isEarphoneOn: false,
   externalAlertIds: [],
   transient: { connectionsById: {}, deviceRevision: 0, test: null },
 };
@@ -80,9 +78,6 @@ export const triggersSlice = createSlice({
     buttonsReported: (state, action: PayloadAction<number>) => {
       state.buttonsReportedAtMs = action.payload;
     },
-    earphoneToggled: (state, action: PayloadAction<boolean>) => {
-      state.isEarphoneOn = action.payload;
-    },
     testStarted: (state, action: PayloadAction<Omit<TriggerTest, 'detectionCount'>>) => {
       state.transient.test = { ...action.payload, detectionCount: 0 };
     },
@@ -118,7 +113,6 @@ export const triggersSlice = createSlice({
     selectTriggerDevices: state => state.devices,
     selectDeviceRevision: state => state.transient.deviceRevision,
     selectButtonsReportedAtMs: state => state.buttonsReportedAtMs,
-    selectIsEarphoneOn: state => state.isEarphoneOn,
     selectTriggerTest: state => state.transient.test,
     selectExternalAlertIds: state => state.externalAlertIds,
   },
@@ -133,18 +127,17 @@ export const {
   disconnectionWarningShown,
   buttonBatteryRead,
   buttonsReported,
-  earphoneToggled,
   testStarted,
   testTriggerDetected,
   testEnded,
   externalAlertTriggered,
 } = triggersSlice.actions;
 
+const { selectTriggerDevices } = triggersSlice.selectors;
+
 export const {
-  selectTriggerDevices,
   selectDeviceRevision,
   selectButtonsReportedAtMs,
-  selectIsEarphoneOn,
   selectTriggerTest,
   selectExternalAlertIds,
 } = triggersSlice.selectors;

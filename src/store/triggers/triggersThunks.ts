@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/ApiError';
+import { ignoreNotFoundError } from '../../api/ApiError';
 import * as triggerDevicesApi from '../../api/triggerDevicesApi';
 import type { TriggerDeviceInput } from '../../api/types';
 import { waitForDuration } from '../../utils/waitForDuration';
@@ -10,7 +10,6 @@ import {
   deviceRemoved,
   deviceSaved,
   devicesReceived,
-  earphoneToggled,
   selectDeviceRevision,
 } from './triggersSlice';
 
@@ -50,13 +49,7 @@ export function renameButton(id: string, name: string): AppThunk {
 export function removeButton(id: string): AppThunk {
   return async (dispatch, getState, { apiClient }) => {
     await dispatch(requirePinWhileActive());
-    try {
-      await triggerDevicesApi.deleteTriggerDevice(apiClient, id);
-    } catch (error) {
-      if (!(error instanceof ApiError && error.status === 404)) {
-        throw error;
-      }
-    }
+    await triggerDevicesApi.deleteTriggerDevice(apiClient, id).catch(ignoreNotFoundError);
     dispatch(deviceRemoved(id));
     const pairedDeviceIds = selectPairedDeviceIds(getState()).filter(pairedId => pairedId !== id);
     dispatch(preferencesChanged({ pairedDeviceIds }));
@@ -66,6 +59,6 @@ export function removeButton(id: string): AppThunk {
 export function setEarphoneTrigger(isOn: boolean): AppThunk {
   return async dispatch => {
     await dispatch(requirePinWhileActive());
-    dispatch(earphoneToggled(isOn));
+    dispatch(preferencesChanged({ isEarphoneOn: isOn }));
   };
 }

@@ -6,17 +6,19 @@ import {
 } from '../../utils/triggers/triplePress';
 import { triggerAlert } from '../alerts/triggerAlert';
 import { selectIsForeground } from '../device/deviceSlice';
+import { selectIsEarphoneOn } from '../preferences/preferencesSlice';
+import { selectIsSignedIn } from '../session/sessionSlice';
 import type { AppStore, AppThunk, RootState } from '../types';
 import { watchState } from '../watchState';
 import { playTriggerHaptic } from './playTriggerHaptic';
 import { recordTestDetection, selectIsUnderTest } from './testMode';
-import { selectIsEarphoneOn } from './triggersSlice';
 
 function selectEarphoneMode(state: RootState): 'off' | 'test' | 'armed' {
   if (selectIsUnderTest(state, 'earphone')) {
     return 'test';
   }
-  return selectIsEarphoneOn(state) && selectIsForeground(state) ? 'armed' : 'off';
+  const isArmed = selectIsEarphoneOn(state) && selectIsSignedIn(state) && selectIsForeground(state);
+  return isArmed ? 'armed' : 'off';
 }
 
 function listenForTriplePress(onTriplePress: () => void): AppThunk<Unsubscribe> {
