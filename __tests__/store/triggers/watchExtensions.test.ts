@@ -93,6 +93,17 @@ describe('an unconfirmed saved alert', () => {
     ]);
   });
 
+  it('is posted with its location when the app has no newer fix', async () => {
+    const app = await startApplication();
+    app.services.location.setPosition(null);
+    const location = { lat: 48.1372, lng: 11.5756, accuracyM: 8, capturedAt: Date.now() };
+
+    app.services.extensions.saveAlert({ ...SIRI_ALERT, location });
+    await advanceTime();
+
+    expect(listPostedAlerts(app)).toMatchObject([{ location: { lat: 48.1372, lng: 11.5756 } }]);
+  });
+
   it('is posted from the background', async () => {
     const app = await startApplication();
     await setForeground(app, false);
@@ -204,6 +215,19 @@ describe('a cancelled saved alert', () => {
     await advanceTime();
 
     expect(server.alerts).toMatchObject([{ state: 'cancelled' }]);
+  });
+
+  it('is cancelled under its own id when the server merged it into another alert', async () => {
+    const { services, api } = await startApplication({ alerts: [createAlert({ id: 'alert-1' })] });
+
+    services.extensions.saveAlert({
+      ...SIRI_ALERT,
+      confirmedId: 'alert-1',
+      cancelledAt: Date.now(),
+    });
+    await advanceTime();
+
+    expect(api.history.post.map(({ url }) => url)).toEqual(['/alerts/siri-1/cancel']);
   });
 
   it('replaces the queued request when it was never confirmed', async () => {

@@ -1,16 +1,23 @@
 import { ignoreApiError } from '../../api/ApiError';
-import type { SavedAlert } from '../../services/extensions/ExtensionService';
+import type { SavedAlert, SharedFix } from '../../services/extensions/ExtensionService';
+import type { LocationFix } from '../../services/location/LocationService';
 import { refreshAlert } from '../alerts/syncAlerts';
 import { triggerAlert } from '../alerts/triggerAlert';
+import { recordFix } from '../location/locationThunks';
 import type { Ending, OutboxRequest } from '../outbox/OutboxEntry';
 import { saveOutbox } from '../outbox/outboxStorage';
 import { submitRequest } from '../outbox/outboxThunks';
 import type { AppThunk } from '../types';
 
+function convertFix({ capturedAt, ...position }: SharedFix): LocationFix {
+  return { ...position, timestampMs: capturedAt };
+}
+
 function createCancelRequest(alert: SavedAlert, pressedAtMs: number): OutboxRequest {
   const ending: Ending = { resolution: 'cancelled', pressedAtMs };
   if (alert.confirmedId !== null) {
-    return { type: 'ending', id: alert.confirmedId, ending };
+    // Under `confirmedId`, the late Cancel of a duplicate would stop the first alert without a PIN.
+    return { type: 'ending', id: alert.id, ending };
   }
   return {
     type: 'alert',
@@ -24,12 +31,13 @@ function createCancelRequest(alert: SavedAlert, pressedAtMs: number): OutboxRequ
 /** Idempotent, because an alert is listed again each time the extension changes it. */
 function importSavedAlert(alert: SavedAlert): AppThunk {
   return async (dispatch, getState, { services }) => {
-    const { id, reason, triggeredAt, message, confirmedId, cancelledAt } = alert;
+    const { id, reason, triggeredAt, location, message, confirmedId, cancelledAt } = alert;
     if (cancelledAt !== null) {
       await dispatch(submitRequest(createCancelRequest(alert, cancelledAt)));
     } else if (confirmedId !== null) {
       await dispatch(refreshAlert(confirmedId));
     } else if (!(id in getState().alerts.byId)) {
+      dispatch(recordFix(location && convertFix(location)));
       await dispatch(
         triggerAlert(reason, { id, triggeredAtMs: triggeredAt, message: message ?? undefined }),
       );
