@@ -1,9 +1,12 @@
 import { selectOpenAlerts } from '../../../src/store/alerts/alertSelectors';
 import { endAlerts } from '../../../src/store/alerts/endAlerts';
+import { selectHistory } from '../../../src/store/history/historySelectors';
+import { refreshHistory } from '../../../src/store/history/historyThunks';
 import { removePins, setPin, submitPin } from '../../../src/store/pin/pinThunks';
 import { signOut } from '../../../src/store/session/sessionThunks';
 import { startThunk } from '../../support/alerts';
 import { createAlert, createSettings } from '../../support/fixtures';
+import { createEndedAlert } from '../../support/history';
 import { DURESS_PIN, runWithPin, SAFETY_PIN, startWithPins } from '../../support/pins';
 import {
   advanceTime,
@@ -93,6 +96,16 @@ it('shows the duress alert once the safety PIN is entered', async () => {
   await runWithPin(app, SAFETY_PIN);
 
   expect(listVisibleReasons(app)).toEqual(['duress']);
+});
+
+it('shows a duress alert that ended before this sign-in once the safety PIN is entered', async () => {
+  const app = await startWithPins();
+  app.server.alerts.push(createEndedAlert({ reason: 'duress', resolution: 'expired' }));
+  await startThunk(app, refreshHistory());
+
+  await runWithPin(app, SAFETY_PIN);
+
+  expect(selectHistory(app.store.getState())).toMatchObject([{ reason: 'duress' }]);
 });
 
 it('shows the duress alert on a phone without a PIN', async () => {

@@ -9,7 +9,8 @@ import { getAlertPhase, getResponseTimeMs } from '../alerts/TrackedAlert';
 import { isAlertVisible, selectRevealedAlertIds } from '../pin/pinSlice';
 import type { RootState } from '../types';
 
-const selectPagedSummaries = createSelector(
+/** Includes hidden duress alerts, so screens use `selectHistory` instead. */
+export const selectPagedSummaries = createSelector(
   [
     (state: RootState) => state.history.firstPage,
     (state: RootState) => state.history.transient.laterPages,

@@ -1,5 +1,6 @@
 import { selectTrackedAlerts } from '../alerts/alertSelectors';
 import { isAlertOpen } from '../alerts/TrackedAlert';
+import { selectPagedSummaries } from '../history/historySelectors';
 import type { AppThunk, RootState } from '../types';
 import { alertsRevealed, isAlertVisible, selectRevealedAlertIds } from './pinSlice';
 
@@ -18,7 +19,8 @@ export function selectHasVisibleDuressPin(state: RootState): boolean {
 
 export function revealDuressAlerts(): AppThunk<void> {
   return (dispatch, getState) => {
-    const alerts = selectTrackedAlerts(getState()).filter(alert => alert.reason === 'duress');
-    dispatch(alertsRevealed(alerts.map(alert => alert.id)));
+    const alerts = [...selectTrackedAlerts(getState()), ...selectPagedSummaries(getState())];
+    const duressAlerts = alerts.filter(alert => alert.reason === 'duress');
+    dispatch(alertsRevealed(duressAlerts.map(alert => alert.id)));
   };
 }
