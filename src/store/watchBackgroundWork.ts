@@ -1,7 +1,7 @@
 import { selectDoesAlertNeedLocation } from './alerts/alertSelectors';
 import { selectIsForeground, selectPermissions } from './device/deviceSlice';
 import { selectIsOutboxRetrying } from './outbox/watchOutbox';
-import { selectIsTimerRunning } from './timer/timerSlice';
+import { selectDoesTimerNeedLocation } from './timer/timerSelectors';
 import { selectHasPairedButton } from './triggers/triggersSlice';
 import type { AppStore, ThunkDependencies } from './types';
 import { watchState } from './watchState';
@@ -13,7 +13,7 @@ export function watchBackgroundWork(store: AppStore, { services }: ThunkDependen
     state => ({
       usesLocation:
         selectDoesAlertNeedLocation(state) ||
-        selectIsTimerRunning(state) ||
+        selectDoesTimerNeedLocation(state) ||
         selectIsOutboxRetrying(state),
       usesBluetooth: selectHasPairedButton(state),
       // The system can refuse a start from the background or without a permission.

@@ -3,6 +3,7 @@ import { endAlerts } from '../../../src/store/alerts/endAlerts';
 import { locateDevice } from '../../../src/store/location/locationThunks';
 import { listPostedAlerts, sendSos, startThunk, triggerSos } from '../../support/alerts';
 import { createAlert, createSettings } from '../../support/fixtures';
+import { POSITION, reportFixEachSecond } from '../../support/location';
 import { listRequestBodies } from '../../support/mockApi';
 import {
   advanceTime,
@@ -10,20 +11,12 @@ import {
   type TestApplication,
 } from '../../support/startApplication';
 
-const POSITION = { lat: 48.1372, lng: 11.5756, accuracyM: 8 };
 const HOUR_MS = 3_600_000;
 
 function listPostedFixes({ api }: TestApplication) {
   return listRequestBodies<{ location: LocationInput }>(api, 'post', '/location').map(
     body => body.location,
   );
-}
-
-async function reportFixEachSecond({ services }: TestApplication, durationSec: number) {
-  for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec += 1) {
-    await advanceTime(1_000);
-    services.location.setPosition(POSITION);
-  }
 }
 
 it('sends the fix that was found during the hold, with the battery level', async () => {
@@ -87,6 +80,15 @@ it('posts the first fresh fix after dispatch at once, with live updates off', as
   expect(listPostedFixes(app)).toMatchObject([POSITION]);
 });
 
+it('keeps location updates running until an ending is confirmed', async () => {
+  const app = await startApplication({ alerts: [createAlert()] });
+  app.server.network = 'offline';
+
+  await startThunk(app, endAlerts('safe'));
+
+  expect(app.services.location.isWatching()).toBe(true);
+});
+
 describe('live updates', () => {
   it.each([true, false])('post a fix every 10 s when isForeground is %s', async isForeground => {
     const app = await startApplication();
@@ -124,6 +126,14 @@ describe('live updates', () => {
     await startThunk(app, endAlerts('safe'));
 
     expect(app.services.location.isWatching()).toBe(false);
+  });
+
+  it('stop the background task when the alert ends', async () => {
+    const app = await startApplication();
+    await sendSos(app);
+
+    await startThunk(app, endAlerts('safe'));
+
     expect(app.services.backgroundTask.getRunningTask()).toBeNull();
   });
 

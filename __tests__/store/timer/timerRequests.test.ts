@@ -7,7 +7,7 @@ import {
   startTimer,
 } from '../../../src/store/timer/timerThunks';
 import { getCurrentPhase, startThunk } from '../../support/alerts';
-import { createTimer, TIMER_PATH_PATTERN } from '../../support/fakeTimerServer';
+import { createTimer } from '../../support/fakeTimerServer';
 import {
   advanceTime,
   crashAndRestartApplication,
@@ -33,7 +33,7 @@ describe('start', () => {
 
   it('is not confirmed by JSON from another service', async () => {
     const app = await startApplication();
-    app.api.onPut(TIMER_PATH_PATTERN).reply(200, { login: 'required' });
+    app.server.network = 'captivePortal';
 
     await startThunk(app, startTimer(600));
 
@@ -244,6 +244,21 @@ describe('location', () => {
     await advanceTime(2 * MINUTE_MS);
 
     expect(listTimerRequests(app)).toEqual([]);
+  });
+
+  it('is not tracked for the timer of another phone', async () => {
+    const { services } = await startApplication({ timers: [createTimer()] });
+
+    expect(services.location.isWatching()).toBe(false);
+  });
+
+  it('is tracked until a cancel is confirmed', async () => {
+    const app = await startWithTimer();
+    app.server.network = 'offline';
+
+    await startThunk(app, cancelTimer());
+
+    expect(app.services.location.isWatching()).toBe(true);
   });
 
   it('is no longer tracked after a cancel', async () => {

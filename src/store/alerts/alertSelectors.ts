@@ -7,6 +7,7 @@ import type { RootState } from '../types';
 import { getAlertPhase, isAlertOpen, type AlertPhase, type TrackedAlert } from './TrackedAlert';
 
 const PHASES_BY_URGENCY: AlertPhase[] = ['countdown', 'offline_sms', 'active', 'ending', 'ended'];
+const PENDING_PHASES: AlertPhase[] = ['countdown', 'offline_sms', 'ending'];
 
 /** Newest first. Includes hidden duress alerts, so screens use `selectVisibleAlerts` instead. */
 export const selectTrackedAlerts = createSelector([(state: RootState) => state.alerts.byId], byId =>
@@ -66,10 +67,13 @@ export function selectIsSharingLocation(state: RootState, alert: TrackedAlert): 
   );
 }
 
-/** An unconfirmed alert needs fixes even without live updates: it goes out with the latest one. */
+/**
+ * Even without live updates, an unsent alert goes out with the latest fix. Updates also continue
+ * until an ending is confirmed, because without them iOS suspends the app and its retries.
+ */
 export function selectDoesAlertNeedLocation(state: RootState): boolean {
   return selectTrackedAlerts(state).some(alert => {
-    const isUnsent = isAlertOpen(alert) && getAlertPhase(alert) !== 'active';
-    return (isUnsent && !alert.isSharingPeriodOver) || selectIsSharingLocation(state, alert);
+    const isPending = PENDING_PHASES.includes(getAlertPhase(alert));
+    return (isPending && !alert.isSharingPeriodOver) || selectIsSharingLocation(state, alert);
   });
 }

@@ -6,7 +6,12 @@ import { repeatAtInterval, runAtDeadline, watchState } from '../watchState';
 import { selectCurrentAlert, selectTrackedAlerts } from './alertSelectors';
 import { alertDeadlineReached } from './alertsSlice';
 import { pollAlerts, selectPolledAlerts } from './syncAlerts';
-import { getCancelDeadlineMs, getSharingDeadlineMs, isAlertOpen } from './TrackedAlert';
+import {
+  getAlertPhase,
+  getCancelDeadlineMs,
+  getSharingDeadlineMs,
+  isAlertOpen,
+} from './TrackedAlert';
 
 const FOREGROUND_POLL_INTERVAL_MS = 2_000;
 const BACKGROUND_POLL_INTERVAL_MS = 10_000;
@@ -20,7 +25,7 @@ function selectPollIntervalMs(state: RootState): number | null {
 
 function selectNextDeadlineMs(state: RootState): number | null {
   const deadlinesMs = selectTrackedAlerts(state)
-    .filter(alert => isAlertOpen(alert) && !alert.isSharingPeriodOver)
+    .filter(alert => getAlertPhase(alert) !== 'ended' && !alert.isSharingPeriodOver)
     .map(alert =>
       alert.isCancelWindowOpen ? getCancelDeadlineMs(alert) : getSharingDeadlineMs(alert),
     );

@@ -66,3 +66,11 @@ export const selectCancellingTimer = createSelector(
     return request ? trackRequest(request, confirmed) : null;
   },
 );
+
+/**
+ * Only the phone that started or extended the timer posts its location. Updates continue until a
+ * cancel is confirmed, because without them iOS suspends the app and its retries.
+ */
+export function selectDoesTimerNeedLocation(state: RootState): boolean {
+  return selectRunningTimer(state)?.isLocal === true || selectCancellingTimer(state) !== null;
+}
