@@ -13,7 +13,8 @@ import { watchTimer } from './timer/watchTimer';
 import { watchTriggers } from './triggers/watchTriggers';
 import type { AppStore, ThunkDependencies } from './types';
 import { watchBackgroundWork } from './watchBackgroundWork';
-import { watchPushMessages, watchServerData } from './watchServerData';
+import { watchPushMessages } from './watchPushMessages';
+import { watchServerData } from './watchServerData';
 
 /** Starts the work that follows from the store's state. It runs with or without a mounted screen. */
 export function startWatchers(store: AppStore, dependencies: ThunkDependencies): void {

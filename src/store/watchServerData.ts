@@ -1,5 +1,4 @@
 import { ignoreApiError } from '../api/ApiError';
-import type { PushTopic } from '../services/push/PushService';
 import { refreshActiveAlerts } from './alerts/syncAlerts';
 import { refreshCheckIns } from './checkIns/checkInsThunks';
 import { refreshContacts } from './contacts/contactsThunks';
@@ -13,40 +12,57 @@ import { refreshUser } from './session/userThunks';
 import { refreshSettings } from './settings/settingsThunks';
 import { refreshTimer } from './timer/timerThunks';
 import { refreshTriggerDevices } from './triggers/triggersThunks';
-import type { AppStore, AppThunk, ThunkDependencies } from './types';
+import type { AppStore, AppThunk } from './types';
 import { watchState } from './watchState';
 
-type CreateRefresh = () => AppThunk;
+/** Android runs 5 requests to a host at a time, and an alert must not queue behind refreshes. */
+const MAX_CONCURRENT_REFRESH_COUNT = 2;
 
-const ALL_REFRESHES: CreateRefresh[] = [
+/** The most urgent first. */
+const REFRESHES: (() => AppThunk)[] = [
   refreshActiveAlerts,
-  refreshUser,
   refreshContacts,
+  refreshTimer,
   refreshSettings,
   refreshEntitlement,
-  refreshTimer,
+  refreshUser,
   refreshCheckIns,
   refreshTriggerDevices,
   refreshHistory,
   refreshPhoto,
 ];
 
-const REFRESHES_BY_TOPIC: Record<PushTopic, CreateRefresh[]> = {
-  alerts: [refreshActiveAlerts, refreshHistory],
-  contacts: [refreshContacts],
-  entitlement: [refreshEntitlement],
-  timers: [refreshTimer],
-};
+/** Returns a function that queues every refresh. A failed one leaves the cached data in place. */
+function createRefreshQueue(store: AppStore): () => void {
+  let queuedRefreshes: typeof REFRESHES = [];
+  let runningCount = 0;
 
-/** A failed refresh leaves the cached data in place. */
-function runRefreshes(store: AppStore, refreshes: CreateRefresh[]): void {
-  for (const createRefresh of refreshes) {
-    store.dispatch(createRefresh()).catch(ignoreApiError);
+  function startRefreshes(): void {
+    if (!selectHasValidSession(store.getState())) {
+      return;
+    }
+    const startCount = MAX_CONCURRENT_REFRESH_COUNT - runningCount;
+    for (const createRefresh of queuedRefreshes.splice(0, startCount)) {
+      runningCount += 1;
+      void store
+        .dispatch(createRefresh())
+        .catch(ignoreApiError)
+        .finally(() => {
+          runningCount -= 1;
+          startRefreshes();
+        });
+    }
   }
+
+  return () => {
+    queuedRefreshes = [...REFRESHES];
+    startRefreshes();
+  };
 }
 
 /** Synchronises at start-up, at sign-in, on reconnecting and on each return to the foreground. */
 export function watchServerData(store: AppStore): void {
+  const enqueueRefreshes = createRefreshQueue(store);
   let previous = { hasSession: false, isConnected: false, isForeground: false };
 
   watchState(
@@ -64,20 +80,8 @@ export function watchServerData(store: AppStore): void {
       previous = current;
       if (current.hasSession && hasResumed) {
         void store.dispatch(flushOutbox());
-        runRefreshes(store, ALL_REFRESHES);
+        enqueueRefreshes();
       }
     },
   );
-}
-
-export function watchPushMessages(
-  store: AppStore,
-  { services: { push } }: ThunkDependencies,
-): void {
-  watchState(store, selectHasValidSession, hasSession => {
-    if (hasSession && push) {
-      void push.registerDevice();
-      return push.onMessage(({ topic }) => runRefreshes(store, REFRESHES_BY_TOPIC[topic]));
-    }
-  });
 }

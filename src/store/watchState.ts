@@ -34,15 +34,34 @@ export function watchState<Value>(
   runEffectOnChange();
 }
 
-/** Calls `action` at the selected interval, and not at all while the interval is null. */
+/**
+ * Calls `action` at the selected interval, and not at all while the interval is null. A call is
+ * skipped until the previous one's promise has settled, so that stalled requests don't accumulate.
+ */
 export function repeatAtInterval(
   store: AppStore,
   selectIntervalMs: (state: RootState) => number | null,
   action: () => unknown,
 ): void {
+  let isPending = false;
+
+  async function runAction(): Promise<void> {
+    if (isPending) {
+      return;
+    }
+    isPending = true;
+    try {
+      await action();
+    } finally {
+      isPending = false;
+    }
+  }
+
   watchState(store, selectIntervalMs, intervalMs => {
     if (intervalMs !== null) {
-      const interval = setInterval(action, intervalMs);
+      const interval = setInterval(() => {
+        void runAction();
+      }, intervalMs);
       return () => clearInterval(interval);
     }
   });

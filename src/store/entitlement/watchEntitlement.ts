@@ -14,10 +14,10 @@ function selectCheckIntervalMs(state: RootState): number | null {
 
 /** Retries a queued receipt, and detects a plan that expires while the app is running. */
 export function watchEntitlement(store: AppStore): void {
-  repeatAtInterval(store, selectCheckIntervalMs, () => {
+  repeatAtInterval(store, selectCheckIntervalMs, async () => {
     const state = store.getState();
     if (selectUnsentReceipt(state) !== null || selectIsPlanOutdated(state, Date.now())) {
-      store.dispatch(refreshEntitlement()).catch(ignoreApiError);
+      await store.dispatch(refreshEntitlement()).catch(ignoreApiError);
     }
   });
 }

@@ -1,24 +1,48 @@
 import type { AppThunk } from '../types';
 import type { OutboxEntry } from './OutboxEntry';
-import { outboxRestored, selectOutboxEntries } from './outboxSlice';
+import {
+  insertEntry,
+  outboxReadFailed,
+  outboxRestored,
+  selectHasOutboxReadFailed,
+  selectOutboxEntries,
+} from './outboxSlice';
 
 const OUTBOX_STORAGE_KEY = 'outbox:v1';
+
+/** Another read would not repair invalid `json`, so it counts as an empty outbox. */
+function parseEntries(json: string | null): OutboxEntry[] {
+  try {
+    return JSON.parse(json ?? '[]') as OutboxEntry[];
+  } catch {
+    return [];
+  }
+}
 
 /** Never rejects: a full disk must not stop the request that follows. */
 export function saveOutbox(): AppThunk {
   return async (_dispatch, getState, { services }) => {
-    const json = JSON.stringify(selectOutboxEntries(getState()));
-    await services.storage.setItem(OUTBOX_STORAGE_KEY, json).catch(() => undefined);
+    if (!selectHasOutboxReadFailed(getState())) {
+      const json = JSON.stringify(selectOutboxEntries(getState()));
+      await services.storage.setItem(OUTBOX_STORAGE_KEY, json).catch(() => undefined);
+    }
   };
 }
 
 /** Never rejects: unreadable storage must not stop the app from sending a new alert. */
 export function restoreOutbox(): AppThunk {
-  return async (dispatch, _getState, { services }) => {
-    const entries = await services.storage
+  return async (dispatch, getState, { services }) => {
+    const storedEntries = await services.storage
       .getItem(OUTBOX_STORAGE_KEY)
-      .then(json => JSON.parse(json ?? '[]') as OutboxEntry[])
-      .catch(() => []);
-    dispatch(outboxRestored(entries));
+      .then(parseEntries, () => null);
+    if (storedEntries === null) {
+      dispatch(outboxReadFailed());
+      return;
+    }
+    const newEntries = selectOutboxEntries(getState());
+    dispatch(outboxRestored(newEntries.reduce(insertEntry, storedEntries)));
+    if (newEntries.length > 0) {
+      await dispatch(saveOutbox());
+    }
   };
 }

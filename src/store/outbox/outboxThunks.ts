@@ -59,18 +59,27 @@ function attemptEntry(entry: OutboxEntry): AppThunk {
   };
 }
 
-/** Attempts every entry at once, so that no entry delays another. */
-export function flushOutbox(): AppThunk {
+/** Attempts the matching entries concurrently, so that no entry delays another. */
+export function flushOutbox(isMatch: (entry: OutboxEntry) => boolean = () => true): AppThunk {
   return async (dispatch, getState) => {
-    await Promise.all(selectOutboxEntries(getState()).map(entry => dispatch(attemptEntry(entry))));
+    const entries = selectOutboxEntries(getState()).filter(isMatch);
+    await Promise.all(entries.map(entry => dispatch(attemptEntry(entry))));
+  };
+}
+
+/** Stores `request` for the next retry. */
+export function queueRequest(request: OutboxRequest): AppThunk<Promise<OutboxEntry>> {
+  return async dispatch => {
+    const { payload: entry } = dispatch(entryQueued(request));
+    await dispatch(saveOutbox());
+    return entry;
   };
 }
 
 /** Stores `request` and makes its first attempt. A failed attempt doesn't reject: it is retried. */
 export function submitRequest(request: OutboxRequest): AppThunk {
   return async dispatch => {
-    const { payload: entry } = dispatch(entryQueued(request));
-    await dispatch(saveOutbox());
+    const entry = await dispatch(queueRequest(request));
     await dispatch(attemptEntry(entry));
   };
 }

@@ -47,9 +47,9 @@ export function watchTimer(store: AppStore, { services }: ThunkDependencies): vo
   repeatAtInterval(
     store,
     state => (selectCanSync(state) && selectIsForeground(state) ? OVERDUE_SYNC_INTERVAL_MS : null),
-    () => {
+    async () => {
       if (Date.now() > (selectDeadlineMs(store.getState()) ?? Infinity)) {
-        void store.dispatch(syncTimer());
+        await store.dispatch(syncTimer());
       }
     },
   );
