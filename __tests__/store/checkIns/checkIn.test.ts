@@ -2,6 +2,7 @@ import type { CheckInInput } from '../../../src/api/types';
 import { selectLastCheckIn } from '../../../src/store/checkIns/checkInSelectors';
 import { selectCheckInRefusal, selectSchedule } from '../../../src/store/checkIns/checkInsSlice';
 import { checkIn } from '../../../src/store/checkIns/checkInsThunks';
+import { selectIsPinPromptOpen } from '../../../src/store/pin/pinSlice';
 import { refreshUser } from '../../../src/store/session/userThunks';
 import { startTimer } from '../../../src/store/timer/timerThunks';
 import { getCurrentPhase, startThunk } from '../../support/alerts';
@@ -11,6 +12,7 @@ import { listRequestBodies } from '../../support/mockApi';
 import { DURESS_PIN, runWithPin, startWithPins } from '../../support/pins';
 import {
   advanceTime,
+  crashAndRestartApplication,
   restartApplication,
   startApplication,
   type TestApplication,
@@ -36,6 +38,17 @@ it('waits at most a second for a fix', async () => {
   await advanceTime(1_000);
 
   expect(listPostedCheckIns(app)).toMatchObject([{ location: null }]);
+});
+
+it('survives a crash during the wait for a fix', async () => {
+  const app = await startApplication();
+  await advanceTime(100);
+  app.services.location.setPosition(null);
+  await startThunk(app, checkIn());
+
+  await crashAndRestartApplication(app);
+
+  expect(app.server.checkIns).toHaveLength(1);
 });
 
 it('is queued until the server has sent an email', async () => {
@@ -86,6 +99,16 @@ it('waits for the PIN while a timer runs', async () => {
   await startThunk(app, checkIn());
 
   expect(listPostedCheckIns(app)).toEqual([]);
+});
+
+it('asks for the PIN once a grace period has ended, before the app has seen its alert', async () => {
+  const app = await startWithPins({ schedule: createDailySchedule({}, '2027-01-15T20:01:00Z') });
+  app.server.network = 'offline';
+  await advanceTime(61_000);
+
+  await startThunk(app, checkIn());
+
+  expect(selectIsPinPromptOpen(app.store.getState())).toBe(true);
 });
 
 it('is queued offline after the duress PIN, as after the safety PIN', async () => {

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { CheckIn } from '../../api/types';
-import { createDueTime } from '../../utils/checkIns/checkInDueTimes';
+import { createDueTime, findNextDueTime } from '../../utils/checkIns/checkInDueTimes';
 import { canReceiveCheckIns } from '../../utils/contactChannels';
 import { selectAreContactsLoaded, selectContacts } from '../contacts/contactsSlice';
 import { selectOutboxEntries } from '../outbox/outboxSlice';
@@ -44,6 +44,11 @@ export const selectDueTimes = createSelector(
       createDueTime(entry, { clockOffsetMs, confirmedAt: confirmed?.checkedInAt, queuedAtMs }),
     ),
 );
+
+/** The server raises a missed check-in alert then, whether or not this phone hears of it. */
+export function selectHasGracePeriodEnded(state: RootState, nowMs: number): boolean {
+  return nowMs >= (findNextDueTime(selectDueTimes(state), nowMs)?.alertsAtMs ?? Infinity);
+}
 
 export const selectCheckInContacts = createSelector([selectContacts], contacts =>
   contacts.filter(canReceiveCheckIns),

@@ -4,11 +4,11 @@ import { waitWithTimeout } from '../../utils/waitWithTimeout';
 import { selectOpenAlerts } from '../alerts/alertSelectors';
 import { selectLastFix } from '../location/locationSlice';
 import { locateDevice } from '../location/locationThunks';
-import type { Refusal } from '../outbox/OutboxEntry';
-import { submitRequest } from '../outbox/outboxThunks';
+import type { CheckInRequest, Refusal } from '../outbox/OutboxEntry';
+import { queueRequest, submitRequest } from '../outbox/outboxThunks';
 import { requirePin, requirePinWhileActive, selectIsAlertOrTimerActive } from '../pin/requirePin';
 import type { AppThunk, RootState } from '../types';
-import { selectHasNoCheckInContacts } from './checkInSelectors';
+import { selectHasGracePeriodEnded, selectHasNoCheckInContacts } from './checkInSelectors';
 import { checkInRefused, scheduleReceived, selectSchedule } from './checkInsSlice';
 import { refreshLastCheckIn, refreshSchedule } from './syncCheckIns';
 
@@ -38,7 +38,10 @@ export function refreshCheckIns(): AppThunk {
 /** Settles once the check-in is queued or refused, without waiting for the server. */
 export function checkIn(): AppThunk {
   return async (dispatch, getState, { services }) => {
-    if (selectIsAlertOrTimerActive(getState())) {
+    if (
+      selectIsAlertOrTimerActive(getState()) ||
+      selectHasGracePeriodEnded(getState(), Date.now())
+    ) {
       await dispatch(requirePin());
     }
     if (!selectCanCheckIn(getState())) {
@@ -47,11 +50,16 @@ export function checkIn(): AppThunk {
       return;
     }
     services.haptics.playPattern('impact');
-    const id = services.device.createUuid();
-    const checkedInAtMs = Date.now();
+    const request: CheckInRequest = {
+      type: 'checkIn',
+      id: services.device.createUuid(),
+      checkedInAtMs: Date.now(),
+      fix: selectLastFix(getState()),
+    };
+    // Queued before the wait, because the app can be suspended during it while the outbox is empty.
+    await dispatch(queueRequest(request));
     await waitWithTimeout(dispatch(locateDevice()), FIX_TIMEOUT_MS);
-    const fix = selectLastFix(getState());
-    void dispatch(submitRequest({ type: 'checkIn', id, checkedInAtMs, fix }));
+    void dispatch(submitRequest({ ...request, fix: selectLastFix(getState()) }));
   };
 }
 

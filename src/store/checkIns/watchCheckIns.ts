@@ -1,11 +1,10 @@
 import { ignoreApiError } from '../../api/ApiError';
-import { findNextDueTime } from '../../utils/checkIns/checkInDueTimes';
 import { refreshContacts } from '../contacts/contactsThunks';
 import { selectIsForeground } from '../device/deviceSlice';
 import { selectHasValidSession, selectUser } from '../session/sessionSlice';
 import type { AppStore, RootState, ThunkDependencies } from '../types';
 import { repeatAtInterval, watchState } from '../watchState';
-import { selectDueTimes } from './checkInSelectors';
+import { selectHasGracePeriodEnded } from './checkInSelectors';
 import { selectCheckInRefusal, selectConfirmedCheckIn, selectSchedule } from './checkInsSlice';
 import { refreshLastCheckIn, refreshSchedule } from './syncCheckIns';
 import { watchCheckInNotifications } from './watchCheckInNotifications';
@@ -39,10 +38,9 @@ export function watchCheckIns(store: AppStore, { services }: ThunkDependencies):
   );
 
   // A due time stays in the schedule until the server has raised its alert.
-  repeatAtInterval(store, selectDeadlineCheckIntervalMs, () => {
-    const dueTime = findNextDueTime(selectDueTimes(store.getState()), Date.now());
-    if (Date.now() >= (dueTime?.alertsAtMs ?? Infinity)) {
-      store.dispatch(refreshSchedule()).catch(ignoreApiError);
+  repeatAtInterval(store, selectDeadlineCheckIntervalMs, async () => {
+    if (selectHasGracePeriodEnded(store.getState(), Date.now())) {
+      await store.dispatch(refreshSchedule()).catch(ignoreApiError);
     }
   });
 
