@@ -1,4 +1,3 @@
-import { ignoreApiError } from './api/ApiError';
 import { createApiClient } from './api/createApiClient';
 import { createTokenStore } from './api/createTokenStore';
 import type { AppServices } from './services/AppServices';
@@ -29,12 +28,12 @@ export function createApplication(services: AppServices): Application {
   const startup = rehydration.then(async () => {
     await store.dispatch(restoreOutbox());
     startWatchers(store, dependencies);
-    store.dispatch(resumeSession()).catch(ignoreApiError);
   });
 
   // These events can launch the process, so their handlers are registered before any await.
   services.extensions.registerTriggerHandler(async reason => {
     await startup;
+    await store.dispatch(resumeSession());
     await store.dispatch(handleExtensionTrigger(reason));
   });
   services.notifications.onNotificationEvent(async event => {

@@ -2,7 +2,7 @@ import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/
 import type { AxiosInstance } from 'axios';
 import type { TokenStore } from '../api/createTokenStore';
 import type { AppServices } from '../services/AppServices';
-import type { RootState } from './rootReducer';
+import type { RootState } from './createRootReducer';
 
 export type { RootState };
 

@@ -15,6 +15,7 @@ import {
   restartApplication,
   type TestApplication,
 } from '../../support/startApplication';
+import { readStoredState } from '../../support/storage';
 
 async function enterWrongPins({ store }: TestApplication, attemptCount: number) {
   for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex += 1) {
@@ -91,7 +92,7 @@ it('keeps the PIN out of ordinary storage', async () => {
 
   await advanceTime(100);
 
-  expect(await app.services.storage.getItem('persist:state')).not.toContain(SAFETY_PIN);
+  expect(await readStoredState(app)).not.toContain(SAFETY_PIN);
 });
 
 it('refuses the safety PIN as the duress PIN', async () => {

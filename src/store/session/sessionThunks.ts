@@ -10,11 +10,11 @@ import { selectIsSignedIn, selectUser, signedIn, signedOut } from './sessionSlic
 
 /** Removes the token and the user's data from the phone. */
 export function clearSession(): AppThunk {
-  return async (dispatch, _getState, { tokenStore }) => {
+  return async (dispatch, _getState, { flushState, tokenStore }) => {
     await dispatch(removePins());
     await tokenStore.deleteToken();
     dispatch(signedOut());
-    await dispatch(saveOutbox());
+    await Promise.all([dispatch(saveOutbox()), flushState()]);
   };
 }
 
@@ -37,9 +37,17 @@ export function startSession({ token, user }: Session): AppThunk {
 /** Signs in with the keychain's token when the cached profile is lost, as after a reinstall. */
 export function resumeSession(): AppThunk {
   return async (dispatch, getState, { apiClient, tokenStore }) => {
+    if (selectIsSignedIn(getState())) {
+      return;
+    }
     const token = await tokenStore.getToken().catch(() => null);
-    if (token !== null && !selectIsSignedIn(getState())) {
-      await dispatch(startSession({ token, user: await userApi.getUser(apiClient) }));
+    if (token === null) {
+      return;
+    }
+    const user = await userApi.getUser(apiClient).catch(ignoreApiError);
+    // The user can sign in while the request is in flight.
+    if (user && !selectIsSignedIn(getState())) {
+      await dispatch(startSession({ token, user }));
     }
   };
 }

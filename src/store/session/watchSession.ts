@@ -1,9 +1,12 @@
 import { ApiError } from '../../api/ApiError';
 import { selectIsDeletionPending } from '../account/accountSelectors';
+import { selectHasDiscreetAlert } from '../alerts/alertSelectors';
+import { selectIsConnected, selectIsForeground } from '../device/deviceSlice';
 import { selectOutboxEntries } from '../outbox/outboxSlice';
 import type { AppStore, RootState, ThunkDependencies } from '../types';
 import { watchState } from '../watchState';
 import { selectIsTokenRevoked, tokenRevoked } from './sessionSlice';
+import { resumeSession } from './sessionThunks';
 
 const SIGN_IN_NOTIFICATION_ID = 'sign-in';
 
@@ -13,8 +16,17 @@ function selectBlockedRequestCount(state: RootState): number | null {
   return needsSignIn ? selectOutboxEntries(state).length : null;
 }
 
-/** Detects a revoked token and asks the user to sign in again. */
+/** Resumes the keychain's session, and asks for a sign-in when its token is revoked. */
 export function watchSession(store: AppStore, { apiClient, services }: ThunkDependencies): void {
+  // At start-up the keychain can be unreadable, or the server unreachable.
+  watchState(
+    store,
+    state => [selectIsForeground(state), selectIsConnected(state)],
+    () => {
+      void store.dispatch(resumeSession());
+    },
+  );
+
   apiClient.interceptors.response.use(undefined, (error: unknown) => {
     if (error instanceof ApiError && error.code === 'unauthenticated') {
       store.dispatch(tokenRevoked());
@@ -32,6 +44,7 @@ export function watchSession(store: AppStore, { apiClient, services }: ThunkDepe
       title: 'Sign in to Holdfast again',
       body: 'Nothing can reach your contacts until you do.',
       target: 'signIn',
+      isSilent: selectHasDiscreetAlert(store.getState()),
     });
   });
 }
