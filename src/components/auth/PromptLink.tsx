@@ -10,7 +10,9 @@ interface PromptLinkProps extends ButtonProps {
 export function PromptLink({ prompt, ...buttonProps }: PromptLinkProps): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText color="textSecondary">{prompt}</AppText>
+      <AppText color="textSecondary" align="center">
+        {prompt}
+      </AppText>
       <Button variant="link" {...buttonProps} />
     </View>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
 import { object } from 'yup';
-import { showFormError } from '../../hooks/showError';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -38,16 +38,12 @@ export function ResetConfirmationStep({ email, onBack }: ResetConfirmationStepPr
     Toast.show({ type: 'success', text1: 'New code requested', text2: 'Use the newest email.' });
   });
 
-  const submitForm = form.handleSubmit(async values => {
-    try {
-      await dispatch(confirmPasswordReset({ email, ...values }));
-      Toast.show({ type: 'success', text1: 'Password changed' });
-      // For a user who was signed out, the navigator has already replaced this screen.
-      if (isSignedIn) {
-        leaveScreen();
-      }
-    } catch (error) {
-      showFormError(error, form);
+  const submitForm = createSubmitHandler(form, async values => {
+    await dispatch(confirmPasswordReset({ email, ...values }));
+    Toast.show({ type: 'success', text1: 'Password changed' });
+    // For a user who was signed out, the navigator has already replaced this screen.
+    if (isSignedIn) {
+      leaveScreen();
     }
   });
 

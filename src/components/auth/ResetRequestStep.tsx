@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
-import { showFormError } from '../../hooks/showError';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { requestPasswordReset } from '../../store/session/authThunks';
 import { selectIsSignedIn } from '../../store/session/sessionSlice';
@@ -30,13 +30,9 @@ export function ResetRequestStep({
     defaultValues: { email: initialEmail },
   });
 
-  const submitForm = form.handleSubmit(async ({ email }) => {
-    try {
-      await dispatch(requestPasswordReset(email));
-      onContinue(email);
-    } catch (error) {
-      showFormError(error, form);
-    }
+  const submitForm = createSubmitHandler(form, async ({ email }) => {
+    await dispatch(requestPasswordReset(email));
+    onContinue(email);
   });
 
   return (

@@ -1,19 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { useAction } from '../../hooks/useAction';
+import type { ReactElement } from 'react';
+import { useConfirmation, type Confirmation } from '../../hooks/useConfirmation';
 import { selectOpenAlerts } from '../../store/alerts/alertSelectors';
 import { getAlertPhase } from '../../store/alerts/TrackedAlert';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUnsentSummary } from '../../store/outbox/selectUnsentSummary';
 import { signOut } from '../../store/session/sessionThunks';
 import { selectIsTimerRunning } from '../../store/timer/timerSlice';
-import { Banner, ConfirmSheet } from '../common';
-
-interface SignOut {
-  /** Opens `signOutPrompt`. */
-  requestSignOut: () => void;
-  signOutPrompt: ReactElement;
-  isSigningOut: boolean;
-}
+import { Banner } from '../common';
 
 function SignOutWarnings(): ReactElement {
   const unsentSummary = useAppSelector(selectUnsentSummary);
@@ -45,29 +38,14 @@ function SignOutWarnings(): ReactElement {
   );
 }
 
-export function useSignOut(): SignOut {
+export function useSignOut(): Confirmation {
   const dispatch = useAppDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const signingOut = useAction(() => {
-    setIsConfirming(false);
-    return dispatch(signOut());
-  });
 
-  const signOutPrompt = (
-    <ConfirmSheet
-      isVisible={isConfirming}
-      title="Sign out?"
-      body="This phone can’t send an SOS until you sign in again."
-      confirmLabel="Sign out"
-      onConfirm={signingOut.run}
-      onCancel={() => setIsConfirming(false)}
-    >
-      <SignOutWarnings />
-    </ConfirmSheet>
-  );
-  return {
-    requestSignOut: () => setIsConfirming(true),
-    signOutPrompt,
-    isSigningOut: signingOut.isRunning,
-  };
+  return useConfirmation({
+    title: 'Sign out?',
+    body: 'This phone can’t send an SOS until you sign in again.',
+    children: <SignOutWarnings />,
+    confirmLabel: 'Sign out',
+    onConfirm: () => dispatch(signOut()),
+  });
 }

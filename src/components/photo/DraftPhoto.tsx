@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../store/hooks';
 import type { PhotoDraft } from '../../store/photo/photoSlice';
 import { uploadPhoto } from '../../store/photo/photoThunks';
 import { sizes, spacing } from '../../theme';
-import { AppText, Banner, Button, Card, ProgressBar } from '../common';
+import { AppText, Banner, Button, Card, ProgressBar, useAnnouncement } from '../common';
 import { photoFrameStyle } from './photoFrameStyle';
 
 interface DraftPhotoProps {
@@ -29,6 +29,7 @@ export function DraftPhoto({ draft, onRetake }: DraftPhotoProps): ReactElement {
   const dispatch = useAppDispatch();
   const { upload } = draft;
   const hasFailed = upload.status === 'failed';
+  useAnnouncement('Photo taken. It isn’t saved yet.');
 
   return (
     <>

@@ -1,15 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { Photo } from '../../api/types';
-import { useAction } from '../../hooks/useAction';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useNow } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { removePhoto } from '../../store/photo/photoThunks';
 import { selectIsPhotoIncluded } from '../../store/settings/settingsSlice';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/time';
-import { Banner, Button, ConfirmSheet } from '../common';
+import { Banner, Button } from '../common';
 import { AuthenticatedImage } from './AuthenticatedImage';
 import { photoFrameStyle } from './photoFrameStyle';
 
@@ -22,11 +22,15 @@ export function SavedPhoto({ photo, onReplace }: SavedPhotoProps): ReactElement 
   const dispatch = useAppDispatch();
   const isIncluded = useAppSelector(selectIsPhotoIncluded);
   const nowMs = useNow(60_000);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useAction(async () => {
-    setIsConfirming(false);
-    await dispatch(removePhoto(photo.id));
-    Toast.show({ type: 'success', text1: 'Photo removed' });
+  const { requestConfirmation, confirmationSheet, isRunning } = useConfirmation({
+    title: 'Remove this photo?',
+    body: 'It will be deleted, and your next SOS will go without one.',
+    confirmLabel: 'Remove',
+    confirmVariant: 'danger',
+    onConfirm: async () => {
+      await dispatch(removePhoto(photo.id));
+      Toast.show({ type: 'success', text1: 'Photo removed' });
+    },
   });
 
   return (
@@ -43,19 +47,11 @@ export function SavedPhoto({ photo, onReplace }: SavedPhotoProps): ReactElement 
         <Button
           label="Remove photo"
           variant="dangerOutline"
-          isLoading={removal.isRunning}
-          onPress={() => setIsConfirming(true)}
+          isLoading={isRunning}
+          onPress={requestConfirmation}
         />
       </View>
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title="Remove this photo?"
-        body="It will be deleted, and your next SOS will go without one."
-        confirmLabel="Remove"
-        confirmVariant="danger"
-        onConfirm={removal.run}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {confirmationSheet}
     </>
   );
 }

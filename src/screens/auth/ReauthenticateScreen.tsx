@@ -13,7 +13,7 @@ export function ReauthenticateScreen(): ReactElement {
   const email = useAppSelector(selectUser)?.email;
   const hasValidSession = useAppSelector(selectHasValidSession);
   const unsentSummary = useAppSelector(selectUnsentSummary);
-  const { requestSignOut, signOutPrompt, isSigningOut } = useSignOut();
+  const signOut = useSignOut();
   const closeScreen = useCloseScreen();
 
   // A password reset on the screen above this one also restores the session.
@@ -43,10 +43,10 @@ export function ReauthenticateScreen(): ReactElement {
       <PromptLink
         prompt="Not your account?"
         label="Sign out"
-        isLoading={isSigningOut}
-        onPress={requestSignOut}
+        isLoading={signOut.isRunning}
+        onPress={signOut.requestConfirmation}
       />
-      {signOutPrompt}
+      {signOut.confirmationSheet}
     </Screen>
   );
 }

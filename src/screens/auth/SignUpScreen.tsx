@@ -7,7 +7,7 @@ import { EmailField } from '../../components/auth/EmailField';
 import { PasswordField } from '../../components/auth/PasswordField';
 import { PromptLink } from '../../components/auth/PromptLink';
 import { AppText, Button } from '../../components/common';
-import { showFormError } from '../../hooks/showError';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
 import { signUp } from '../../store/session/authThunks';
@@ -22,9 +22,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
     defaultValues: { email: '', password: '' },
   });
 
-  const submitForm = form.handleSubmit(values =>
-    dispatch(signUp(values)).catch((error: unknown) => showFormError(error, form)),
-  );
+  const submitForm = createSubmitHandler(form, values => dispatch(signUp(values)));
 
   return (
     <AuthLayout title="Create your account">
