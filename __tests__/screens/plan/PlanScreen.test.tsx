@@ -2,12 +2,14 @@ import { screen } from '@testing-library/react-native';
 import type { BillingOutcome } from '../../../dev/fakes/createFakeBilling';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { triggerSos } from '../../support/alerts';
+import { DAD, SAM } from '../../support/contacts';
 import { replyAfter } from '../../support/delayedReply';
 import { createEntitlement } from '../../support/fixtures';
 import { createPaidEntitlement, mockPurchaseRoute } from '../../support/purchases';
 import { pressButton, pressControl, renderApp } from '../../support/renderApp';
 import { advanceTime, type StartOptions } from '../../support/startApplication';
 
+const ENDING_PASS = createPaidEntitlement('pass', '2027-01-12T12:00:00.000Z');
 const ANNUAL_PLAN = createPaidEntitlement('annual', '2028-01-10T12:00:00.000Z');
 
 async function renderPlanScreen(options?: StartOptions) {
@@ -29,6 +31,21 @@ describe('the current plan', () => {
     });
 
     expect(screen.getByText('Your paid plan ended on 3 Jan')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['is running', ENDING_PASS],
+    ['has ended', createEntitlement({ plan: 'free', expiresAt: '2027-01-03T12:00:00.000Z' })],
+  ])('names the contacts without email when a pass %s', async (_state, entitlement) => {
+    await renderPlanScreen({ entitlement, contacts: [SAM, DAD] });
+
+    expect(screen.getByText(/by email only, so they won’t reach Dad\.$/)).toBeOnTheScreen();
+  });
+
+  it('preselects another pass when a pass is about to end', async () => {
+    await renderPlanScreen({ entitlement: ENDING_PASS });
+
+    expect(screen.getByRole('radio', { name: /One-month pass/ })).toBeChecked();
   });
 
   it('disables a product that it outlasts', async () => {

@@ -10,7 +10,8 @@ import { spacing } from '../../theme';
 import { PLAN_LABELS } from '../../utils/labels';
 import { getProductAvailability, type ProductAvailability } from '../../utils/plans';
 import { Button, Screen } from '../common';
-import { PlanSummary } from './PlanSummary';
+import { PlanExpiryBanner } from './PlanExpiryBanner';
+import { PlanHero } from './PlanHero';
 import { ProductList } from './ProductList';
 import { QueuedPurchaseBanner } from './QueuedPurchaseBanner';
 import { useBillingActions } from './useBillingActions';
@@ -28,7 +29,9 @@ export function PlanStoreView({ billing, entitlement }: PlanStoreViewProps): Rea
   const { purchaseProduct, restorePurchases, manageSubscription, isPurchasing, isRestoring } =
     useBillingActions(billing);
   const hasUnsentReceipt = useAppSelector(selectUnsentReceipt) !== null;
-  const [preferredId, setPreferredId] = useState<ProductId>('annual');
+  const [preferredId, setPreferredId] = useState<ProductId>(
+    entitlement.plan === 'pass' ? 'pass' : 'annual',
+  );
 
   function getAvailability(productId: ProductId): ProductAvailability {
     return getProductAvailability(productId, entitlement, nowMs);
@@ -61,18 +64,20 @@ export function PlanStoreView({ billing, entitlement }: PlanStoreViewProps): Rea
     </View>
   );
 
+  const footer = isTallWindow ? (
+    <>
+      {purchaseButton}
+      {links}
+    </>
+  ) : (
+    purchaseButton
+  );
+
   return (
-    <Screen
-      title="Plan"
-      footer={
-        <>
-          {purchaseButton}
-          {isTallWindow && links}
-        </>
-      }
-    >
+    <Screen title="Plan" footer={footer}>
       {isPurchaseQueued && <QueuedPurchaseBanner />}
-      <PlanSummary entitlement={entitlement} />
+      <PlanExpiryBanner entitlement={entitlement} />
+      <PlanHero entitlement={entitlement} />
       {!isPurchaseQueued && (
         <ProductList
           query={productQuery}

@@ -14,14 +14,12 @@ export function QueuedPurchaseBanner(): ReactElement {
       tone="warning"
       icon="hourglass-top"
       title="Paid, but not active yet"
-      body="Your purchase is saved on this phone. The plan starts as soon as Holdfast can be reached, so don’t buy it again."
+      body="Your plan starts as soon as Holdfast can be reached. Don’t buy it again."
       action={{
         label: 'Retry now',
         icon: 'refresh',
         isLoading: retry.isRunning,
-        onPress: () => {
-          void retry.run();
-        },
+        onPress: retry.run,
       }}
     />
   );

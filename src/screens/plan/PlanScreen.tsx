@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Banner, ErrorState, LoadingState, Screen } from '../../components/common';
+import { PlanExpiryBanner } from '../../components/plan/PlanExpiryBanner';
+import { PlanHero } from '../../components/plan/PlanHero';
 import { PlanStoreView } from '../../components/plan/PlanStoreView';
-import { PlanSummary } from '../../components/plan/PlanSummary';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useServices } from '../../services/ServicesContext';
 import { selectEntitlement } from '../../store/entitlement/entitlementSlice';
@@ -19,7 +20,7 @@ export function PlanScreen(): ReactElement {
         {errorMessage === null ? (
           <LoadingState label="Loading your plan" />
         ) : (
-          <ErrorState body={errorMessage} onRetry={retryRefresh} />
+          <ErrorState title="Your plan didn’t load" body={errorMessage} onRetry={retryRefresh} />
         )}
       </Screen>
     );
@@ -27,7 +28,8 @@ export function PlanScreen(): ReactElement {
   if (billing === null) {
     return (
       <Screen title="Plan">
-        <PlanSummary entitlement={entitlement} />
+        <PlanExpiryBanner entitlement={entitlement} />
+        <PlanHero entitlement={entitlement} />
         <Banner
           tone="neutral"
           icon="storefront"
