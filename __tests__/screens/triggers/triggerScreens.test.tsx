@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { listPostedAlerts } from '../../support/alerts';
+import { DAD, SAM } from '../../support/contacts';
+import { createEntitlement } from '../../support/fixtures';
 import { pressButton, pressControl, renderApp } from '../../support/renderApp';
 import { advanceTime, type StartOptions } from '../../support/startApplication';
 import {
@@ -98,16 +100,25 @@ describe('Triggers', () => {
 
 describe('Confirm SOS', () => {
   /** The share launches the app. */
-  function renderSharedText() {
+  function renderSharedText(options?: StartOptions) {
     const services = createFakeServices({ platform: 'android' });
     services.extensions.emitSosRequest({ reason: 'message_ext', text: 'At Fox & Hound #2' });
-    return renderApp({ services });
+    return renderApp({ services, ...options });
   }
 
   it('shows the shared text', async () => {
     await renderSharedText();
 
     expect(screen.getByText('At Fox & Hound #2')).toBeOnTheScreen();
+  });
+
+  it('names only the contacts that the plan reaches', async () => {
+    await renderSharedText({
+      contacts: [SAM, DAD],
+      entitlement: createEntitlement({ plan: 'free' }),
+    });
+
+    expect(screen.getByText(/^This alerts Sam\./)).toBeOnTheScreen();
   });
 
   it('sends nothing by itself', async () => {

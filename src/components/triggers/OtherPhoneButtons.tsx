@@ -9,7 +9,7 @@ import { useButtonRemoval } from './useButtonRemoval';
 
 function OtherPhoneButtonRow({ device }: { device: TriggerDevice }): ReactElement {
   const nowMs = useNow(60_000);
-  const { requestRemoval, isRemoving, removalPrompt } = useButtonRemoval({
+  const removal = useButtonRemoval({
     device,
     consequence: 'It will also stop working on the phone that it’s paired with.',
   });
@@ -26,12 +26,12 @@ function OtherPhoneButtonRow({ device }: { device: TriggerDevice }): ReactElemen
             icon="delete-outline"
             label={`Remove ${device.name}`}
             variant="muted"
-            isDisabled={isRemoving}
-            onPress={requestRemoval}
+            isDisabled={removal.isRunning}
+            onPress={removal.requestConfirmation}
           />
         }
       />
-      {removalPrompt}
+      {removal.confirmationSheet}
     </>
   );
 }

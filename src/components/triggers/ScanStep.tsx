@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme';
+import { doesScanNeedLocation } from '../../utils/triggers/bluetoothPermission';
 import { describeProximity, getDeviceName } from '../../utils/triggers/discoveredDevices';
 import {
   Banner,
@@ -17,7 +18,6 @@ import {
 import { PairingLayout } from './PairingLayout';
 import { PulsingIcon } from './PulsingIcon';
 import { StatusMessage } from './StatusMessage';
-import { doesScanNeedLocation } from './useBluetoothStatus';
 import { useButtonScan } from './useButtonScan';
 
 const WAKE_UP_HINT =

@@ -2,24 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectSendBlocker } from '../../store/triggers/selectSendBlocker';
+import { SignInAgainBanner } from '../auth/SignInAgainBanner';
 import { Banner } from '../common';
-
-const BLOCKERS = {
-  session: { title: 'Sign in again', screen: 'Reauthenticate' },
-  contacts: { title: 'Add a contact first', screen: 'ContactForm' },
-} as const;
 
 export function SendBlockerBanner(): ReactElement | null {
   const navigation = useNavigation();
   const blocker = useAppSelector(selectSendBlocker);
 
+  if (blocker === 'session') {
+    return <SignInAgainBanner />;
+  }
   return (
     blocker && (
       <Banner
         tone="warning"
-        title={BLOCKERS[blocker].title}
+        title="Add a contact first"
         body="Holdfast can’t alert anyone until you do."
-        onPress={() => navigation.navigate(BLOCKERS[blocker].screen)}
+        onPress={() => navigation.navigate('ContactForm')}
       />
     )
   );

@@ -1,14 +1,10 @@
 import { useEffect, useState } from 'react';
+import { usePermissionRequest } from '../../hooks/usePermissionRequest';
 import type { AdapterState } from '../../services/bluetooth/BluetoothService';
-import type { DeviceService } from '../../services/device/DeviceService';
 import { useServices } from '../../services/ServicesContext';
-import { selectPermissions } from '../../store/device/deviceSlice';
-import { requestPermission } from '../../store/device/permissionThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Tone } from '../../theme';
+import { getBluetoothPermissionLabel } from '../../utils/triggers/bluetoothPermission';
 import type { ButtonProps, IconName } from '../common';
-
-const MIN_NEARBY_DEVICES_ANDROID_VERSION = 12;
 
 interface BluetoothProblem {
   icon: IconName;
@@ -39,64 +35,38 @@ const ADAPTER_PROBLEMS: Partial<Record<AdapterState, BluetoothProblem>> = {
   },
 };
 
-/** Before Android 12, a Bluetooth scan needs the location permission and Location switched on. */
-export function doesScanNeedLocation({ platform, osMajorVersion }: DeviceService): boolean {
-  return platform === 'android' && osMajorVersion < MIN_NEARBY_DEVICES_ANDROID_VERSION;
+function describeMissingPermission(
+  label: string,
+  onRequest: () => Promise<void>,
+): BluetoothProblem {
+  return {
+    icon: 'bluetooth',
+    tone: 'info',
+    title: 'Let Holdfast find your button',
+    body: `Allow ${label} when your phone asks. A button can’t send an SOS without it.`,
+    action: { label: 'Continue', onPress: onRequest },
+  };
 }
 
-/** Returns the permission's name in the system's prompt and settings. */
-function getPermissionLabel(device: DeviceService): string {
-  if (device.platform === 'ios') {
-    return 'Bluetooth';
-  }
-  return doesScanNeedLocation(device) ? 'Location' : 'Nearby devices';
-}
-
-function usePermissionProblem(isRequestable: boolean): BluetoothProblem {
-  const dispatch = useAppDispatch();
-  const { device, permissions } = useServices();
-  // Android reports `blocked` only as a request's result, and the next check overwrites it.
-  const [wasBlocked, setWasBlocked] = useState(false);
-  const label = getPermissionLabel(device);
-
-  async function requestAccess(): Promise<void> {
-    setWasBlocked((await dispatch(requestPermission('bluetooth'))) === 'blocked');
-  }
-
-  if (isRequestable && !wasBlocked) {
-    return {
-      icon: 'bluetooth',
-      tone: 'info',
-      title: 'Let Holdfast find your button',
-      body: `Allow ${label} when your phone asks. A button can’t send an SOS without it.`,
-      action: {
-        label: 'Continue',
-        onPress: () => {
-          void requestAccess();
-        },
-      },
-    };
-  }
+function describeBlockedPermission(
+  label: string,
+  onOpenSettings: () => Promise<void>,
+): BluetoothProblem {
   return {
     icon: 'bluetooth-disabled',
     tone: 'warning',
     title: 'Holdfast can’t use Bluetooth',
     body: `Allow ${label} for Holdfast in Settings. A button can’t send an SOS without it.`,
-    action: {
-      label: 'Open Settings',
-      onPress: () => {
-        void permissions.openSettings('bluetooth');
-      },
-    },
+    action: { label: 'Open Settings', onPress: onOpenSettings },
   };
 }
 
 /** Never prompts by itself: it reads the adapter only once the permission is granted. */
 export function useBluetoothStatus(): BluetoothStatus {
-  const { bluetooth } = useServices();
-  const permission = useAppSelector(selectPermissions).bluetooth;
-  const permissionProblem = usePermissionProblem(permission === 'requestable');
+  const { bluetooth, device } = useServices();
+  const { status: permission, requestAccess, openSettings } = usePermissionRequest('bluetooth');
   const [adapterState, setAdapterState] = useState<AdapterState>('unknown');
+  const permissionLabel = getBluetoothPermissionLabel(device);
 
   useEffect(() => {
     if (permission === 'granted') {
@@ -104,8 +74,11 @@ export function useBluetoothStatus(): BluetoothStatus {
     }
   }, [bluetooth, permission]);
 
-  if (permission === 'requestable' || permission === 'blocked' || adapterState === 'unauthorized') {
-    return { isReady: false, problem: permissionProblem };
+  if (permission === 'requestable') {
+    return { isReady: false, problem: describeMissingPermission(permissionLabel, requestAccess) };
+  }
+  if (permission === 'blocked' || adapterState === 'unauthorized') {
+    return { isReady: false, problem: describeBlockedPermission(permissionLabel, openSettings) };
   }
   return { isReady: adapterState === 'on', problem: ADAPTER_PROBLEMS[adapterState] };
 }

@@ -3,7 +3,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { object } from 'yup';
-import { showFormError } from '../../hooks/showError';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useAppDispatch } from '../../store/hooks';
 import type { PairedButton } from '../../store/triggers/PairedButton';
 import { renameButton } from '../../store/triggers/triggersThunks';
@@ -23,15 +23,11 @@ export function useButtonNameForm(button: PairedButton): ButtonNameForm {
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { name: button.name } });
   const { isDirty, isSubmitting } = form.formState;
 
-  const saveName = form.handleSubmit(async ({ name }) => {
+  const saveName = createSubmitHandler(form, async ({ name }) => {
     Keyboard.dismiss();
-    try {
-      await dispatch(renameButton(button.id, name));
-      form.reset({ name });
-      Toast.show({ type: 'success', text1: 'Name saved' });
-    } catch (error) {
-      showFormError(error, form);
-    }
+    await dispatch(renameButton(button.id, name));
+    form.reset({ name });
+    Toast.show({ type: 'success', text1: 'Name saved' });
   });
 
   return { control: form.control, isDirty, isSaving: isSubmitting, saveName };

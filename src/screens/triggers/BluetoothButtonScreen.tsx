@@ -23,13 +23,13 @@ const TITLE = 'Bluetooth button';
 function ButtonDetails({ button }: { button: PairedButton }): ReactElement {
   const { platform } = useServices().device;
   const { startTest, testSheet } = useTriggerTest();
-  const { requestRemoval, isRemoving, removalPrompt } = useButtonRemoval({
+  const removal = useButtonRemoval({
     device: button,
     consequence: 'Pressing it will no longer send an SOS.',
     onRemoved: useCloseScreen(),
   });
   const { control, isDirty, isSaving, saveName } = useButtonNameForm(button);
-  const { discardPrompt } = useDiscardPrompt(isDirty && !isRemoving);
+  const { discardPrompt } = useDiscardPrompt(isDirty && !removal.isRunning);
 
   return (
     <Screen
@@ -63,11 +63,11 @@ function ButtonDetails({ button }: { button: PairedButton }): ReactElement {
       <Button
         label="Remove button"
         variant="dangerOutline"
-        isLoading={isRemoving}
-        onPress={requestRemoval}
+        isLoading={removal.isRunning}
+        onPress={removal.requestConfirmation}
       />
       {discardPrompt}
-      {removalPrompt}
+      {removal.confirmationSheet}
       {testSheet}
     </Screen>
   );

@@ -10,18 +10,25 @@ import type { ScreenProps } from '../../navigation/types';
 import type { SosRequest } from '../../services/extensions/ExtensionService';
 import { triggerAlert } from '../../store/alerts/triggerAlert';
 import { selectContacts } from '../../store/contacts/contactsSlice';
+import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { playTriggerHaptic } from '../../store/triggers/playTriggerHaptic';
 import { spacing } from '../../theme';
+import { isContactReachable } from '../../utils/contactChannels';
 import { formatNames } from '../../utils/text';
 
 /** A double tap in the app that opened this screen must not land on Send SOS. */
 const SEND_GUARD_MS = 700;
 
+const CANCEL_HINT = 'You’ll have 5 seconds to cancel.';
+
 function SosConfirmation({ reason, text }: SosRequest): ReactElement {
   const dispatch = useAppDispatch();
   const closeScreen = useCloseScreen();
-  const contactNames = formatNames(useAppSelector(selectContacts)) || 'your contacts';
+  const plan = useAppSelector(selectPlan);
+  const recipients = useAppSelector(selectContacts).filter(contact =>
+    isContactReachable(contact, plan),
+  );
   const isGuarded = useIsJustMounted(SEND_GUARD_MS);
   const hasRoomForIcon = useIsTallWindow() || text === null;
   const [isTextIncluded, setIsTextIncluded] = useState(true);
@@ -50,7 +57,11 @@ function SosConfirmation({ reason, text }: SosRequest): ReactElement {
       <StatusMessage
         illustration={hasRoomForIcon && <HaloIcon icon="sos" tone="danger" variant="tinted" />}
         title="Send an SOS?"
-        body={`This alerts ${contactNames}. You’ll have 5 seconds to cancel.`}
+        body={
+          recipients.length > 0
+            ? `This alerts ${formatNames(recipients)}. ${CANCEL_HINT}`
+            : CANCEL_HINT
+        }
       />
       {text !== null && (
         <ListGroup>

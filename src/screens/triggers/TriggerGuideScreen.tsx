@@ -43,7 +43,10 @@ export function TriggerGuideScreen({ route }: ScreenProps<'TriggerGuide'>): Reac
         <MethodCard key={method.title} method={method} />
       ))}
       {!isEarphone && (
-        <Footnote text="This sends a real SOS, so tell your contacts before you practise." />
+        <Footnote
+          icon="warning-amber"
+          text="This sends a real SOS, so tell your contacts before you practise."
+        />
       )}
       <LimitList limits={limits} />
       {testSheet}
