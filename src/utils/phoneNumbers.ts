@@ -1,4 +1,8 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  isPossiblePhoneNumber,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
 import { normalizeTypedNumber } from './typedText';
 
 const E164_PATTERN = /^\+[1-9]\d{7,14}$/;
@@ -40,4 +44,17 @@ export function parsePhone(text: string, countryCode: string | null): ParsedPhon
 /** Returns, for example, `+44 7700 900123` for the E.164 number `+447700900123`. */
 export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
+
+/** Returns null if `text` is invalid, or is already a plausible number in international form. */
+export function describeTypedPhone(text: string, countryCode: string | null): string | null {
+  const { phone } = parsePhone(text, countryCode);
+  if (phone === null) {
+    return null;
+  }
+  if (!isPossiblePhoneNumber(phone)) {
+    return 'Check for a missing or extra digit.';
+  }
+  const formattedPhone = formatPhone(phone);
+  return formattedPhone === text ? null : `Saved as ${formattedPhone}`;
 }

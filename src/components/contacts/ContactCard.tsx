@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import type { Contact, Plan } from '../../api/types';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
 import { shadows, useTheme } from '../../theme';
@@ -32,14 +33,16 @@ interface ContactCardProps {
   onDragStart?: () => void;
 }
 
-function formatAddress({ phone, email }: Contact): string {
-  return phone ? formatPhone(phone) : (email ?? '');
+/** Returns one address, and prefers one that `plan` uses. */
+function formatAddress({ phone, email }: Contact, plan: Plan): string {
+  const phoneText = phone && formatPhone(phone);
+  return (plan === 'free' ? (email ?? phoneText) : (phoneText ?? email)) ?? '';
 }
 
 function createAccessibilityLabel(title: string, contact: Contact, plan: Plan): string {
   return [
     title,
-    formatAddress(contact),
+    formatAddress(contact, plan),
     ...listReachableChannels(contact, plan).map(channel => CHANNEL_LABELS[channel].label),
     ...(canReceiveCheckIns(contact) ? ['Check-ins'] : []),
     ...listContactProblems(contact, plan).map(problem => problem.title),
@@ -56,6 +59,7 @@ export function ContactCard({
 }: ContactCardProps): ReactElement {
   const { colors } = useTheme();
   const plan = useAppSelector(selectPlan);
+  const isNarrow = useIsNarrowWindow();
   const title = position ? `${position} · ${contact.name}` : contact.name;
 
   function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -66,8 +70,8 @@ export function ContactCard({
     <Card style={[styles.card, isDragging && { ...shadows.raised, borderColor: colors.primary }]}>
       <ListRow
         title={title}
-        subtitle={formatAddress(contact)}
-        leading={<Avatar name={contact.name} />}
+        subtitle={formatAddress(contact, plan)}
+        leading={!isNarrow && <Avatar name={contact.name} />}
         hasChevron={!onDragStart}
         aria-label={createAccessibilityLabel(title, contact, plan)}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}

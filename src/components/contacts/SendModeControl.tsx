@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Plan, SendMode } from '../../api/types';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/settingsSlice';
-import { spacing } from '../../theme';
 import { SEND_MODE_LABELS } from '../../utils/labels';
 import { formatCount } from '../../utils/text';
-import { AppText, SegmentedControl } from '../common';
+import { Footnote, SegmentedControl } from '../common';
 import { useSaveSettings } from '../settings/useSaveSettings';
 
 const SEND_MODES: SendMode[] = ['simultaneous', 'sequential'];
@@ -15,7 +13,7 @@ const OPTIONS = SEND_MODES.map(value => ({ value, label: SEND_MODE_LABELS[value]
 
 function describeSendMode(mode: SendMode, waitSec: number, plan: Plan): string {
   if (plan === 'free') {
-    return 'On the free plan, alerts go by email, to everyone at once. Texts and calls need a paid plan.';
+    return 'The free plan emails everyone at once. This choice is for texts and calls, on paid plans.';
   }
   if (mode === 'simultaneous') {
     return 'Everyone gets their text, call and email straight away.';
@@ -34,21 +32,14 @@ export function SendModeControl(): ReactElement | null {
     return null;
   }
   return (
-    <View style={styles.container}>
+    <>
       <SegmentedControl
         label="Send mode"
         options={OPTIONS}
         value={settings.mode}
         onChange={mode => saveSettings({ mode })}
       />
-      <AppText variant="caption" color="textSecondary" style={styles.description}>
-        {describeSendMode(settings.mode, settings.sequentialWaitSec, plan)}
-      </AppText>
-    </View>
+      <Footnote text={describeSendMode(settings.mode, settings.sequentialWaitSec, plan)} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { gap: spacing.md },
-  description: { paddingHorizontal: spacing.xs },
-});

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { Contact, Plan } from '../../api/types';
-import { useAction } from '../../hooks/useAction';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { sendTestAlert } from '../../store/alerts/sendTestAlert';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
@@ -10,7 +10,7 @@ import { useTheme } from '../../theme';
 import { isContactReachable, listReachableChannels } from '../../utils/contactChannels';
 import { CHANNEL_LABELS, CHANNELS } from '../../utils/labels';
 import { formatList, formatNames, getShortName } from '../../utils/text';
-import { Banner, ConfirmSheet, ListGroup, ListRow } from '../common';
+import { Banner, ListGroup, ListRow } from '../common';
 
 interface RecipientSummaryProps {
   contacts: Contact[];
@@ -18,26 +18,33 @@ interface RecipientSummaryProps {
 }
 
 function RecipientSummary({ contacts, plan }: RecipientSummaryProps): ReactElement {
+  const unreachableContacts = contacts.filter(contact => !isContactReachable(contact, plan));
+
   return (
-    <ListGroup>
-      {CHANNELS.map(channel => {
-        const { label, icon } = CHANNEL_LABELS[channel];
-        const names = contacts
-          .filter(contact => listReachableChannels(contact, plan).includes(channel))
-          .map(contact => getShortName(contact.name));
-        return (
-          names.length > 0 && (
-            <ListRow
-              key={channel}
-              accessible
-              icon={icon}
-              title={label}
-              subtitle={formatList(names)}
-            />
-          )
-        );
-      })}
-    </ListGroup>
+    <>
+      <ListGroup>
+        {CHANNELS.map(channel => {
+          const { label, icon } = CHANNEL_LABELS[channel];
+          const names = contacts
+            .filter(contact => listReachableChannels(contact, plan).includes(channel))
+            .map(contact => getShortName(contact.name));
+          return (
+            names.length > 0 && (
+              <ListRow
+                key={channel}
+                accessible
+                icon={icon}
+                title={label}
+                subtitle={formatList(names)}
+              />
+            )
+          );
+        })}
+      </ListGroup>
+      {unreachableContacts.length > 0 && (
+        <Banner tone="warning" title={`It won’t reach ${formatNames(unreachableContacts)}`} />
+      )}
+    </>
   );
 }
 
@@ -46,13 +53,14 @@ export function TestAlertRow(): ReactElement {
   const { colors } = useTheme();
   const contacts = useAppSelector(selectContacts);
   const plan = useAppSelector(selectPlan);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const sending = useAction(() => {
-    setIsConfirming(false);
-    return dispatch(sendTestAlert());
+  const hasRecipient = contacts.some(contact => isContactReachable(contact, plan));
+  const { requestConfirmation, confirmationSheet, isRunning } = useConfirmation({
+    title: 'Send a test alert?',
+    body: 'It goes out like a real alert, with your location. Every message says that it’s a test.',
+    children: <RecipientSummary contacts={contacts} plan={plan} />,
+    confirmLabel: 'Send test',
+    onConfirm: () => dispatch(sendTestAlert()),
   });
-  const unreachableContacts = contacts.filter(contact => !isContactReachable(contact, plan));
-  const hasRecipient = unreachableContacts.length < contacts.length;
 
   return (
     <>
@@ -63,25 +71,13 @@ export function TestAlertRow(): ReactElement {
           subtitle={
             hasRecipient ? 'Show your contacts what to expect' : 'Nobody can be reached yet'
           }
-          accessory={sending.isRunning ? <ActivityIndicator color={colors.primary} /> : undefined}
-          aria-busy={sending.isRunning}
-          isDisabled={!hasRecipient || sending.isRunning}
-          onPress={() => setIsConfirming(true)}
+          accessory={isRunning ? <ActivityIndicator color={colors.primary} /> : undefined}
+          aria-busy={isRunning}
+          isDisabled={!hasRecipient || isRunning}
+          onPress={requestConfirmation}
         />
       </ListGroup>
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title="Send a test alert?"
-        body="It goes out like a real alert, with your location. Every message says that it’s a test."
-        confirmLabel="Send test"
-        onConfirm={sending.run}
-        onCancel={() => setIsConfirming(false)}
-      >
-        <RecipientSummary contacts={contacts} plan={plan} />
-        {unreachableContacts.length > 0 && (
-          <Banner tone="warning" title={`It won’t reach ${formatNames(unreachableContacts)}`} />
-        )}
-      </ConfirmSheet>
+      {confirmationSheet}
     </>
   );
 }

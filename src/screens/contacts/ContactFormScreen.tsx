@@ -5,7 +5,7 @@ import { Button, IconButton, Screen } from '../../components/common';
 import { ContactFields } from '../../components/contacts/ContactFields';
 import { ContactOptions } from '../../components/contacts/ContactOptions';
 import { useContactDeletion } from '../../components/contacts/useContactDeletion';
-import { showFormError } from '../../hooks/showError';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useCountryCode } from '../../hooks/useCountryCode';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import type { ScreenProps } from '../../navigation/types';
@@ -33,14 +33,10 @@ export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>): ReactE
   const { discardPrompt, leaveScreen } = useDiscardPrompt(isDirty);
   const { requestDeletion, deletionPrompt, deletingId } = useContactDeletion(leaveScreen);
 
-  const submitForm = form.handleSubmit(async values => {
+  const submitForm = createSubmitHandler(form, async values => {
     const input = createContactInput(values, contact);
-    try {
-      await dispatch(contact ? updateContact(contact.id, input) : addContact(input));
-      leaveScreen();
-    } catch (error) {
-      showFormError(error, form);
-    }
+    await dispatch(contact ? updateContact(contact.id, input) : addContact(input));
+    leaveScreen();
   });
 
   return (

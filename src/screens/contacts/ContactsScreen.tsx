@@ -1,13 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import {
-  Banner,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  LoadingState,
-  Screen,
-} from '../../components/common';
+import Toast from 'react-native-toast-message';
+import { EmptyState, ErrorState, IconButton, LoadingState, Screen } from '../../components/common';
 import { ContactList } from '../../components/contacts/ContactList';
 import { SendModeControl } from '../../components/contacts/SendModeControl';
 import { StaleContactsBanner } from '../../components/contacts/StaleContactsBanner';
@@ -26,12 +20,20 @@ export function ContactsScreen(): ReactElement {
   const contactCount = useAppSelector(selectContacts).length;
   const isLoaded = useAppSelector(selectAreContactsLoaded);
   const { errorMessage, retryRefresh } = useRefreshOnFocus(refreshContacts);
-  const isFull = contactCount >= MAX_CONTACT_COUNT;
-  const addAction = {
-    label: 'Add a contact',
-    icon: 'add',
-    onPress: () => navigation.navigate('ContactForm'),
-  } as const;
+
+  function openContactForm(): void {
+    if (contactCount < MAX_CONTACT_COUNT) {
+      navigation.navigate('ContactForm');
+    } else {
+      Toast.show({
+        type: 'info',
+        text1: `You can have up to ${MAX_CONTACT_COUNT} contacts`,
+        text2: 'Delete one to add another.',
+      });
+    }
+  }
+
+  const addAction = { label: 'Add a contact', icon: 'add', onPress: openContactForm } as const;
 
   if (!isLoaded) {
     return (
@@ -64,13 +66,6 @@ export function ContactsScreen(): ReactElement {
   const header = (
     <>
       {errorMessage !== null && <StaleContactsBanner onRetry={retryRefresh} />}
-      {isFull && (
-        <Banner
-          tone="neutral"
-          title={`You have ${MAX_CONTACT_COUNT} contacts`}
-          body="That’s the limit. Delete one to add another."
-        />
-      )}
       <SendModeControl />
     </>
   );
@@ -78,7 +73,7 @@ export function ContactsScreen(): ReactElement {
     <Screen
       title="Contacts"
       isScrollable={false}
-      headerAction={<IconButton variant="primary" isDisabled={isFull} {...addAction} />}
+      headerAction={<IconButton variant="primary" {...addAction} />}
     >
       <ContactList header={header} footer={<TestAlertRow />} />
     </Screen>
