@@ -6,6 +6,7 @@ it.each([
   ['gb', 'GB'],
   ['U.K.', 'GB'],
   ['usa', 'US'],
+  ['united states', 'US'],
   ['reunion', 'RE'],
   ['zealand', 'NZ'],
   ['niger', 'NE'],

@@ -1,4 +1,5 @@
 import { getAllCountries, getCountry, getCountryForTimezone } from 'countries-and-timezones';
+import { isSupportedCountry } from 'libphonenumber-js';
 
 export interface Country {
   /** ISO 3166-1 alpha-2. */
@@ -25,13 +26,17 @@ export function getTimeZoneCountryCode(timeZone: string): string | null {
   return getCountryForTimezone(timeZone)?.id ?? null;
 }
 
-/** Matches codes and abbreviations first, then the start of a name, then any part of it. */
+/**
+ * Searches the countries that have a numbering plan. Codes and abbreviations match first, then the
+ * start of a name, then any part of it.
+ */
 export function searchCountries(text: string): Country[] {
   const query = normalizeForSearch(text);
   if (query === '') {
     return [];
   }
   const countries = Object.values(getAllCountries())
+    .filter(({ id }) => isSupportedCountry(id))
     .map(({ id, name }) => ({ code: id, name, searchName: normalizeForSearch(name) }))
     .sort((first, second) => (first.searchName < second.searchName ? -1 : 1));
   const matches = new Set([

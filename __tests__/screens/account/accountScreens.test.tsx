@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createAlert } from '../../support/fixtures';
 import { listRequestBodies } from '../../support/mockApi';
+import { createPaidEntitlement } from '../../support/purchases';
 import { fillField, pressButton, renderApp } from '../../support/renderApp';
 import type { StartOptions } from '../../support/startApplication';
 
@@ -94,6 +95,24 @@ describe('deleting the account', () => {
     await submitDeletion('wrong horse');
 
     expect(screen.getByHintText('That password isn’t right.')).toHaveDisplayValue('wrong horse');
+  });
+
+  it('warns a subscriber that the subscription continues', async () => {
+    await renderAccount({
+      entitlement: createPaidEntitlement('monthly', '2027-02-10T12:00:00.000Z'),
+    });
+
+    await pressButton(/Delete account/);
+
+    expect(screen.getByText('This doesn’t cancel a subscription')).toBeOnTheScreen();
+  });
+
+  it('mentions no subscription to a user who has never paid', async () => {
+    await renderAccount();
+
+    await pressButton(/Delete account/);
+
+    expect(screen.queryByText('This doesn’t cancel a subscription')).toBeNull();
   });
 
   it('says when it takes effect during an alert', async () => {

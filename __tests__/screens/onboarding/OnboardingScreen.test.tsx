@@ -90,6 +90,21 @@ it('opens Settings for a blocked permission', async () => {
   expect(services.permissions.openedSettings).toEqual(['location']);
 });
 
+it('still offers Settings when Android reports a blocked permission as requestable', async () => {
+  const { services } = await renderLocationStep();
+  services.permissions.setPromptResult('blocked');
+  await pressButton('Allow location');
+
+  act(() => {
+    services.appState.setForeground(false);
+    services.permissions.setStatus('location', 'requestable');
+    services.appState.setForeground(true);
+  });
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
 it('detects a permission that was granted in Settings', async () => {
   const { services } = await renderLocationStep();
   services.permissions.setPromptResult('blocked');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { showError } from '../../hooks/showError';
 import { useServices } from '../../services/ServicesContext';
 import { selectHasAlertToEnd } from '../../store/account/accountSelectors';
+import { selectEntitlement } from '../../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsTimerRunning } from '../../store/timer/timerSlice';
 import { Banner } from '../common';
@@ -10,9 +11,9 @@ export function DeletionWarnings(): ReactElement {
   const { billing } = useServices();
   const hasAlertToEnd = useAppSelector(selectHasAlertToEnd);
   const isTimerRunning = useAppSelector(selectIsTimerRunning);
-  const manageAction = billing
-    ? { label: 'Manage subscription', onPress: () => billing.manageSubscription().catch(showError) }
-    : undefined;
+  const entitlement = useAppSelector(selectEntitlement);
+  // A lapsed subscription counts, because the store may still be retrying its payment.
+  const mayHaveSubscription = entitlement?.plan !== 'pass' && entitlement?.expiresAt !== null;
 
   return (
     <>
@@ -30,13 +31,18 @@ export function DeletionWarnings(): ReactElement {
           body="It won’t alert anyone once your account is gone."
         />
       )}
-      <Banner
-        tone="neutral"
-        icon="credit-card"
-        title="This doesn’t cancel a subscription"
-        body="If you have one, cancel it in your app store, or it will keep renewing."
-        action={manageAction}
-      />
+      {billing && mayHaveSubscription && (
+        <Banner
+          tone="neutral"
+          icon="credit-card"
+          title="This doesn’t cancel a subscription"
+          body="Cancel it in your app store, or it will keep renewing."
+          action={{
+            label: 'Manage subscription',
+            onPress: () => billing.manageSubscription().catch(showError),
+          }}
+        />
+      )}
     </>
   );
 }

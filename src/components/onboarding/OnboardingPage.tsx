@@ -11,6 +11,7 @@ import {
   useAnnouncement,
   type IconName,
 } from '../common';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 export interface StepProgress {
   stepIndex: number;
@@ -38,11 +39,12 @@ function StepDots({ stepIndex, stepCount }: StepProgress): ReactElement {
 
 interface OnboardingPageProps {
   progress: StepProgress;
-  icon?: IconName;
+  icon: IconName;
   title: string;
   body: string;
   primaryButton: ReactElement;
   onSkip?: () => void;
+  /** A form or a banner. In a short window it replaces the icon. */
   children: ReactNode;
 }
 
@@ -55,7 +57,8 @@ export function OnboardingPage({
   onSkip,
   children,
 }: OnboardingPageProps): ReactElement {
-  const isTall = useIsTallWindow();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isTall = useIsTallWindow() && !isKeyboardVisible;
   const stepLabel = `Step ${progress.stepIndex + 1} of ${progress.stepCount}`;
   useAnnouncement(`${stepLabel}. ${title}`);
 
@@ -70,13 +73,12 @@ export function OnboardingPage({
   return (
     <Screen footer={footer}>
       <FadeInView style={styles.intro}>
-        {icon && <HaloIcon icon={icon} size={isTall ? 120 : 44} />}
-        <AppText
-          variant="overline"
-          color="textSecondary"
-          align="center"
-          style={isTall && styles.stepLabel}
-        >
+        {(isTall || !children) && (
+          <View style={styles.icon}>
+            <HaloIcon icon={icon} size={isTall ? 120 : 80} />
+          </View>
+        )}
+        <AppText variant="overline" color="textSecondary" align="center">
           {stepLabel}
         </AppText>
         <AppText variant={isTall ? 'title' : 'titleSmall'} align="center">
@@ -94,7 +96,7 @@ export function OnboardingPage({
 
 const styles = StyleSheet.create({
   intro: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
-  stepLabel: { marginTop: spacing.lg },
+  icon: { marginBottom: spacing.lg },
   // Keeps the primary button in the same position on a step that can't be skipped.
   skipSlot: { minHeight: sizes.touchTarget },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, marginTop: spacing.md },

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { showFormError } from '../../hooks/showError';
-import { useIsTallWindow } from '../../hooks/useIsTallWindow';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { useAppDispatch } from '../../store/hooks';
 import { updateUser } from '../../store/session/userThunks';
@@ -16,23 +15,18 @@ interface ProfileStepProps {
 /** Can be skipped, so that a lost connection doesn't keep the user from the SOS button. */
 export function ProfileStep({ progress, onContinue }: ProfileStepProps): ReactElement {
   const dispatch = useAppDispatch();
-  const isTall = useIsTallWindow();
   const form = useProfileForm();
   const { isSubmitting } = form.formState;
 
-  const submitForm = form.handleSubmit(async values => {
-    try {
-      await dispatch(updateUser(values));
-      onContinue();
-    } catch (error) {
-      showFormError(error, form);
-    }
+  const submitForm = createSubmitHandler(form, async values => {
+    await dispatch(updateUser(values));
+    onContinue();
   });
 
   return (
     <OnboardingPage
       progress={progress}
-      icon={isTall ? 'person' : undefined}
+      icon="person"
       title="What’s your name?"
       body="Every alert starts with it, so your contacts know who needs help."
       primaryButton={<Button label="Continue" isLoading={isSubmitting} onPress={submitForm} />}

@@ -6,6 +6,7 @@ interface PermissionContent {
   icon: IconName;
   title: string;
   body: string;
+  warning?: { icon: IconName; title: string; body: string };
   requestLabel: string;
   grantedTitle: string;
   deniedTitle: string;
@@ -27,6 +28,11 @@ export const PERMISSION_CONTENT: Record<OnboardingPermission, PermissionContent>
     title: 'Keep sharing when your phone is locked',
     // Google Play requires this disclosure before the prompt: the data, the features, background use.
     body: 'During an alert or a timer, Holdfast collects your location so your contacts can find you, even when the app is closed or not in use.',
+    warning: {
+      icon: 'battery-alert',
+      title: 'This can drain your battery',
+      body: 'It stops when the alert or timer ends.',
+    },
     requestLabel: 'Allow in the background',
     grantedTitle: 'Background location is on',
     deniedTitle: 'Background location is off',

@@ -49,7 +49,7 @@ export function EmergencyCallSection({ settings }: SectionProps): ReactElement {
         <SwitchRow
           icon="call"
           title="Emergency autodial"
-          subtitle="Opens the dialer when an SOS goes out. You press Call."
+          subtitle="Gets the call ready when an SOS goes out. You press Call."
           value={settings.autodial}
           onValueChange={autodial => saveSettings({ autodial })}
         />

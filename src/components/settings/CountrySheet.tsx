@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
-import { searchCountries } from '../../utils/countries';
+import { getCountryName, searchCountries } from '../../utils/countries';
 import { AppText, BottomSheet, RadioRow, TextField } from '../common';
 
 const MAX_RESULT_COUNT = 4;
@@ -15,13 +15,17 @@ interface CountrySheetProps {
 /** Mount it only while it is open, so that each opening starts with an empty search. */
 export function CountrySheet({ selectedCode, onSelect, onClose }: CountrySheetProps): ReactElement {
   const [query, setQuery] = useState('');
-  const countries = searchCountries(query).slice(0, MAX_RESULT_COUNT);
+  const isBlank = query.trim() === '';
+  const selectedCountries =
+    selectedCode === null ? [] : [{ code: selectedCode, name: getCountryName(selectedCode) }];
+  const countries = isBlank ? selectedCountries : searchCountries(query).slice(0, MAX_RESULT_COUNT);
 
   return (
     <BottomSheet isVisible title="Home country" onClose={onClose}>
       <TextField
         label="Search countries"
         icon="search"
+        placeholder="Type a country’s name"
         autoFocus
         autoCorrect={false}
         enterKeyHint="search"
@@ -38,11 +42,9 @@ export function CountrySheet({ selectedCode, onSelect, onClose }: CountrySheetPr
             style={styles.row}
           />
         ))}
-        {countries.length === 0 && (
+        {countries.length === 0 && !isBlank && (
           <AppText color="textSecondary" align="center" style={styles.emptyText}>
-            {query.trim() === ''
-              ? 'Type the first few letters of your country.'
-              : 'No country matches. Try its name in English.'}
+            No country matches. Try its name in English.
           </AppText>
         )}
       </View>

@@ -28,7 +28,7 @@ export function MessagePreview({ message }: { message: string }): ReactElement {
           What your contacts will read
         </AppText>
       </View>
-      <Card style={styles.bubble}>
+      <Card accessible style={styles.bubble}>
         <View>
           <AppText variant="bodyStrong">{`${name} needs help (SOS)`}</AppText>
           <AppText color="textSecondary">

@@ -3,7 +3,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { object } from 'yup';
-import { showFormError } from '../../hooks/showError';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectConfirmedSettings } from '../../store/settings/settingsSlice';
 import { updateSettings } from '../../store/settings/settingsThunks';
@@ -32,14 +32,10 @@ export function useMessageForm(): MessageForm {
   });
   const message = cleanText(useWatch({ control: form.control, name: 'message' }));
 
-  const saveMessage = form.handleSubmit(async values => {
+  const saveMessage = createSubmitHandler(form, async values => {
     Keyboard.dismiss();
-    try {
-      await dispatch(updateSettings(values));
-      Toast.show({ type: 'success', text1: 'Message saved' });
-    } catch (error) {
-      showFormError(error, form);
-    }
+    await dispatch(updateSettings(values));
+    Toast.show({ type: 'success', text1: 'Message saved' });
   });
 
   return {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SignOutOthersRow } from '../../components/account/SignOutOthersRow';
+import { SignInAgainBanner } from '../../components/auth/SignInAgainBanner';
 import { useSignOut } from '../../components/auth/useSignOut';
 import { Banner, ListGroup, ListRow, Screen, SectionHeader } from '../../components/common';
 import { selectIsDeletionPending } from '../../store/account/accountSelectors';
@@ -12,26 +13,19 @@ export function AccountScreen(): ReactElement {
   const email = useAppSelector(selectUser)?.email ?? '';
   const isTokenRevoked = useAppSelector(selectIsTokenRevoked);
   const isDeletionPending = useAppSelector(selectIsDeletionPending);
-  const { requestSignOut, signOutPrompt, isSigningOut } = useSignOut();
+  const signOut = useSignOut();
 
   return (
     <Screen title="Account">
-      {isTokenRevoked && (
-        <Banner
-          tone="warning"
-          title="Sign in again"
-          body="Nothing can reach your contacts until you do."
-          onPress={() => navigation.navigate('Reauthenticate')}
-        />
-      )}
+      {isTokenRevoked && <SignInAgainBanner />}
       <SectionHeader title="This phone" />
       <ListGroup>
         <ListRow icon="alternate-email" title="Signed in as" subtitle={email} />
         <ListRow
           icon="logout"
-          title={isSigningOut ? 'Signing out…' : 'Sign out'}
-          isDisabled={isSigningOut}
-          onPress={requestSignOut}
+          title={signOut.isRunning ? 'Signing out…' : 'Sign out'}
+          isDisabled={signOut.isRunning}
+          onPress={signOut.requestConfirmation}
         />
       </ListGroup>
       <SectionHeader title="Security" />
@@ -63,7 +57,7 @@ export function AccountScreen(): ReactElement {
           />
         </ListGroup>
       )}
-      {signOutPrompt}
+      {signOut.confirmationSheet}
     </Screen>
   );
 }

@@ -2,12 +2,13 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { object } from 'yup';
+import { FormIntro } from '../../components/auth/FormIntro';
 import { PasswordField } from '../../components/auth/PasswordField';
-import { AppText, Button, Screen } from '../../components/common';
-import { showFormError } from '../../hooks/showError';
+import { PromptLink } from '../../components/auth/PromptLink';
+import { Button, Screen } from '../../components/common';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { changePassword } from '../../store/account/accountThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -26,14 +27,10 @@ export function ChangePasswordScreen(): ReactElement {
   });
   const { discardPrompt, leaveScreen } = useDiscardPrompt(form.formState.isDirty);
 
-  const submitForm = form.handleSubmit(async values => {
-    try {
-      await dispatch(changePassword(values));
-      Toast.show({ type: 'success', text1: 'Password changed' });
-      leaveScreen();
-    } catch (error) {
-      showFormError(error, form);
-    }
+  const submitForm = createSubmitHandler(form, async values => {
+    await dispatch(changePassword(values));
+    Toast.show({ type: 'success', text1: 'Password changed' });
+    leaveScreen();
   });
 
   return (
@@ -47,9 +44,11 @@ export function ChangePasswordScreen(): ReactElement {
         />
       }
     >
-      <AppText color="textSecondary">
-        This phone stays signed in. Your other devices will be signed out.
-      </AppText>
+      <FormIntro
+        icon="key"
+        title="Choose a new one"
+        body="This phone stays signed in. Your other devices will be signed out."
+      />
       <PasswordField
         control={form.control}
         name="password"
@@ -67,17 +66,12 @@ export function ChangePasswordScreen(): ReactElement {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <Button
-        label="Forgot password?"
-        variant="link"
+      <PromptLink
+        prompt="Forgot your password?"
+        label="Reset it"
         onPress={() => navigation.navigate('ResetPassword', { email })}
-        style={styles.link}
       />
       {discardPrompt}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', paddingHorizontal: 0 },
-});

@@ -7,7 +7,7 @@ import { DeletionSummary } from '../../components/account/DeletionSummary';
 import { DeletionWarnings } from '../../components/account/DeletionWarnings';
 import { PasswordField } from '../../components/auth/PasswordField';
 import { Button, Screen } from '../../components/common';
-import { showFormError } from '../../hooks/showError';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { deleteAccount } from '../../store/account/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
@@ -20,15 +20,11 @@ export function DeleteAccountScreen(): ReactElement {
   const closeScreen = useCloseScreen();
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { password: '' } });
 
-  const submitForm = form.handleSubmit(async ({ password }) => {
-    try {
-      if ((await dispatch(deleteAccount(password))) === 'pending') {
-        closeScreen();
-      } else {
-        Toast.show({ type: 'success', text1: 'Your account has been deleted' });
-      }
-    } catch (error) {
-      showFormError(error, form);
+  const submitForm = createSubmitHandler(form, async ({ password }) => {
+    if ((await dispatch(deleteAccount(password))) === 'pending') {
+      closeScreen();
+    } else {
+      Toast.show({ type: 'success', text1: 'Your account has been deleted' });
     }
   });
 

@@ -27,7 +27,11 @@ export function AlertSettingsScreen(): ReactElement {
         {errorMessage === null ? (
           <LoadingState label="Loading your settings" rowCount={5} />
         ) : (
-          <ErrorState body={errorMessage} onRetry={retryRefresh} />
+          <ErrorState
+            title="Your settings didn’t load"
+            body={errorMessage}
+            onRetry={retryRefresh}
+          />
         )}
       </Screen>
     );

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
 import { object } from 'yup';
 import { Banner, Button, FormTextField, Screen } from '../../components/common';
-import { showFormError } from '../../hooks/showError';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/sessionSlice';
@@ -36,14 +36,10 @@ export function EmergencyNotesScreen(): ReactElement {
   });
   const { discardPrompt, leaveScreen } = useDiscardPrompt(form.formState.isDirty);
 
-  const submitForm = form.handleSubmit(async values => {
-    try {
-      await dispatch(updateUser(values));
-      Toast.show({ type: 'success', text1: 'Notes saved' });
-      leaveScreen();
-    } catch (error) {
-      showFormError(error, form);
-    }
+  const submitForm = createSubmitHandler(form, async values => {
+    await dispatch(updateUser(values));
+    Toast.show({ type: 'success', text1: 'Notes saved' });
+    leaveScreen();
   });
 
   return (
@@ -56,7 +52,7 @@ export function EmergencyNotesScreen(): ReactElement {
       <Banner
         icon="lock"
         title="Private until you need help"
-        body="Your contacts see these notes on the alert page, and only while a real alert is active. A test never shows them."
+        body="Contacts see these only during a real alert, never in a test."
       />
       {FIELDS.map(field => (
         <FormTextField

@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message';
 import { AppText, Avatar, Button, Footnote, ListGroup, Screen } from '../../components/common';
 import { ProfileFields } from '../../components/onboarding/ProfileFields';
 import { HomeCountryRow } from '../../components/settings/HomeCountryRow';
-import { showFormError } from '../../hooks/showError';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useProfileForm } from '../../hooks/useProfileForm';
@@ -20,14 +20,10 @@ export function ProfileScreen(): ReactElement {
   const form = useProfileForm();
   const { discardPrompt, leaveScreen } = useDiscardPrompt(form.formState.isDirty);
 
-  const submitForm = form.handleSubmit(async values => {
-    try {
-      await dispatch(updateUser(values));
-      Toast.show({ type: 'success', text1: 'Profile saved' });
-      leaveScreen();
-    } catch (error) {
-      showFormError(error, form);
-    }
+  const submitForm = createSubmitHandler(form, async values => {
+    await dispatch(updateUser(values));
+    Toast.show({ type: 'success', text1: 'Profile saved' });
+    leaveScreen();
   });
 
   return (
@@ -47,7 +43,7 @@ export function ProfileScreen(): ReactElement {
       <ListGroup style={styles.country}>
         <HomeCountryRow />
       </ListGroup>
-      <Footnote text="Phone numbers that you type without a country code belong to this country. It doesn’t change when you travel." />
+      <Footnote text="For phone numbers that you type without a country code. It stays the same when you travel." />
       {discardPrompt}
     </Screen>
   );
