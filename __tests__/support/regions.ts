@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import type { Region } from '../../src/utils/regionChange';
+import type { Region } from '../../src/utils/region/regionChange';
 import { advanceTime, type TestApplication } from './startApplication';
 
 export const UNITED_KINGDOM: Region = { countryCode: 'GB', timeZone: 'Europe/London' };

@@ -3,8 +3,8 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { object } from 'yup';
 import { useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/session/sessionSlice';
-import { createPhoneSchema, nameSchema } from '../utils/fieldSchemas';
-import { formatPhone } from '../utils/phoneNumbers';
+import { createPhoneSchema, nameSchema } from '../utils/forms/fieldSchemas';
+import { formatPhone } from '../utils/forms/phoneNumbers';
 import { useCountryCode } from './useCountryCode';
 
 export interface ProfileValues {

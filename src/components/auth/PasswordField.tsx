@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { MIN_PASSWORD_LENGTH } from '../../utils/fieldSchemas';
+import { MIN_PASSWORD_LENGTH } from '../../utils/forms/fieldSchemas';
 import { FormTextField, type TextFieldProps } from '../common';
 
 const FIELD_PROPS_BY_KIND = {

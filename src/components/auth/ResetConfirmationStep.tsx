@@ -9,7 +9,7 @@ import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { confirmPasswordReset, requestPasswordReset } from '../../store/session/authThunks';
 import { selectIsSignedIn } from '../../store/session/sessionSlice';
-import { newPasswordSchema, resetCodeSchema } from '../../utils/fieldSchemas';
+import { newPasswordSchema, resetCodeSchema } from '../../utils/forms/fieldSchemas';
 import { Button, FormTextField, Screen } from '../common';
 import { FormIntro } from './FormIntro';
 import { PasswordField } from './PasswordField';

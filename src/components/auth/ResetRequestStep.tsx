@@ -6,7 +6,7 @@ import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { requestPasswordReset } from '../../store/session/authThunks';
 import { selectIsSignedIn } from '../../store/session/sessionSlice';
-import { emailSchema } from '../../utils/fieldSchemas';
+import { emailSchema } from '../../utils/forms/fieldSchemas';
 import { Button, Screen } from '../common';
 import { EmailField } from './EmailField';
 import { FormIntro } from './FormIntro';

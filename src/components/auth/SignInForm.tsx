@@ -10,7 +10,7 @@ import { showFormError } from '../../hooks/showError';
 import { useAppDispatch } from '../../store/hooks';
 import { signIn } from '../../store/session/authThunks';
 import { spacing } from '../../theme';
-import { currentPasswordSchema, emailSchema } from '../../utils/fieldSchemas';
+import { currentPasswordSchema, emailSchema } from '../../utils/forms/fieldSchemas';
 import { Button } from '../common';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';

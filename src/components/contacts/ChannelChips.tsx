@@ -5,7 +5,7 @@ import {
   canReceiveCheckIns,
   getChannelStatus,
   type ChannelStatus,
-} from '../../utils/contactChannels';
+} from '../../utils/contacts/contactChannels';
 import { CHANNEL_LABELS, CHANNELS } from '../../utils/labels';
 import { Chip, ChipRow, type IconName } from '../common';
 

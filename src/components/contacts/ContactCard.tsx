@@ -5,10 +5,10 @@ import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
 import { shadows, useTheme } from '../../theme';
-import { canReceiveCheckIns, listReachableChannels } from '../../utils/contactChannels';
-import { listContactProblems } from '../../utils/contactProblems';
+import { canReceiveCheckIns, listReachableChannels } from '../../utils/contacts/contactChannels';
+import { listContactProblems } from '../../utils/contacts/contactProblems';
 import { CHANNEL_LABELS } from '../../utils/labels';
-import { formatPhone } from '../../utils/phoneNumbers';
+import { formatPhone } from '../../utils/forms/phoneNumbers';
 import { AppText, Avatar, Card, Icon, ListRow, Touchable } from '../common';
 import { ChannelChips } from './ChannelChips';
 

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import type { ContactFormValues } from '../../utils/contactForm';
+import type { ContactFormValues } from '../../utils/contacts/contactForm';
 import { EmailField } from '../auth/EmailField';
 import { FormTextField } from '../common';
 import { PhoneField } from './PhoneField';

@@ -4,9 +4,13 @@ import Toast from 'react-native-toast-message';
 import type { Channel, Contact } from '../../api/types';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
-import { isChannelInPlan } from '../../utils/contactChannels';
-import { createContactDraft, isNewEmail, type ContactFormValues } from '../../utils/contactForm';
-import { listContactProblems } from '../../utils/contactProblems';
+import { isChannelInPlan } from '../../utils/contacts/contactChannels';
+import {
+  createContactDraft,
+  isNewEmail,
+  type ContactFormValues,
+} from '../../utils/contacts/contactForm';
+import { listContactProblems } from '../../utils/contacts/contactProblems';
 import { CHANNEL_LABELS, type IconLabel } from '../../utils/labels';
 import { Banner, Chip, Icon, ListGroup, SwitchRow } from '../common';
 

@@ -3,7 +3,7 @@ import type { Contact } from '../../api/types';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
-import { isContactReachable } from '../../utils/contactChannels';
+import { isContactReachable } from '../../utils/contacts/contactChannels';
 import { Banner, ConfirmSheet } from '../common';
 
 interface DeleteContactSheetProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useCountryCode } from '../../hooks/useCountryCode';
-import { describeTypedPhone } from '../../utils/phoneNumbers';
+import { describeTypedPhone } from '../../utils/forms/phoneNumbers';
 import { FormTextField, type TextFieldProps } from '../common';
 
 interface PhoneFieldProps<Values extends FieldValues> extends TextFieldProps {

@@ -7,7 +7,7 @@ import { selectContacts } from '../../store/contacts/contactsSlice';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useTheme } from '../../theme';
-import { isContactReachable, listReachableChannels } from '../../utils/contactChannels';
+import { isContactReachable, listReachableChannels } from '../../utils/contacts/contactChannels';
 import { CHANNEL_LABELS, CHANNELS } from '../../utils/labels';
 import { formatList, formatNames, getShortName } from '../../utils/text';
 import { Banner, ListGroup, ListRow } from '../common';

@@ -3,7 +3,7 @@ import type { Entitlement } from '../../api/types';
 import { useNow } from '../../hooks/useNow';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { useAppSelector } from '../../store/hooks';
-import { isContactReachable } from '../../utils/contactChannels';
+import { isContactReachable } from '../../utils/contacts/contactChannels';
 import { describeExpiry } from '../../utils/plans';
 import { formatNames } from '../../utils/text';
 import { Banner } from '../common';

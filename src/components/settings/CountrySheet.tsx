@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
-import { getCountryName, searchCountries } from '../../utils/countries';
+import { getCountryName, searchCountries } from '../../utils/region/countries';
 import { AppText, BottomSheet, RadioRow, TextField } from '../common';
 
 const MAX_RESULT_COUNT = 4;

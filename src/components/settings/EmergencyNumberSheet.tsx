@@ -6,7 +6,7 @@ import { object } from 'yup';
 import { showError } from '../../hooks/showError';
 import { useAppDispatch } from '../../store/hooks';
 import { changeEmergencyNumber } from '../../store/region/regionThunks';
-import { emergencyNumberSchema } from '../../utils/fieldSchemas';
+import { emergencyNumberSchema } from '../../utils/forms/fieldSchemas';
 import { AppText, BottomSheet, Button, FormTextField, type ButtonProps } from '../common';
 
 const schema = object({ emergencyNumber: emergencyNumberSchema });

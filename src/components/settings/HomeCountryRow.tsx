@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCountryCode } from '../../hooks/useCountryCode';
 import { useAppDispatch } from '../../store/hooks';
 import { updateUser } from '../../store/session/userThunks';
-import { getCountryName } from '../../utils/countries';
+import { getCountryName } from '../../utils/region/countries';
 import { ListRow } from '../common';
 import { CountrySheet } from './CountrySheet';
 

@@ -6,7 +6,7 @@ import { selectPhoto } from '../../store/photo/photoSlice';
 import { selectDisplayName, selectUser } from '../../store/session/sessionSlice';
 import { selectIsPhotoIncluded } from '../../store/settings/settingsSlice';
 import { spacing } from '../../theme';
-import { formatPhone } from '../../utils/phoneNumbers';
+import { formatPhone } from '../../utils/forms/phoneNumbers';
 import { getShortName } from '../../utils/text';
 import { formatClockTime } from '../../utils/time';
 import { AppText, Card, Chip, ChipRow, Icon } from '../common';

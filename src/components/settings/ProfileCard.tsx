@@ -5,7 +5,7 @@ import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useAppSelector } from '../../store/hooks';
 import { selectDisplayName, selectUser } from '../../store/session/sessionSlice';
 import { spacing } from '../../theme';
-import { formatPhone } from '../../utils/phoneNumbers';
+import { formatPhone } from '../../utils/forms/phoneNumbers';
 import { Avatar, ListGroup, ListRow } from '../common';
 
 export function ProfileCard(): ReactElement {

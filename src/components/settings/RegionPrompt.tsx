@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectRegionChange } from '../../store/region/regionSelectors';
 import { regionConfirmed } from '../../store/region/regionSlice';
 import { selectEmergencyNumber } from '../../store/region/selectEmergencyNumber';
-import { describeRegionChange, type RegionChange } from '../../utils/regionChange';
+import { describeRegionChange, type RegionChange } from '../../utils/region/regionChange';
 import { Banner } from '../common';
 import { EmergencyNumberSheet } from './EmergencyNumberSheet';
 

@@ -7,8 +7,8 @@ import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectConfirmedSettings } from '../../store/settings/settingsSlice';
 import { updateSettings } from '../../store/settings/settingsThunks';
-import { textSchema } from '../../utils/fieldSchemas';
-import { cleanText } from '../../utils/typedText';
+import { textSchema } from '../../utils/forms/fieldSchemas';
+import { cleanText } from '../../utils/forms/typedText';
 
 const schema = object({ message: textSchema });
 

@@ -7,7 +7,7 @@ import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useAppDispatch } from '../../store/hooks';
 import type { PairedButton } from '../../store/triggers/PairedButton';
 import { renameButton } from '../../store/triggers/triggersThunks';
-import { nameSchema } from '../../utils/fieldSchemas';
+import { nameSchema } from '../../utils/forms/fieldSchemas';
 
 const schema = object({ name: nameSchema });
 

@@ -13,7 +13,7 @@ import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { changePassword } from '../../store/account/accountThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/sessionSlice';
-import { currentPasswordSchema, newPasswordSchema } from '../../utils/fieldSchemas';
+import { currentPasswordSchema, newPasswordSchema } from '../../utils/forms/fieldSchemas';
 
 const schema = object({ password: currentPasswordSchema, newPassword: newPasswordSchema });
 

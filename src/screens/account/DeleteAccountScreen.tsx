@@ -11,7 +11,7 @@ import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { deleteAccount } from '../../store/account/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { currentPasswordSchema } from '../../utils/fieldSchemas';
+import { currentPasswordSchema } from '../../utils/forms/fieldSchemas';
 
 const schema = object({ password: currentPasswordSchema });
 

@@ -11,7 +11,7 @@ import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
 import { signUp } from '../../store/session/authThunks';
-import { emailSchema, newPasswordSchema } from '../../utils/fieldSchemas';
+import { emailSchema, newPasswordSchema } from '../../utils/forms/fieldSchemas';
 
 const signUpSchema = object({ email: emailSchema, password: newPasswordSchema });
 

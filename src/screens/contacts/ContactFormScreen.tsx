@@ -17,7 +17,7 @@ import {
   createContactInput,
   createContactSchema,
   type ContactFormValues,
-} from '../../utils/contactForm';
+} from '../../utils/contacts/contactForm';
 
 export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>): ReactElement {
   const dispatch = useAppDispatch();

@@ -11,7 +11,7 @@ import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { resetPins } from '../../store/pin/pinThunks';
 import { selectIsAlertOrTimerActive } from '../../store/pin/requirePin';
-import { currentPasswordSchema } from '../../utils/fieldSchemas';
+import { currentPasswordSchema } from '../../utils/forms/fieldSchemas';
 
 const resolver = yupResolver(object({ password: currentPasswordSchema }));
 

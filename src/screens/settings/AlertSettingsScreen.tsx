@@ -13,7 +13,7 @@ import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { refreshSettings } from '../../store/settings/settingsThunks';
-import { MAX_TEXT_LENGTH } from '../../utils/fieldSchemas';
+import { MAX_TEXT_LENGTH } from '../../utils/forms/fieldSchemas';
 
 export function AlertSettingsScreen(): ReactElement {
   const settings = useAppSelector(selectSettings);

@@ -9,7 +9,7 @@ import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/sessionSlice';
 import { updateUser } from '../../store/session/userThunks';
-import { MAX_TEXT_LENGTH, textSchema } from '../../utils/fieldSchemas';
+import { MAX_TEXT_LENGTH, textSchema } from '../../utils/forms/fieldSchemas';
 
 const schema = object({
   medicalNotes: textSchema,

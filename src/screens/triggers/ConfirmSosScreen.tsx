@@ -14,7 +14,7 @@ import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { playTriggerHaptic } from '../../store/triggers/playTriggerHaptic';
 import { spacing } from '../../theme';
-import { isContactReachable } from '../../utils/contactChannels';
+import { isContactReachable } from '../../utils/contacts/contactChannels';
 import { formatNames } from '../../utils/text';
 
 /** A double tap in the app that opened this screen must not land on Send SOS. */

@@ -1,4 +1,4 @@
-import { MAX_TEXT_LENGTH } from '../../utils/fieldSchemas';
+import { MAX_TEXT_LENGTH } from '../../utils/forms/fieldSchemas';
 import type { NativeSosRequest } from '../specs/NativeSosRequests';
 import { EXTENSION_REASONS, type SosRequest } from './ExtensionService';
 

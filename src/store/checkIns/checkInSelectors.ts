@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { CheckIn } from '../../api/types';
 import { createDueTime, findNextDueTime } from '../../utils/checkIns/checkInDueTimes';
-import { canReceiveCheckIns } from '../../utils/contactChannels';
+import { canReceiveCheckIns } from '../../utils/contacts/contactChannels';
 import { selectAreContactsLoaded, selectContacts } from '../contacts/contactsSlice';
 import { selectOutboxEntries } from '../outbox/outboxSlice';
 import type { RootState } from '../types';

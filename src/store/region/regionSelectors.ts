@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { findRegionChange } from '../../utils/regionChange';
+import { findRegionChange } from '../../utils/region/regionChange';
 import { selectUser } from '../session/sessionSlice';
 import type { RootState } from '../types';
 import { selectEmergencyNumber } from './selectEmergencyNumber';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Region } from '../../utils/regionChange';
+import type { Region } from '../../utils/region/regionChange';
 
 interface RegionState {
   /** Where the phone was when the emergency number was last known to be right. */

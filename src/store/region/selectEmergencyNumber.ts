@@ -1,4 +1,4 @@
-import { DEFAULT_EMERGENCY_NUMBER } from '../../utils/emergencyNumbers';
+import { DEFAULT_EMERGENCY_NUMBER } from '../../utils/region/emergencyNumbers';
 import { selectUser } from '../session/sessionSlice';
 import type { RootState } from '../types';
 

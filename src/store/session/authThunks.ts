@@ -1,6 +1,6 @@
 import * as authApi from '../../api/authApi';
 import type { ResetConfirmation, SignInInput } from '../../api/types';
-import { getEmergencyNumber } from '../../utils/emergencyNumbers';
+import { getEmergencyNumber } from '../../utils/region/emergencyNumbers';
 import { selectContacts } from '../contacts/contactsSlice';
 import { screenRequested, selectScreenRequest } from '../navigation/navigationSlice';
 import { requirePinWhileActive } from '../pin/requirePin';

@@ -1,6 +1,6 @@
 import type { Contact } from '../../api/types';
-import { isContactReachable } from '../contactChannels';
-import { listContactProblems } from '../contactProblems';
+import { isContactReachable } from '../contacts/contactChannels';
+import { listContactProblems } from '../contacts/contactProblems';
 import { formatCount, getShortName } from '../text';
 import type { ReadinessFix, ReadinessInput, ReadinessItem } from './types';
 

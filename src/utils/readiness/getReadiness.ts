@@ -1,4 +1,4 @@
-import { listReachableChannels } from '../contactChannels';
+import { listReachableChannels } from '../contacts/contactChannels';
 import { formatCount } from '../text';
 import { checkPass, checkSession, checkTestAlert } from './accountChecks';
 import { checkButtons } from './checkButtons';

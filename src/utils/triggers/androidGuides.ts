@@ -1,4 +1,4 @@
-import { MAX_TEXT_LENGTH } from '../fieldSchemas';
+import { MAX_TEXT_LENGTH } from '../forms/fieldSchemas';
 import type { PlatformGuides, TriggerGuide, TriggerMethod } from './TriggerGuide';
 
 /** From this version, a tile on a locked phone may not be allowed to start a service. */

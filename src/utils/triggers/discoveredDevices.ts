@@ -1,5 +1,5 @@
 import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
-import { cleanText } from '../typedText';
+import { cleanText } from '../forms/typedText';
 
 const VERY_CLOSE_RSSI_DBM = -60;
 const NEARBY_RSSI_DBM = -75;

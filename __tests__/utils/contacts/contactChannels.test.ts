@@ -1,5 +1,8 @@
-import { canReceiveCheckIns, listReachableChannels } from '../../src/utils/contactChannels';
-import { createContact } from '../support/fixtures';
+import {
+  canReceiveCheckIns,
+  listReachableChannels,
+} from '../../../src/utils/contacts/contactChannels';
+import { createContact } from '../../support/fixtures';
 
 describe('listReachableChannels', () => {
   it('lists every channel on a paid plan', () => {

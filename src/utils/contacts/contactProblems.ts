@@ -1,7 +1,7 @@
-import type { Channel, Plan } from '../api/types';
+import type { Channel, Plan } from '../../api/types';
 import { getChannelStatus, isContactReachable, type ContactDetails } from './contactChannels';
-import { CHANNEL_LABELS, CHANNELS } from './labels';
-import { getShortName } from './text';
+import { CHANNEL_LABELS, CHANNELS } from '../labels';
+import { getShortName } from '../text';
 
 export interface ContactProblem {
   tone: 'warning' | 'danger';

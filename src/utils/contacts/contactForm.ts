@@ -1,9 +1,9 @@
 import { boolean, object, type ObjectSchema } from 'yup';
-import type { Channel, Contact, ContactInput } from '../api/types';
+import type { Channel, Contact, ContactInput } from '../../api/types';
 import type { ContactDetails } from './contactChannels';
-import { createPhoneSchema, nameSchema, optionalEmailSchema } from './fieldSchemas';
-import { formatPhone } from './phoneNumbers';
-import { normalizeTypedEmail, normalizeTypedNumber } from './typedText';
+import { createPhoneSchema, nameSchema, optionalEmailSchema } from '../forms/fieldSchemas';
+import { formatPhone } from '../forms/phoneNumbers';
+import { normalizeTypedEmail, normalizeTypedNumber } from '../forms/typedText';
 
 /** A switch's value takes effect only while its address is filled in. */
 export interface ContactFormValues {

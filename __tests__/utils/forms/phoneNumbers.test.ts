@@ -1,4 +1,4 @@
-import { describeTypedPhone } from '../../src/utils/phoneNumbers';
+import { describeTypedPhone } from '../../../src/utils/forms/phoneNumbers';
 
 it.each([
   ['07700 900456', 'GB', 'Saved as +44 7700 900456'],

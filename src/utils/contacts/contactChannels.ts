@@ -1,5 +1,5 @@
-import type { Channel, Contact, Plan } from '../api/types';
-import { CHANNELS } from './labels';
+import type { Channel, Contact, Plan } from '../../api/types';
+import { CHANNELS } from '../labels';
 
 /** A saved contact, or one that is still being typed. */
 export type ContactDetails = Omit<Contact, 'id' | 'order' | 'createdAt'>;

@@ -7,7 +7,7 @@ import {
   optionalEmailSchema,
   resetCodeSchema,
   textSchema,
-} from '../../src/utils/fieldSchemas';
+} from '../../../src/utils/forms/fieldSchemas';
 
 describe('nameSchema', () => {
   it.each([

@@ -1,4 +1,4 @@
-import { getEmergencyNumber } from '../../src/utils/emergencyNumbers';
+import { getEmergencyNumber } from '../../../src/utils/region/emergencyNumbers';
 
 it.each([
   ['GB', '999'],

@@ -1,6 +1,6 @@
-import type { Contact, Plan } from '../../src/api/types';
-import { listContactProblems } from '../../src/utils/contactProblems';
-import { createContact } from '../support/fixtures';
+import type { Contact, Plan } from '../../../src/api/types';
+import { listContactProblems } from '../../../src/utils/contacts/contactProblems';
+import { createContact } from '../../support/fixtures';
 
 it.each<[Plan, Partial<Contact>, string[]]>([
   ['free', {}, []],

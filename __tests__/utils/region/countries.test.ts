@@ -1,4 +1,4 @@
-import { getTimeZoneCountryCode, searchCountries } from '../../src/utils/countries';
+import { getTimeZoneCountryCode, searchCountries } from '../../../src/utils/region/countries';
 
 it.each([
   ['germ', 'DE'],
