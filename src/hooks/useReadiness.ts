@@ -4,7 +4,7 @@ import { selectPermissions } from '../store/device/deviceSlice';
 import { selectEntitlement, selectPlan } from '../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../store/hooks';
 import { selectIsTokenRevoked, selectUser } from '../store/session/sessionSlice';
-import { selectPairedButtons } from '../store/triggers/triggersSlice';
+import { selectOtherPhoneDevices, selectPairedButtons } from '../store/triggers/triggersSlice';
 import { getReadiness } from '../utils/readiness/getReadiness';
 import type { Readiness } from '../utils/readiness/types';
 import { useNow } from './useNow';
@@ -23,6 +23,7 @@ export function useReadiness(): Readiness {
     },
     permissions: useAppSelector(selectPermissions),
     buttons: useAppSelector(selectPairedButtons),
+    otherPhoneButtons: useAppSelector(selectOtherPhoneDevices),
     hasSentTestAlert: Boolean(useAppSelector(selectUser)?.lastTestAlertAt),
   });
 }

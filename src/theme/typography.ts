@@ -11,13 +11,9 @@ export const fonts = {
   bold: 'Inter-Bold',
 } as const;
 
+const DISPLAY_LINE_HEIGHT_RATIO = 1.2;
+
 export const typography = {
-  countdown: {
-    fontFamily: fonts.bold,
-    fontSize: 112,
-    lineHeight: 128,
-    fontVariant: ['tabular-nums'],
-  },
   display: { fontFamily: fonts.bold, fontSize: 56, lineHeight: 64, fontVariant: ['tabular-nums'] },
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   titleSmall: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
@@ -41,9 +37,13 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** Returns the style that resizes `display` text. A phone clips text taller than its line. */
+export function createDisplaySizeStyle(fontSize: number): TextStyle {
+  return { fontSize, lineHeight: Math.ceil(fontSize * DISPLAY_LINE_HEIGHT_RATIO) };
+}
+
 /** Variants that are already large scale less, so that one word still fits a 320 pt screen. */
 export const maxFontScales: Partial<Record<TextVariant, number>> = {
-  countdown: 1,
   display: 1,
   title: 1.4,
   titleSmall: 1.6,

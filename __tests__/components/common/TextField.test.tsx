@@ -26,11 +26,11 @@ describe('TextField', () => {
   });
 
   it('announces its error to screen readers', () => {
-    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
 
     render(<TextField label="Email" error="Enter an email address." />);
 
-    expect(announceSpy).toHaveBeenLastCalledWith('Enter an email address.');
+    expect(announceSpy).toHaveBeenLastCalledWith('Enter an email address.', { queue: true });
   });
 });
 

@@ -51,6 +51,15 @@ describe('ToastHost', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Add a contact first');
   });
 
+  it('dismisses a toast on a tap', () => {
+    render(<ToastHost />, { wrapper: Providers });
+    act(() => Toast.show({ type: 'success', text1: 'Saved' }));
+
+    fireEvent.press(screen.getByText('Saved'));
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('hides a dismissed toast from screen readers', () => {
     render(<ToastHost />, { wrapper: Providers });
     act(() => Toast.show({ type: 'success', text1: 'Saved' }));

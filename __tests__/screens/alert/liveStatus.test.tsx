@@ -23,13 +23,13 @@ it('announces a result that a poll returns', async () => {
     state: 'dispatching',
     deliveries: [createDelivery({ state: 'queued' })],
   });
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
   await renderApp({ alerts: [alert] });
 
   alert.deliveries = [createDelivery()];
   await advanceTime(2_000);
 
-  expect(announce).toHaveBeenLastCalledWith('SOS sent. Sent to 1 of 1 contact');
+  expect(announce).toHaveBeenLastCalledWith('SOS sent. Sent to 1 of 1 contact', { queue: true });
 });
 
 it('says who is responding', async () => {
@@ -133,7 +133,7 @@ it('says that the status is stale when polls fail', async () => {
 
 it.each([
   ['timer', 'Timer ran out · 0:00'],
-  ['missed_checkin', 'Missed check-in · 0:00'],
+  ['missed_checkin', 'Missed check-in'],
   ['test', 'Test sent'],
 ] as const)('identifies an alert with the reason %s', async (reason, expectedText) => {
   await renderApp({ alerts: [createAlert({ reason })] });
@@ -145,4 +145,18 @@ it('lists a second active alert', async () => {
   await renderApp({ alerts: [createAlert(), createAlert({ id: 'alert-2', reason: 'timer' })] });
 
   expect(screen.getByRole('button', { name: /Timer ran out/ })).toHaveTextContent(/Active/);
+});
+
+describe('a missed check-in', () => {
+  it('is not called an SOS', async () => {
+    await renderApp({ alerts: [createAlert({ reason: 'missed_checkin' })] });
+
+    expect(screen.queryByText(/SOS/)).toBeNull();
+  });
+
+  it('has no Stop button', async () => {
+    await renderApp({ alerts: [createAlert({ reason: 'missed_checkin' })] });
+
+    expect(screen.queryByRole('button', { name: /^Stop/ })).toBeNull();
+  });
 });

@@ -8,14 +8,16 @@ import { advanceTime } from '../../support/startApplication';
 describe('Check-in', () => {
   const initialScreen = { name: 'CheckIn' } as const;
 
-  it('shows the time and the state of a check-in', async () => {
+  it.each([
+    ['time', 'Last check-in today, 21:00'],
+    ['state', 'Sent'],
+  ])('shows the %s of a check-in', async (_description, expectedText) => {
     await renderApp({ initialScreen });
 
     await pressButton("I'm OK");
     await advanceTime(8_000);
 
-    expect(screen.getByText('Last check-in today, 21:00')).toBeOnTheScreen();
-    expect(screen.getByText('Sent')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('removes the button after a press, so that a second tap sends nothing', async () => {
@@ -38,6 +40,14 @@ describe('Check-in', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows an error when no contact gets check-ins', async () => {
+    await renderApp({ initialScreen, contacts: [createContact({ receivesCheckIn: false })] });
+
+    await pressButton("I'm OK");
+
+    expect(screen.getByText('Your check-in wasn’t sent')).toBeOnTheScreen();
+  });
+
   it('leads from the error to choosing a contact', async () => {
     const app = await renderApp({
       initialScreen,
@@ -45,7 +55,6 @@ describe('Check-in', () => {
     });
     app.api.onPatch('/contacts/contact-1').reply(200, createContact());
     await pressButton("I'm OK");
-    expect(screen.getByText('Your check-in wasn’t sent')).toBeOnTheScreen();
 
     await pressButton('Choose a contact');
     await pressButton(/Sam Okafor/);
@@ -126,6 +135,25 @@ describe('Reminders', () => {
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
   });
 
+  it('turns reminders on when a time is set', async () => {
+    const app = await renderApp({ initialScreen });
+    app.services.views.setPickedDate(new Date('2027-01-15T07:30:00'));
+
+    await pressButton('Change 09:00');
+    await pressButton('Confirm time');
+
+    expect(screen.getByRole('switch', { name: /Remind me to check in/ })).toBeChecked();
+  });
+
+  it('says when saving fails', async () => {
+    const app = await renderApp({ initialScreen });
+    app.server.network = 'offline';
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/^Can’t reach Holdfast/)).toBeOnTheScreen();
+  });
+
   it('keeps the changes when saving fails', async () => {
     const app = await renderApp({ initialScreen });
     await pressControl('checkbox', 'Sunday');
@@ -133,7 +161,6 @@ describe('Reminders', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByText(/^Can’t reach Holdfast/)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Sunday' })).not.toBeChecked();
   });
 });
@@ -142,4 +169,12 @@ it('shows the next due time on Home', async () => {
   await renderApp({ schedule: createDailySchedule() });
 
   expect(screen.getByText('Due today, 22:00')).toBeOnTheScreen();
+});
+
+it('leads from Home to a late check-in', async () => {
+  await renderApp({ schedule: createDailySchedule({}, '2027-01-15T20:30:00Z') });
+
+  await pressButton(/^Please check in now/);
+
+  expect(screen.getByRole('button', { name: "I'm OK" })).toBeOnTheScreen();
 });

@@ -1,7 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { submitPin } from '../../../src/store/pin/pinThunks';
+import { discreetColors } from '../../../src/theme';
+import { createAlert, START_TIME } from '../../support/fixtures';
 import { DURESS_PIN, SAFETY_PIN, startWithPins } from '../../support/pins';
 import { fillField, mountApp, openScreen, pressButton, renderApp } from '../../support/renderApp';
+import { advanceTime } from '../../support/startApplication';
 
 async function enterPin(pin: string) {
   for (const digit of pin) {
@@ -41,6 +44,27 @@ it('says when the PIN is wrong', async () => {
   await enterPin('0000');
 
   expect(screen.getByText('That PIN isn’t right. Try again.')).toBeVisible();
+});
+
+it('closes the prompt on the screen reader’s escape gesture', async () => {
+  await renderWithPins();
+  await pressButton('Change safety PIN');
+
+  fireEvent(screen.getByLabelText('Enter your PIN'), 'accessibilityEscape');
+  await advanceTime();
+
+  expect(screen.queryByText('Enter your PIN')).toBeNull();
+});
+
+it('keeps the prompt dim after a contact ends a discreet alert', async () => {
+  const alert = createAlert({ reason: 'earphone' });
+  await mountApp(await startWithPins({ alerts: [alert] }));
+  Object.assign(alert, { state: 'resolved', resolvedAt: START_TIME, resolution: 'contact' });
+  await advanceTime(2_000);
+
+  await pressButton("I'm safe");
+
+  expect(screen.getByText('Enter your PIN')).toHaveStyle({ color: discreetColors.text });
 });
 
 it('says how long the lockout lasts', async () => {

@@ -28,6 +28,13 @@ it('starts a timer with a custom duration and a note', async () => {
   await pressButton('Start timer');
 
   expect(app.server.timers).toMatchObject([{ durationSec: 60, note: 'Along the canal' }]);
+});
+
+it('says that the server has confirmed the timer', async () => {
+  await renderTimerScreen();
+
+  await pressButton('Start timer');
+
   expect(screen.getByText('Timer is set')).toBeOnTheScreen();
 });
 
@@ -41,17 +48,23 @@ it('names the limits for a duration outside them', async () => {
   expect(screen.getByText('Choose a time between 1 minute and 24 hours.')).toBeOnTheScreen();
 });
 
-it('keeps the note when the server refuses the start', async () => {
-  const app = await renderTimerScreen();
-  app.api
-    .onPut(TIMER_PATH_PATTERN)
-    .reply(409, { code: 'no_contacts', message: 'Add a contact first' });
-  await fillField('Note (optional)', 'Along the canal');
+describe('a start that the server refuses', () => {
+  beforeEach(async () => {
+    const app = await renderTimerScreen();
+    app.api
+      .onPut(TIMER_PATH_PATTERN)
+      .reply(409, { code: 'no_contacts', message: 'Add a contact first' });
+    await fillField('Note (optional)', 'Along the canal');
+    await pressButton('Start timer');
+  });
 
-  await pressButton('Start timer');
+  it('shows the reason', () => {
+    expect(screen.getByText('Add a contact first')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Add a contact first')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Along the canal');
+  it('keeps the note', () => {
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Along the canal');
+  });
 });
 
 it('does not cancel on a double tap on Start', async () => {
@@ -89,6 +102,19 @@ it.each(['Add 15 minutes', 'Cancel timer'])(
     expect(screen.getByText(/^Your contacts will still be alerted at 21:10/)).toBeOnTheScreen();
   },
 );
+
+it('offers a text while a cancel is unconfirmed', async () => {
+  const app = await renderTimerScreen({ timers: [createTimer()] });
+  app.server.network = 'offline';
+  await pressButton('Cancel timer');
+  await advanceTime(1_000);
+
+  await pressButton('Text them you’re safe');
+
+  expect(app.services.telephony.composedMessages).toMatchObject([
+    { phoneNumbers: ['+447700900123'] },
+  ]);
+});
 
 it('says that the warning may be late without exact alarms', async () => {
   const services = createFakeServices({ platform: 'android' });

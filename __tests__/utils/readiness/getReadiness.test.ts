@@ -13,6 +13,7 @@ const READY_INPUT: ReadinessInput = {
   entitlement: { plan: 'monthly', expiresAt: '2027-01-16T21:00:00Z' },
   permissions: { location: 'granted' },
   buttons: [BUTTON],
+  otherPhoneButtons: [],
   hasSentTestAlert: true,
 };
 
@@ -61,6 +62,7 @@ it.each<[string, Partial<ReadinessInput>]>([
   ],
   ['Keyring is disconnected', { buttons: [{ ...BUTTON, isDisconnected: true }] }],
   ['Keyring has a low battery', { buttons: [{ ...BUTTON, batteryPercent: 20 }] }],
+  ['Keyring isn’t paired with this phone', { buttons: [], otherPhoneButtons: [BUTTON] }],
 ])('warns "%s"', (title, overrides) => {
   expect(getReadiness({ ...READY_INPUT, ...overrides })).toMatchObject({ isReady: false, title });
 });

@@ -3,12 +3,15 @@ import { createApplication } from '../../../src/createApplication';
 import { renderPage } from '../renderPage';
 import { compressPhoto } from './compressPhoto';
 import { createPreviewPhone } from './createPreviewPhone';
+import { ignoreSvgWarning } from './ignoreSvgWarning';
 import './phone.css';
 import { PreviewCamera } from './PreviewCamera';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewMap } from './PreviewMap';
 import { simulateNetwork } from './simulateNetwork';
 import { SystemBars } from './SystemBars';
+
+ignoreSvgWarning();
 
 const phone = createPreviewPhone();
 const { hasStore, hasMap } = phone.getSettings();

@@ -17,9 +17,14 @@ body,
 }
 
 /* A phone draws no focus ring around a text input. The app marks the focused field itself. */
-#root input,
-#root textarea {
+input:not(.picker input),
+textarea {
   outline: none;
+}
+
+/* On a phone, text and inputs can shrink below their content. Both have `dir` here. */
+:where([dir]) {
+  min-width: 0;
 }
 
 /*

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Alert } from '../../api/types';
 import { convertToPhoneTimeMs, type TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { describeLatestFailure } from '../../utils/alerts/deliveryWording';
-import { LoadingState, Screen, useAnnouncement } from '../common';
+import { Banner, LoadingState, Screen, useAnnouncement } from '../common';
 import { ActiveAlertHeader } from './ActiveAlertHeader';
 import { DeliveryProblemBanner } from './DeliveryProblemBanner';
 import { EmergencyCallButton } from './EmergencyCallButton';
@@ -27,18 +27,25 @@ export function ActiveAlertView({ alert, confirmed, footer }: ActiveAlertViewPro
       statusHeader={<ActiveAlertHeader alert={confirmed} triggeredAtMs={alert.triggeredAtMs} />}
       footer={footer}
     >
-      {/* First, so that no arriving status moves it and no list of contacts hides it. */}
+      {alert.reason === 'missed_checkin' && (
+        <Banner
+          icon="waving-hand"
+          title="Are you OK?"
+          body="Press “I'm safe” and we’ll let everyone know."
+        />
+      )}
+      {/* Above the statuses, so that none moves it and no list of contacts hides it. */}
       {alert.reason !== 'test' && <EmergencyCallButton />}
       <DeliveryProblemBanner alert={alert} confirmed={confirmed} />
       <RefusalBanner refusal={alert.refusal} />
       <ResponseBanner alert={confirmed} />
       <StaleStatusBanner responseTimeMs={convertToPhoneTimeMs(alert, confirmed.serverTime)} />
+      {confirmed.state !== 'failed' && <LocationStatus alert={alert} />}
       {confirmed.dispatchedAt === null ? (
         <LoadingState label="Waiting for the first results" rowCount={2} />
       ) : (
         <RecipientList alert={confirmed} clockOffsetMs={alert.clockOffsetMs} />
       )}
-      {confirmed.state !== 'failed' && <LocationStatus alert={alert} />}
       <OtherAlerts currentAlertId={alert.id} />
     </Screen>
   );

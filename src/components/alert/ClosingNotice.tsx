@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { spacing, useTheme } from '../../theme';
-import type { AlertNotice } from '../../utils/alerts/alertClosing';
-import { AppText, FadeInView, HaloIcon, useAnnouncement } from '../common';
+import { AppText, FadeInView, HaloIcon, useAnnouncement, type Notice } from '../common';
 
-export function ClosingNotice({ icon, tone, title, body }: AlertNotice): ReactElement {
+export function ClosingNotice({ icon, tone, title, body }: Notice): ReactElement {
   const { isDiscreet } = useTheme();
   const isTallWindow = useIsTallWindow();
+  const hasIcon = !useIsNarrowWindow() && !isDiscreet;
   useAnnouncement(`${title}. ${body}`);
 
   return (
     <FadeInView key={title} style={styles.container}>
-      {!isDiscreet && <HaloIcon icon={icon} tone={tone} size={isTallWindow ? 112 : 72} />}
+      {hasIcon && <HaloIcon icon={icon} tone={tone} size={isTallWindow ? 112 : 72} />}
       <View style={styles.text}>
         <AppText role="heading" variant={isDiscreet ? 'rowTitle' : 'title'} align="center">
           {title}
@@ -37,5 +38,5 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.sm,
   },
-  text: { width: '100%', maxWidth: 340, gap: spacing.sm },
+  text: { width: '100%', maxWidth: 310, gap: spacing.sm },
 });

@@ -4,10 +4,10 @@ import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { selectIsConnected, selectPermissions } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectLastFix } from '../../store/location/locationSlice';
-import { overlayColors, radii, spacing } from '../../theme';
+import { overlayColors, PINNED_TEXT_MAX_FONT_SCALE, radii, spacing } from '../../theme';
 import { describePendingLocation } from '../../utils/alerts/alertLocation';
 import type { IconLabel } from '../../utils/labels';
-import { StatusLine } from './StatusLine';
+import { AppText, Icon } from '../common';
 
 const NOBODY_REACHABLE_STATUS: IconLabel = {
   icon: 'sms',
@@ -29,6 +29,21 @@ function describeServerStatus(
     : { icon: 'cloud-off', label: 'No connection. We’ll open a text.' };
 }
 
+function StatusLine({ icon, label }: IconLabel): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={20} color="onSolid" />
+      <AppText
+        color="onSolid"
+        maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
 interface CountdownStatusProps {
   alert: TrackedAlert;
   isNobodyReachable: boolean;
@@ -44,12 +59,8 @@ export function CountdownStatus({ alert, isNobodyReachable }: CountdownStatusPro
 
   return (
     <View accessible style={styles.panel}>
-      <StatusLine variant="body" color="onSolid" {...serverStatus} />
-      <StatusLine
-        variant="body"
-        color="onSolid"
-        {...describePendingLocation(fix, alert.triggeredAtMs, canLocate)}
-      />
+      <StatusLine {...serverStatus} />
+      <StatusLine {...describePendingLocation(fix, alert.triggeredAtMs, canLocate)} />
     </View>
   );
 }
@@ -57,8 +68,11 @@ export function CountdownStatus({ alert, isNobodyReachable }: CountdownStatusPro
 const styles = StyleSheet.create({
   panel: {
     gap: spacing.sm,
-    padding: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: overlayColors.dark,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
 });

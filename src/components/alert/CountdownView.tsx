@@ -6,8 +6,8 @@ import { getCancelDeadlineMs, type TrackedAlert } from '../../store/alerts/Track
 import { selectAreContactsLoaded, selectContacts } from '../../store/contacts/contactsSlice';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { spacing, useTheme } from '../../theme';
-import { isContactReachable } from '../../utils/contactChannels';
+import { PINNED_TEXT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
+import { isContactReachable } from '../../utils/contacts/contactChannels';
 import { formatNames } from '../../utils/text';
 import { AppText, Button, Screen, useAnnouncement } from '../common';
 import { CountdownDial } from './CountdownDial';
@@ -29,7 +29,8 @@ export function CountdownView({ alert }: { alert: TrackedAlert }): ReactElement 
   const sosTitle = isDiscreet ? 'Sending' : 'Sending SOS';
   const title = alert.reason === 'test' ? 'Sending a test' : sosTitle;
   const subtitle = contacts.length > 0 ? `to ${formatNames(contacts)}` : 'in a moment';
-  useAnnouncement(`${title} ${subtitle}. Cancel is at the bottom of the screen.`);
+  // Speaking the names would use up most of the cancel window.
+  useAnnouncement(`${title}. Cancel is at the bottom of the screen.`);
   const gradient = alert.reason === 'test' ? 'brand' : 'countdown';
 
   return (
@@ -57,7 +58,11 @@ export function CountdownView({ alert }: { alert: TrackedAlert }): ReactElement 
           >
             {title}
           </AppText>
-          <AppText color="onSolid" align="center">
+          <AppText
+            color="onSolid"
+            align="center"
+            maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         </View>

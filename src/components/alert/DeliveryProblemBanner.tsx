@@ -37,9 +37,7 @@ export function DeliveryProblemBanner({
     label: 'Text them from this phone',
     icon: 'sms',
     variant: 'primary',
-    onPress: () => {
-      void composeSos(alert);
-    },
+    onPress: () => composeSos(alert),
   };
 
   return (

@@ -13,9 +13,9 @@ export function EndingButtons({ isDisabled }: { isDisabled: boolean }): ReactEle
   const dispatch = useAppDispatch();
   const { isDiscreet } = useTheme();
   const hasLargeText = useHasLargeText();
-  const isTestOnly = useAppSelector(state =>
-    selectOpenAlerts(state).every(alert => alert.reason === 'test'),
-  );
+  const openAlerts = useAppSelector(selectOpenAlerts);
+  const isTestOnly = openAlerts.every(alert => alert.reason === 'test');
+  const isMissedCheckInOnly = openAlerts.every(alert => alert.reason === 'missed_checkin');
 
   function requestEnding(resolution: 'safe' | 'stopped'): void {
     dispatch(endAlerts(resolution)).catch(showError);
@@ -42,13 +42,15 @@ export function EndingButtons({ isDisabled }: { isDisabled: boolean }): ReactEle
         isDisabled={isDisabled}
         onPress={() => requestEnding('safe')}
       />
-      <Button
-        label={isDiscreet || hasLargeText ? 'Stop' : STOP_LABEL}
-        aria-label={STOP_LABEL}
-        variant="ghost"
-        isDisabled={isDisabled}
-        onPress={() => requestEnding('stopped')}
-      />
+      {!isMissedCheckInOnly && (
+        <Button
+          label={isDiscreet || hasLargeText ? 'Stop' : STOP_LABEL}
+          aria-label={STOP_LABEL}
+          variant="ghost"
+          isDisabled={isDisabled}
+          onPress={() => requestEnding('stopped')}
+        />
+      )}
     </>
   );
 }

@@ -7,8 +7,7 @@ import { enablePermission } from '../../store/device/permissionThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { locateDevice } from '../../store/location/locationThunks';
 import { describeSharedLocation } from '../../utils/alerts/alertLocation';
-import { Button } from '../common';
-import { StatusLine } from './StatusLine';
+import { Button, Footnote } from '../common';
 
 export function LocationStatus({ alert }: { alert: TrackedAlert }): ReactElement {
   const dispatch = useAppDispatch();
@@ -16,6 +15,7 @@ export function LocationStatus({ alert }: { alert: TrackedAlert }): ReactElement
   const permission = useAppSelector(state => selectPermissions(state).location);
   const isSharing = useAppSelector(state => selectIsSharingLocation(state, alert));
   const isDenied = permission !== undefined && permission !== 'granted';
+  const { icon, label } = describeSharedLocation(alert, isSharing && !isDenied, nowMs);
 
   async function enableLocation(): Promise<void> {
     await dispatch(enablePermission('location'));
@@ -24,7 +24,7 @@ export function LocationStatus({ alert }: { alert: TrackedAlert }): ReactElement
 
   return (
     <>
-      <StatusLine {...describeSharedLocation(alert, isSharing && !isDenied, nowMs)} />
+      <Footnote icon={icon} text={label} />
       {isDenied && (
         <Button
           label="Turn on location"

@@ -3,9 +3,8 @@ import { selectVisibleAlerts } from '../../store/alerts/alertSelectors';
 import { summarizeTrackedAlert } from '../../store/alerts/AlertSummary';
 import { isAlertOpen } from '../../store/alerts/TrackedAlert';
 import { useAppSelector } from '../../store/hooks';
-import { ListGroup, SectionHeader } from '../common';
+import { Footnote, ListGroup, SectionHeader } from '../common';
 import { AlertRow } from '../history/AlertRow';
-import { StatusLine } from './StatusLine';
 
 /** Lists the alerts that overlap in time with the one on screen. */
 export function OtherAlerts({ currentAlertId }: { currentAlertId: string }): ReactElement | null {
@@ -23,7 +22,7 @@ export function OtherAlerts({ currentAlertId }: { currentAlertId: string }): Rea
         ))}
       </ListGroup>
       {alerts.some(isAlertOpen) && (
-        <StatusLine icon="info-outline" label="The buttons below end all of them" />
+        <Footnote icon="info-outline" text="The buttons below end all of them" />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Recipient } from '../../api/types';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../theme';
 import type { ChannelResult } from '../../utils/alerts/deliveryResults';
 import { describeResultError, getResultLabel } from '../../utils/alerts/deliveryWording';
@@ -26,6 +27,7 @@ function listNotes({ recipient, results, turnNote }: RecipientRowProps): string[
 
 export function RecipientRow(props: RecipientRowProps): ReactElement {
   const { isDiscreet } = useTheme();
+  const hasAvatar = !useIsNarrowWindow() && !isDiscreet;
   const { recipient, results } = props;
   const notes = listNotes(props);
   const spokenResults = results.map(
@@ -38,7 +40,7 @@ export function RecipientRow(props: RecipientRowProps): ReactElement {
       role="group"
       aria-label={[recipient.name, ...spokenResults, ...notes].join('. ')}
       title={recipient.name}
-      leading={isDiscreet ? undefined : <Avatar name={recipient.name} />}
+      leading={hasAvatar && <Avatar name={recipient.name} />}
     >
       <ChipRow>
         {results.map(result => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useIsPast } from '../../hooks/useIsPast';
+import { useServices } from '../../services/ServicesContext';
 import {
   selectHasNoCheckInContacts,
   selectLastCheckIn,
@@ -14,21 +15,28 @@ import { useNextDueTime } from './useNextDueTime';
 /** A check-in on a working connection is confirmed sooner, so the banner doesn't flash. */
 const UNCONFIRMED_BANNER_DELAY_MS = 2_000;
 
-interface UnconfirmedBannerProps {
+/** iOS suspends the app in the background, so a queued check-in waits until it is opened. */
+const RETRY_HINTS = {
+  android: 'It goes out by itself once you have a connection.',
+  ios: 'Open Holdfast once you have a connection, and it goes out.',
+};
+
+interface UnsentCheckInBannerProps {
   checkedInAtMs: number;
   refusalMessage?: string;
 }
 
-function UnconfirmedBanner({
+function UnsentCheckInBanner({
   checkedInAtMs,
   refusalMessage,
-}: UnconfirmedBannerProps): ReactElement | null {
+}: UnsentCheckInBannerProps): ReactElement | null {
   const { dueTime, nowMs } = useNextDueTime();
+  const { platform } = useServices().device;
   const isDelayed = useIsPast(checkedInAtMs + UNCONFIRMED_BANNER_DELAY_MS);
   if (!isDelayed) {
     return null;
   }
-  const sentences = [refusalMessage ?? 'It goes out by itself once you have a connection.'];
+  const sentences = [refusalMessage ?? RETRY_HINTS[platform]];
   if (dueTime?.status === 'unconfirmed' && dueTime.alertsAtMs !== null) {
     const time = formatClockTime(dueTime.alertsAtMs);
     sentences.push(
@@ -73,7 +81,7 @@ export function CheckInProblemBanner({
   }
   if (lastCheckIn && !lastCheckIn.isConfirmed) {
     return (
-      <UnconfirmedBanner
+      <UnsentCheckInBanner
         checkedInAtMs={lastCheckIn.checkedInAtMs}
         refusalMessage={refusal?.message}
       />

@@ -66,7 +66,7 @@ export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProp
         <Banner
           icon="notifications"
           title={formatSchedule(schedule)}
-          body="Holdfast reminds you. Tap to change the times."
+          body="Change the times"
           onPress={openReminders}
         />
         <GracePeriodPicker graceMin={graceMin} onChange={setGraceMin} />

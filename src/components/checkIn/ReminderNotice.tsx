@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { NotificationNotice } from '../timer/NotificationNotice';
+import { NotificationNotice } from '../readiness/NotificationNotice';
 
 export function ReminderNotice(): ReactElement {
   return (

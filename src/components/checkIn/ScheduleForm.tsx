@@ -32,6 +32,12 @@ export function ScheduleForm({ schedule }: { schedule: CheckInSchedule }): React
   const { field: graceMin } = useController({ control, name: 'graceMin' });
   const { discardPrompt, leaveScreen } = useDiscardPrompt(formState.isDirty);
 
+  /** As with an alarm clock, setting a time turns it on. The switch is easy to overlook. */
+  function changeTimes(nextTimes: string[]): void {
+    times.onChange(nextTimes);
+    remindersEnabled.onChange(true);
+  }
+
   async function saveSchedule(values: ScheduleFormValues): Promise<void> {
     try {
       await dispatch(updateSchedule(values));
@@ -68,7 +74,7 @@ export function ScheduleForm({ schedule }: { schedule: CheckInSchedule }): React
       </ListGroup>
       {remindersEnabled.value && <ReminderNotice />}
       <SectionHeader title="At what times?" />
-      <TimeList times={times.value} onChange={times.onChange} />
+      <TimeList times={times.value} onChange={changeTimes} />
       <FieldMessage
         hint={
           isPhoneTimeZone ? undefined : `These are times in ${formatTimeZone(schedule.timeZone)}.`

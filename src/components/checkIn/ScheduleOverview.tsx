@@ -26,12 +26,7 @@ export function ScheduleOverview({
         icon="cloud-off"
         title="Your reminders didn’t load"
         body={errorMessage}
-        action={{
-          label: 'Retry',
-          onPress: () => {
-            void retryRefresh();
-          },
-        }}
+        action={{ label: 'Retry', onPress: retryRefresh }}
       />
     ) : (
       <LoadingState label="Loading your reminders" rowCount={2} />

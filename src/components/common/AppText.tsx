@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Text, type TextProps } from 'react-native';
 
 import {
   getForegroundColor,
@@ -32,7 +32,6 @@ export function AppText({
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
       maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
-        styles.text,
         typography[variant],
         { color: getForegroundColor(colors, color), textAlign: align },
         style,
@@ -41,8 +40,3 @@ export function AppText({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // Lets a word that is wider than its row break instead of overflowing.
-  text: { minWidth: 0 },
-});

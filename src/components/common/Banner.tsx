@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -16,11 +17,16 @@ const ICONS_BY_TONE: Record<Tone, IconName> = {
   neutral: 'info',
 };
 
-interface BannerProps {
+/** The content of a banner or of a full-screen status. */
+export interface Notice {
+  icon: IconName;
+  tone: Tone;
   title: string;
-  body?: string;
-  tone?: Tone;
-  icon?: IconName;
+  body: string;
+}
+
+interface BannerProps extends Partial<Notice> {
+  title: string;
   /** Makes the whole banner a button with a chevron. Use either this or `action`. */
   onPress?: () => void;
   action?: ButtonProps;
@@ -39,12 +45,15 @@ export function Banner({
   isAnnounced = tone === 'danger',
   style,
 }: BannerProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   useAnnouncement(isAnnounced ? [title, body].filter(Boolean).join('. ') : null);
 
   return (
     <Card tone={tone} onPress={onPress} style={[styles.banner, style]}>
       <View style={styles.row}>
-        <Icon name={icon} color={tone} />
+        <View style={isNarrowWindow && styles.topAlignedIcon}>
+          <Icon name={icon} color={tone} />
+        </View>
         <View accessible={!onPress} role={isAnnounced ? 'alert' : undefined} style={styles.text}>
           <AppText variant="bodyStrong" color={tone}>
             {title}
@@ -70,5 +79,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  topAlignedIcon: { alignSelf: 'flex-start', marginTop: spacing.sm },
   text: { flex: 1 },
 });

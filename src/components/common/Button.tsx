@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, type GestureResponderEvent } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { radii, sizes, spacing, typography, useTheme, type ThemeColors } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** Above this scale, two buttons in a footer leave a small screen no room for its body. */
-const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 1.5;
 
 export type ButtonVariant =
   'primary' | 'secondary' | 'danger' | 'dangerOutline' | 'success' | 'onSolid' | 'ghost' | 'link';
@@ -32,8 +33,10 @@ function getButtonColors(colors: ThemeColors, variant: ButtonVariant): ButtonCol
   return colorsByVariant[variant];
 }
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
+  /** May be asynchronous, but must handle its own errors. */
+  onPress?: (event: GestureResponderEvent) => unknown;
   variant?: ButtonVariant;
   size?: 'small' | 'medium' | 'large';
   icon?: IconName;
@@ -53,6 +56,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { text, fill, border } = getButtonColors(colors, variant);
+  const isNarrowWindow = useIsNarrowWindow();
   const isTextOnly = fill === undefined;
 
   return (
@@ -69,7 +73,7 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={text} />}
-      {!isLoading && icon && <Icon name={icon} size={20} tintColor={text} />}
+      {icon && !isLoading && !isNarrowWindow && <Icon name={icon} size={20} tintColor={text} />}
       <AppText
         variant={isTextOnly ? 'bodyStrong' : 'rowTitle'}
         align="center"

@@ -1,29 +1,40 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { radii, spacing, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
+const ICON_SIZE = 14;
+
 interface ChipProps extends ViewProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  maxFontScale?: number;
 }
 
 export function Chip({
   label,
   tone = 'neutral',
   icon,
+  maxFontScale = 2,
   style,
   ...viewProps
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const iconSize = ICON_SIZE * Math.min(fontScale, maxFontScale);
 
   return (
     <View style={[styles.chip, { backgroundColor: colors[tone].fill }, style]} {...viewProps}>
-      {icon && <Icon name={icon} size={14} color={tone} />}
-      <AppText variant="chip" color={tone} style={styles.label}>
+      {icon && <Icon name={icon} size={iconSize} color={tone} />}
+      <AppText
+        variant="chip"
+        color={tone}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** At the default text size. */
+const MIN_CHIP_WIDTH_PT = 80;
 
 export interface ChoiceOption<Value> {
   value: Value;
@@ -57,6 +60,8 @@ export function ChoiceChipGroup<Value extends string | number>({
   value,
   onChange,
 }: ChoiceChipGroupProps<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => (
@@ -65,7 +70,7 @@ export function ChoiceChipGroup<Value extends string | number>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.groupItem}
+          style={[styles.groupItem, { flexBasis: MIN_CHIP_WIDTH_PT * fontScale }]}
         />
       ))}
     </View>
@@ -76,8 +81,7 @@ const styles = StyleSheet.create({
   chip: {
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
   },

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -8,7 +9,9 @@ import { HaloIcon } from './HaloIcon';
 import type { IconName } from './Icon';
 
 interface EmptyStateProps {
-  icon: IconName;
+  icon?: IconName;
+  /** Takes the place of `icon`. */
+  illustration?: ReactNode;
   tone?: Tone;
   title: string;
   body?: string;
@@ -18,15 +21,22 @@ interface EmptyStateProps {
 
 export function EmptyState({
   icon,
+  illustration,
   tone,
   title,
   body,
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const isTallWindow = useIsTallWindow();
+
   return (
     <View style={styles.container}>
-      <HaloIcon icon={icon} tone={tone} variant="tinted" size={96} />
+      {icon ? (
+        <HaloIcon icon={icon} tone={tone} variant="tinted" size={isTallWindow ? 96 : 72} />
+      ) : (
+        illustration
+      )}
       <View style={styles.text}>
         <AppText variant="titleSmall" align="center">
           {title}

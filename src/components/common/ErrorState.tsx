@@ -6,18 +6,16 @@ import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorStateProps {
   title?: string;
-  body?: string;
+  body: string;
   icon?: IconName;
   onRetry: () => void;
-  isRetrying?: boolean;
 }
 
 export function ErrorState({
   title = 'This didn’t load',
-  body = 'Check your connection, then try again.',
+  body,
   icon = 'cloud-off',
   onRetry,
-  isRetrying,
 }: ErrorStateProps): ReactElement {
   useAnnouncement(title);
 
@@ -27,7 +25,7 @@ export function ErrorState({
       tone="neutral"
       title={title}
       body={body}
-      action={{ label: 'Retry', icon: 'refresh', isLoading: isRetrying, onPress: () => onRetry() }}
+      action={{ label: 'Retry', icon: 'refresh', onPress: () => onRetry() }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { sizes, spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -15,6 +16,7 @@ export interface ListRowProps extends ViewProps {
   /** A chip next to the title. */
   titleBadge?: ReactNode;
   subtitle?: string;
+  /** Omitted in a narrow window, where it would make long words break. */
   icon?: IconName;
   iconTone?: Tone;
   /** Replaces the icon tile, for example with an `Avatar`. */
@@ -47,9 +49,13 @@ export function ListRow({
   ...viewProps
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
+  const iconTile = icon && !isNarrowWindow && (
+    <IconTile icon={icon} tone={isDestructive ? 'danger' : iconTone} />
+  );
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : iconTone} />)}
+      {leading ?? iconTile}
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <View style={styles.titleRow}>
@@ -88,7 +94,11 @@ export function ListRow({
     );
   }
   return (
-    <View style={[styles.row, style]} {...viewProps}>
+    <View
+      accessible={!trailing && !accessory && !children}
+      style={[styles.row, style]}
+      {...viewProps}
+    >
       {content}
     </View>
   );
@@ -112,6 +122,12 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   title: { flexShrink: 1 },
 });

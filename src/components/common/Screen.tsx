@@ -1,12 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   View,
-  type ScrollViewProps,
-  type StatusBarStyle,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -15,23 +13,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme, type GradientName } from '../../theme';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { Gradient } from './Gradient';
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScreenHeader } from './ScreenHeader';
 
 interface ScreenProps {
+  /** Large inside the tab navigator, and next to a back arrow elsewhere. */
   title?: string;
-  /** Defaults to `large` inside the tab navigator and to `back` elsewhere. */
-  headerVariant?: ScreenHeaderProps['variant'];
   headerAction?: ReactNode;
   onBack?: () => void;
   /** A `StatusHeader`. It extends below the status bar and applies the top inset itself. */
   statusHeader?: ReactNode;
   gradient?: GradientName;
-  statusBarStyle?: StatusBarStyle;
   /** Pinned below the body and above the keyboard. */
   footer?: ReactNode;
   /** With `false`, the body has no padding and its child, usually a list, does the scrolling. */
   isScrollable?: boolean;
-  refreshControl?: ScrollViewProps['refreshControl'];
   scrollRef?: Ref<ScrollView>;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -39,15 +34,12 @@ interface ScreenProps {
 
 export function Screen({
   title,
-  headerVariant,
   headerAction,
   onBack,
   statusHeader,
   gradient,
-  statusBarStyle,
   footer,
   isScrollable = true,
-  refreshControl,
   scrollRef,
   contentStyle,
   children,
@@ -55,6 +47,10 @@ export function Screen({
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - styles.content.paddingBottom > viewportHeight;
+  const borderTopColor = isOverflowing && !gradient ? colors.border : 'transparent';
   const hasDarkTop = isDark || Boolean(gradient ?? statusHeader);
   const insetStyle = {
     paddingTop: statusHeader ? 0 : insets.top,
@@ -65,9 +61,7 @@ export function Screen({
 
   return (
     <View style={[styles.fill, insetStyle, { backgroundColor: colors.background }]}>
-      <FocusedStatusBar
-        barStyle={statusBarStyle ?? (hasDarkTop ? 'light-content' : 'dark-content')}
-      />
+      <FocusedStatusBar barStyle={hasDarkTop ? 'light-content' : 'dark-content'} />
       {gradient && <Gradient name={gradient} style={StyleSheet.absoluteFill} />}
       {/* An edge-to-edge Android window isn't resized for the keyboard, so it pads as iOS does. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -75,7 +69,7 @@ export function Screen({
         {title !== undefined && (
           <ScreenHeader
             title={title}
-            variant={headerVariant ?? (isTabScreen ? 'large' : 'back')}
+            variant={isTabScreen ? 'large' : 'back'}
             action={headerAction}
             onBack={onBack}
           />
@@ -84,7 +78,8 @@ export function Screen({
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
+            onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[screenContentStyle, contentStyle]}
           >
             {children}
@@ -92,7 +87,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={[styles.footer, { borderTopColor }]}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -112,6 +107,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
+    borderTopWidth: 1,
   },
 });
 

@@ -6,7 +6,7 @@ import { PINNED_TEXT_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-export interface ScreenHeaderProps {
+interface ScreenHeaderProps {
   title: string;
   /** `large` is a tab's title; `back` has a back arrow. */
   variant: 'large' | 'back';

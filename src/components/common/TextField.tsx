@@ -45,6 +45,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   const validBorderColor = isFocused ? colors.primary : colors.controlBorder;
+  const validIconColor = isFocused ? 'primary' : 'textSecondary';
   const borderColor = error ? colors.danger.text : validBorderColor;
   const backgroundColor = inputProps.editable === false ? colors.neutral.fill : colors.surface;
   const counter = characterLimit
@@ -53,7 +54,7 @@ export function TextField({
 
   return (
     <View style={[styles.container, containerStyle]}>
-      <AppText variant="label" color="textSecondary">
+      <AppText aria-hidden variant="label" color="textSecondary">
         {label}
       </AppText>
       <View
@@ -63,7 +64,7 @@ export function TextField({
           isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
         ]}
       >
-        {icon && <Icon name={icon} size={20} color={isFocused ? 'primary' : 'textSecondary'} />}
+        {icon && <Icon name={icon} size={20} color={error ? 'danger' : validIconColor} />}
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -116,16 +117,12 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: sizes.control,
     paddingLeft: 0,
     paddingRight: spacing.md,
     paddingVertical: spacing.md,
     fontFamily: fonts.regular,
     fontSize: 16,
-    // The frame draws the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 2 * sizes.control, lineHeight: 22, textAlignVertical: 'top' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -8,14 +8,20 @@ import { Banner } from './Banner';
 
 function renderToast(
   tone: Tone,
-  { isVisible, text1, text2 }: ToastConfigParams<unknown>,
+  { isVisible, text1, text2, hide }: ToastConfigParams<unknown>,
 ): ReactElement | null {
   if (!text1) {
     return null;
   }
   // The library keeps a dismissed toast mounted, where a screen reader would still find it.
   return (
-    <View aria-hidden={!isVisible} style={styles.toast}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      aria-hidden={!isVisible}
+      onPress={() => hide()}
+      style={styles.toast}
+    >
       <Banner
         isAnnounced={isVisible}
         tone={tone}
@@ -23,7 +29,7 @@ function renderToast(
         body={text2}
         style={shadows.raised}
       />
-    </View>
+    </Pressable>
   );
 }
 
@@ -33,7 +39,7 @@ const TOAST_CONFIG: ToastConfig = {
   info: params => renderToast('info', params),
 };
 
-/** Displays the toasts of `Toast.show`. Mount it once, after the navigator. */
+/** Displays the toasts of `Toast.show`. A tap dismisses one, since it covers the header. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
 

@@ -47,10 +47,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingTop: spacing.xs,
   },
   spacedText: { paddingBottom: spacing.lg },
-  label: { flexShrink: 1 },
+  label: { flex: 1, minWidth: '75%' },
 });

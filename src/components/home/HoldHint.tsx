@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { useIsPast } from '../../hooks/useIsPast';
+import type { ReactElement } from 'react';
+import { useIsJustMounted } from '../../hooks/useIsJustMounted';
 import { selectHasNoContacts } from '../../store/contacts/contactsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { AppText, FadeInView } from '../common';
@@ -20,10 +20,9 @@ function IdleHint(): ReactElement {
 
 function AbortHint(): ReactElement {
   const hasNoContacts = useAppSelector(selectHasNoContacts);
-  const [expiresAtMs] = useState(() => Date.now() + ABORT_HINT_DURATION_MS);
-  const isExpired = useIsPast(expiresAtMs);
+  const isRecent = useIsJustMounted(ABORT_HINT_DURATION_MS);
 
-  if (isExpired) {
+  if (!isRecent) {
     return <IdleHint />;
   }
   return (

@@ -1,34 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { selectCurrentAlert, selectHasDiscreetAlert } from '../../store/alerts/alertSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { getAlertBanner } from '../../utils/alerts/alertBanner';
-import type { AlertNotice } from '../../utils/alerts/alertClosing';
-import { Banner } from '../common';
-import { ReadinessBanner } from '../readiness/ReadinessBanner';
+import { describeOverdueCheckIn } from '../../utils/checkIns/dueTimeNotices';
+import { useNextDueTime } from '../checkIn/useNextDueTime';
+import { Banner, type Notice } from '../common';
 
-const DISCREET_NOTICE: AlertNotice = {
+const DISCREET_NOTICE: Notice = {
   icon: 'more-horiz',
   tone: 'neutral',
   title: 'Message status',
   body: 'Tap to view',
 };
 
-/** Leads back to an alert that needs attention, and otherwise shows the readiness. */
-export function HomeBanner(): ReactElement {
-  const navigation = useNavigation();
-  const alert = useAppSelector(selectCurrentAlert);
-  const isDiscreet = useAppSelector(selectHasDiscreetAlert);
-  const notice = alert && getAlertBanner(alert);
+interface NoticeLinkProps {
+  notice: Notice;
+  screenName: 'AlertSending' | 'CheckIn';
+}
 
-  if (!notice) {
-    return <ReadinessBanner />;
-  }
+function NoticeLink({ notice, screenName }: NoticeLinkProps): ReactNode {
+  const navigation = useNavigation();
+  // With large text, the body would push the SOS button off a small screen.
+  const body = useHasLargeText() ? undefined : notice.body;
+
   return (
     <Banner
-      {...(isDiscreet ? DISCREET_NOTICE : notice)}
+      {...notice}
+      body={body}
       isAnnounced={false}
-      onPress={() => navigation.navigate('AlertSending')}
+      onPress={() => navigation.navigate(screenName)}
     />
   );
+}
+
+/** Leads to an alert or a late check-in. Renders `fallback` when there is neither. */
+export function HomeBanner({ fallback }: { fallback: ReactNode }): ReactNode {
+  const alert = useAppSelector(selectCurrentAlert);
+  const isDiscreet = useAppSelector(selectHasDiscreetAlert);
+  const { dueTime, nowMs } = useNextDueTime();
+  const alertNotice = alert && getAlertBanner(alert);
+  const checkInNotice = describeOverdueCheckIn(dueTime, nowMs);
+
+  if (alertNotice) {
+    return (
+      <NoticeLink notice={isDiscreet ? DISCREET_NOTICE : alertNotice} screenName="AlertSending" />
+    );
+  }
+  return checkInNotice ? <NoticeLink notice={checkInNotice} screenName="CheckIn" /> : fallback;
 }

@@ -12,6 +12,7 @@ export function HomeHeader(): ReactElement {
   const isPlanKnown = useAppSelector(selectEntitlement) !== null;
   const plan = useAppSelector(selectPlan);
   const label = PLAN_LABELS[plan];
+  const isPaid = plan !== 'free';
 
   return (
     <View style={styles.header}>
@@ -27,11 +28,12 @@ export function HomeHeader(): ReactElement {
           onPress={() => navigation.navigate('Plan')}
           style={styles.badge}
         >
-          {plan === 'free' ? (
-            <Chip label={label} />
-          ) : (
-            <Chip label={label} tone="info" icon="workspace-premium" />
-          )}
+          <Chip
+            label={label}
+            tone={isPaid ? 'info' : 'neutral'}
+            icon={isPaid ? 'workspace-premium' : undefined}
+            maxFontScale={PINNED_TEXT_MAX_FONT_SCALE}
+          />
         </Touchable>
       )}
     </View>

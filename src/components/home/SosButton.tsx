@@ -6,7 +6,7 @@ import { selectIsDiscreet } from '../../store/alerts/alertSelectors';
 import { triggerAlert } from '../../store/alerts/triggerAlert';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { locateDevice } from '../../store/location/locationThunks';
-import { radii, shadows, spacing } from '../../theme';
+import { createDisplaySizeStyle, radii, shadows, spacing } from '../../theme';
 import { AppText, Gradient } from '../common';
 import { HoldHint, type HoldStatus } from './HoldHint';
 import { HoldRing } from './HoldRing';
@@ -62,7 +62,7 @@ export function SosButton(): ReactElement {
           <HoldRing progress={progress} />
           <View style={[styles.disc, status === 'holding' && styles.pressedDisc]}>
             <Gradient name="sos" style={styles.face}>
-              <AppText variant="display" color="onSolid" style={{ fontSize: size / 5 }}>
+              <AppText variant="display" color="onSolid" style={createDisplaySizeStyle(size / 5)}>
                 SOS
               </AppText>
             </Gradient>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { spacing, type Tone } from '../../theme';
-import { AppText, Card, IconTile, type IconName } from '../common';
+import { AppText, Card, Icon, IconTile, type IconName } from '../common';
 
 /** In points at the default text size. Two cards that don't fit side by side are stacked. */
 const MIN_CARD_WIDTH = 132;
@@ -16,16 +17,26 @@ interface ToolCardProps {
 
 export function ToolCard({ icon, tone, title, subtitle, onPress }: ToolCardProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isTallWindow = useIsTallWindow();
 
   return (
     <Card
       tone={tone}
       onPress={onPress}
-      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+      style={[
+        styles.card,
+        !isTallWindow && styles.compactCard,
+        { flexBasis: MIN_CARD_WIDTH * fontScale },
+      ]}
     >
-      <IconTile icon={icon} tone={tone} variant="surface" />
+      {isTallWindow && <IconTile icon={icon} tone={tone} variant="surface" />}
       <View>
-        <AppText variant="rowTitle">{title}</AppText>
+        <View style={styles.titleRow}>
+          {!isTallWindow && <Icon name={icon} size={20} color={tone} />}
+          <AppText variant="rowTitle" style={styles.title}>
+            {title}
+          </AppText>
+        </View>
         <AppText variant="caption" color="textSecondary">
           {subtitle}
         </AppText>
@@ -36,4 +47,7 @@ export function ToolCard({ icon, tone, title, subtitle, onPress }: ToolCardProps
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+  compactCard: { padding: spacing.md, paddingRight: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
 });

@@ -4,11 +4,11 @@ import { getErrorMessage } from '../../hooks/showError';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useServices } from '../../services/ServicesContext';
 import { PIN_LENGTH } from '../../store/pin/pinRecord';
-import { radii, spacing, useTheme } from '../../theme';
+import { PINNED_TEXT_MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText, HaloIcon, useAnnouncement } from '../common';
+import { PinDots } from './PinDots';
 import { PinKeypad } from './PinKeypad';
 
-const DOT_SIZE = 16;
 /** Two lines, so that the dots don't move when the message changes. */
 const MESSAGE_MIN_HEIGHT = 44;
 
@@ -22,13 +22,13 @@ interface PinEntryProps {
 }
 
 export function PinEntry({ title, hint, lockoutMessage, onSubmit }: PinEntryProps): ReactElement {
-  const { colors } = useTheme();
   const { haptics } = useServices();
   const isTallWindow = useIsTallWindow();
   const [digits, setDigits] = useState('');
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
   const errorMessage = lockoutMessage ?? refusalMessage;
-  useAnnouncement(refusalMessage ?? title);
+  useAnnouncement(refusalMessage);
+  useAnnouncement(title);
 
   async function appendDigit(digit: string): Promise<void> {
     if (digits.length === PIN_LENGTH) {
@@ -50,35 +50,24 @@ export function PinEntry({ title, hint, lockoutMessage, onSubmit }: PinEntryProp
 
   return (
     <View style={styles.container}>
-      <View style={styles.prompt}>
+      <View style={[styles.prompt, isTallWindow && styles.spaciousPrompt]}>
         {isTallWindow && <HaloIcon icon="lock" variant="tinted" size={56} />}
-        <AppText variant="titleSmall" align="center">
+        <AppText
+          variant="titleSmall"
+          align="center"
+          maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
+        <PinDots digitCount={digits.length} isRefused={refusalMessage !== null} />
         <AppText
           color={errorMessage ? 'danger' : 'textSecondary'}
           align="center"
+          maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
           style={styles.message}
         >
           {errorMessage ?? hint}
         </AppText>
-        <View
-          accessible
-          role="img"
-          aria-label={`${digits.length} of ${PIN_LENGTH} digits entered`}
-          style={styles.dots}
-        >
-          {Array.from({ length: PIN_LENGTH }, (_, index) => (
-            <View
-              key={index}
-              style={[
-                styles.dot,
-                { borderColor: colors.textSecondary },
-                index < digits.length && { backgroundColor: colors.text, borderColor: colors.text },
-              ]}
-            />
-          ))}
-        </View>
       </View>
       <PinKeypad
         isDisabled={lockoutMessage !== undefined}
@@ -91,8 +80,7 @@ export function PinEntry({ title, hint, lockoutMessage, onSubmit }: PinEntryProp
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, gap: spacing.lg },
-  prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  message: { minHeight: MESSAGE_MIN_HEIGHT },
-  dots: { flexDirection: 'row', gap: spacing.lg },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderWidth: 2, borderRadius: radii.pill },
+  prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  spaciousPrompt: { gap: spacing.lg },
+  message: { maxWidth: 310, minHeight: MESSAGE_MIN_HEIGHT },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { selectIsDiscreet, selectOpenAlerts } from '../../store/alerts/alertSelectors';
+import { selectHasDiscreetAlert } from '../../store/alerts/alertSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsPinPromptOpen } from '../../store/pin/pinSlice';
 import { DiscreetThemeProvider } from '../../theme';
@@ -9,9 +9,7 @@ import { PinPrompt } from './PinPrompt';
 /** Covers `children` with the PIN prompt. It is no `Modal`: iOS can't open one as a sheet closes. */
 export function PinGate({ children }: { children: ReactNode }): ReactElement {
   const isPromptOpen = useAppSelector(selectIsPinPromptOpen);
-  const isDiscreet = useAppSelector(state =>
-    selectOpenAlerts(state).some(alert => selectIsDiscreet(state, alert.reason)),
-  );
+  const isDiscreet = useAppSelector(selectHasDiscreetAlert);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { BackHandler, Keyboard, Platform, ScrollView, StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useNow } from '../../hooks/useNow';
@@ -7,7 +7,7 @@ import { pinPromptClosed, selectLockedUntilMs } from '../../store/pin/pinSlice';
 import { submitPin } from '../../store/pin/pinThunks';
 import { useTheme } from '../../theme';
 import { formatStopwatch } from '../../utils/time';
-import { Button, screenContentStyle } from '../common';
+import { Button, screenContentStyle, useAnnouncement } from '../common';
 import { PinEntry } from './PinEntry';
 
 const TITLE = 'Enter your PIN';
@@ -17,17 +17,23 @@ export function PinPrompt(): ReactElement {
   const { colors, isDark } = useTheme();
   const lockedUntilMs = useAppSelector(selectLockedUntilMs);
   const lockoutSec = (lockedUntilMs - useNow(1_000)) / 1000;
+  const isLockedOut = lockoutSec > 0;
+  const closePrompt = useCallback(
+    () => dispatch(pinPromptClosed({ isAccepted: false })),
+    [dispatch],
+  );
+  useAnnouncement(isLockedOut ? 'Too many tries. Wait before you try again.' : null);
 
   useEffect(() => {
     Keyboard.dismiss();
     if (Platform.OS === 'android') {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        dispatch(pinPromptClosed({ isAccepted: false }));
+        closePrompt();
         return true;
       });
       return () => subscription.remove();
     }
-  }, [dispatch]);
+  }, [closePrompt]);
 
   async function checkPin(pin: string): Promise<string | null> {
     return (await dispatch(submitPin(pin))) ? null : 'That PIN isn’t right. Try again.';
@@ -38,6 +44,7 @@ export function PinPrompt(): ReactElement {
       role="dialog"
       aria-label={TITLE}
       aria-modal
+      onAccessibilityEscape={closePrompt}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
@@ -46,17 +53,11 @@ export function PinPrompt(): ReactElement {
           title={TITLE}
           hint="This confirms that it’s you."
           lockoutMessage={
-            lockoutSec > 0
-              ? `Too many tries. Try again in ${formatStopwatch(lockoutSec)}.`
-              : undefined
+            isLockedOut ? `Too many tries. Try again in ${formatStopwatch(lockoutSec)}.` : undefined
           }
           onSubmit={checkPin}
         />
-        <Button
-          label="Go back"
-          variant="ghost"
-          onPress={() => dispatch(pinPromptClosed({ isAccepted: false }))}
-        />
+        <Button label="Go back" variant="ghost" onPress={closePrompt} />
       </ScrollView>
     </SafeAreaView>
   );

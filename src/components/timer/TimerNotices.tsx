@@ -4,13 +4,22 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCancellingTimer, type TrackedTimer } from '../../store/timer/timerSelectors';
 import { selectTimerNotice, timerNoticeDismissed } from '../../store/timer/timerSlice';
 import { describeTimerNotice, describeUnconfirmedCancel } from '../../utils/timer/timerMessages';
+import { useTelephony } from '../alert/useTelephony';
 import { Banner } from '../common';
-import { NotificationNotice } from './NotificationNotice';
+import { NotificationNotice } from '../readiness/NotificationNotice';
 import { UnconfirmedBanner } from './UnconfirmedBanner';
 
+/** Offers a text, which often gets through on a signal that is too weak for data. */
 function UnconfirmedCancelBanner({ timer }: { timer: TrackedTimer }): ReactElement {
   const isOverdue = useIsPast(timer.alertsAtMs);
-  return <UnconfirmedBanner message={describeUnconfirmedCancel(timer, { isOverdue })} />;
+  const { composeAllClear } = useTelephony();
+
+  return (
+    <UnconfirmedBanner
+      message={describeUnconfirmedCancel(timer, { isOverdue })}
+      action={{ label: 'Text them you’re safe', icon: 'sms', onPress: composeAllClear }}
+    />
+  );
 }
 
 /** Reports each request that is waiting, was refused or arrived too late. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useNow } from '../../hooks/useNow';
 import type { TrackedTimer } from '../../store/timer/timerSelectors';
-import { PINNED_TEXT_MAX_FONT_SCALE, useTheme } from '../../theme';
+import { createDisplaySizeStyle, PINNED_TEXT_MAX_FONT_SCALE, useTheme } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { formatClockTime, formatStopwatch } from '../../utils/time';
 import { getWarningTimeMs } from '../../utils/timer/timerDuration';
@@ -20,12 +20,12 @@ const FONT_SIZE_PER_RING_SIZE = { minutes: 0.21, hours: 0.16 };
 export function TimerRing({ timer }: { timer: TrackedTimer }): ReactElement {
   const { colors } = useTheme();
   const nowMs = useNow(TICK_INTERVAL_MS);
-  const isTall = useIsTallWindow();
+  const isTallWindow = useIsTallWindow();
 
   const { startedAtMs, alertsAtMs } = timer;
   const remainingMs = Math.max(0, alertsAtMs - Math.max(nowMs, startedAtMs));
   const remainingSec = Math.round(remainingMs / 1000);
-  const size = isTall ? RING_SIZE : COMPACT_RING_SIZE;
+  const size = isTallWindow ? RING_SIZE : COMPACT_RING_SIZE;
   const fontSize = size * FONT_SIZE_PER_RING_SIZE[remainingSec < 3600 ? 'minutes' : 'hours'];
   const time = formatClockTime(alertsAtMs);
   const day = isSameDay(alertsAtMs, nowMs) ? '' : ' tomorrow';
@@ -34,7 +34,7 @@ export function TimerRing({ timer }: { timer: TrackedTimer }): ReactElement {
   return (
     <ProgressRing
       size={size}
-      strokeWidth={isTall ? 14 : 10}
+      strokeWidth={isTallWindow ? 14 : 10}
       progress={remainingMs / (alertsAtMs - startedAtMs)}
       tintColor={nowMs >= getWarningTimeMs(timer) ? colors.warning.text : colors.primary}
     >
@@ -44,11 +44,11 @@ export function TimerRing({ timer }: { timer: TrackedTimer }): ReactElement {
         aria-label={`${formatCount(Math.ceil(remainingSec / 60), 'minute')} left. ${caption}`}
         style={styles.reading}
       >
-        <AppText variant="display" style={{ fontSize, lineHeight: fontSize * 1.15 }}>
+        <AppText variant="display" style={createDisplaySizeStyle(fontSize)}>
           {formatStopwatch(remainingSec)}
         </AppText>
         <AppText
-          variant={isTall ? 'body' : 'caption'}
+          variant={isTallWindow ? 'body' : 'caption'}
           color="textSecondary"
           align="center"
           maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}

@@ -4,16 +4,17 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectCancellingTimer } from '../../store/timer/timerSelectors';
 import { selectTimerNotice } from '../../store/timer/timerSlice';
 import { startTimer } from '../../store/timer/timerThunks';
 import { spacing } from '../../theme';
-import { MAX_TEXT_LENGTH } from '../../utils/fieldSchemas';
+import { MAX_TEXT_LENGTH } from '../../utils/forms/fieldSchemas';
 import {
   createDurationFields,
   parseDurationSec,
   timerFormSchema,
 } from '../../utils/timer/timerForm';
-import { Button, FormTextField, Screen, SectionHeader } from '../common';
+import { AppText, Button, FormTextField, Screen } from '../common';
 import { DurationPicker } from './DurationPicker';
 import { ExpiryPreview } from './ExpiryPreview';
 import { TimerRequestNotices, TimerWarningNotice } from './TimerNotices';
@@ -24,6 +25,7 @@ const DEFAULT_TIMER = { durationSec: 30 * 60, note: '' };
 export function TimerSetupView(): ReactElement {
   const dispatch = useAppDispatch();
   const notice = useAppSelector(selectTimerNotice);
+  const isCancelling = useAppSelector(selectCancellingTimer) !== null;
   const initial = notice?.type === 'refused' ? notice : DEFAULT_TIMER;
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(timerFormSchema),
@@ -45,8 +47,11 @@ export function TimerSetupView(): ReactElement {
       }
     >
       <TimerRequestNotices />
-      <ExpiryPreview durationSec={parseDurationSec(duration)} />
-      <SectionHeader title="How long do you need?" />
+      {/* A second clock time would distract from the deadline that still applies. */}
+      {!isCancelling && <ExpiryPreview durationSec={parseDurationSec(duration)} />}
+      <AppText variant="label" color="textSecondary" style={styles.field}>
+        How long do you need?
+      </AppText>
       <DurationPicker control={control} />
       <TimerWarningNotice />
       <FormTextField
@@ -57,7 +62,7 @@ export function TimerSetupView(): ReactElement {
         hint="Contacts see it only if the timer runs out."
         characterLimit={MAX_TEXT_LENGTH}
         multiline
-        containerStyle={styles.note}
+        containerStyle={styles.field}
       />
       {discardPrompt}
     </Screen>
@@ -65,5 +70,5 @@ export function TimerSetupView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  note: { marginTop: spacing.sm },
+  field: { marginTop: spacing.sm },
 });

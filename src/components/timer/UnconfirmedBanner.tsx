@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { useIsJustMounted } from '../../hooks/useIsJustMounted';
 import { selectIsConnected } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import type { TimerMessage } from '../../utils/timer/timerMessages';
-import { Banner } from '../common';
+import { Banner, type ButtonProps, type Notice } from '../common';
 
 /** A working connection confirms a request sooner, so the warning doesn't flash. */
 const WARNING_DELAY_MS = 1_000;
 
-export function UnconfirmedBanner({ message }: { message: TimerMessage }): ReactElement {
+interface UnconfirmedBannerProps {
+  message: Notice;
+  action?: ButtonProps;
+}
+
+export function UnconfirmedBanner({ message, action }: UnconfirmedBannerProps): ReactElement {
   const isRecent = useIsJustMounted(WARNING_DELAY_MS);
   const isConnected = useAppSelector(selectIsConnected);
 
@@ -20,6 +24,6 @@ export function UnconfirmedBanner({ message }: { message: TimerMessage }): React
       body="Wait a moment before you put your phone away."
     />
   ) : (
-    <Banner isAnnounced {...message} />
+    <Banner isAnnounced {...message} action={action} />
   );
 }

@@ -7,6 +7,7 @@ import { CheckInSummary } from '../../components/checkIn/CheckInSummary';
 import { DueTimeBanner } from '../../components/checkIn/DueTimeBanner';
 import { ScheduleOverview } from '../../components/checkIn/ScheduleOverview';
 import { PermissionNotice, Screen } from '../../components/common';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { selectPermissions } from '../../store/device/deviceSlice';
 import { enablePermission } from '../../store/device/permissionThunks';
@@ -19,6 +20,8 @@ export function CheckInScreen(): ReactElement {
   const { location = 'granted' } = useAppSelector(selectPermissions);
   const [isChoosingContact, setIsChoosingContact] = useState(false);
   const openContactSheet = (): void => setIsChoosingContact(true);
+  // With large text, the summary would push a warning off the screen.
+  const hasLargeText = useHasLargeText();
   // A fix is then usually ready by the time of the press.
   useRefreshOnFocus(locateDevice);
 
@@ -26,10 +29,11 @@ export function CheckInScreen(): ReactElement {
     <Screen title="Check in">
       <View style={styles.hero}>
         <CheckInButton />
-        <CheckInSummary />
+        {!hasLargeText && <CheckInSummary />}
       </View>
       <CheckInProblemBanner onChooseContact={openContactSheet} />
       <DueTimeBanner />
+      {hasLargeText && <CheckInSummary />}
       <ScheduleOverview onChooseContact={openContactSheet} />
       {location !== 'granted' && (
         <PermissionNotice

@@ -35,12 +35,7 @@ export function HistoryScreen(): ReactElement {
       icon="cloud-off"
       title="This list may be out of date"
       body="It shows what is saved on this phone."
-      action={{
-        label: 'Retry',
-        onPress: () => {
-          void manualRefresh.run();
-        },
-      }}
+      action={{ label: 'Retry', onPress: manualRefresh.run }}
       style={styles.banner}
     />
   );

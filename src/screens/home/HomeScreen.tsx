@@ -8,6 +8,7 @@ import { HomeBanner } from '../../components/home/HomeBanner';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { SendModeButton } from '../../components/home/SendModeButton';
 import { SosButton } from '../../components/home/SosButton';
+import { ReadinessBanner } from '../../components/readiness/ReadinessBanner';
 import { RegionPrompt } from '../../components/settings/RegionPrompt';
 import { TimerCard } from '../../components/timer/TimerCard';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
@@ -18,13 +19,13 @@ import { spacing } from '../../theme';
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const hasNoContacts = useAppSelector(selectHasNoContacts);
-  // With large text, a banner above the SOS button could push it off a small screen.
+  // With large text, the readiness banner could push the SOS button off a small screen.
   const hasLargeText = useHasLargeText();
 
   return (
     <Screen contentStyle={styles.content}>
       <HomeHeader />
-      {!hasLargeText && <HomeBanner />}
+      <HomeBanner fallback={!hasLargeText && <ReadinessBanner />} />
       <View style={styles.sos}>
         <SosButton />
         {hasNoContacts ? (
@@ -39,7 +40,7 @@ export function HomeScreen(): ReactElement {
           <SendModeButton />
         )}
       </View>
-      {hasLargeText && <HomeBanner />}
+      {hasLargeText && <ReadinessBanner />}
       <RegionPrompt />
       <View style={styles.tools}>
         <CheckInCard />

@@ -15,12 +15,12 @@ const WORDING: Record<PinKind, { name: string; title: string; hint: string }> = 
   safety: {
     name: 'Safety PIN',
     title: 'Choose a safety PIN',
-    hint: 'Four digits that you’ll remember under stress. Don’t reuse your phone’s passcode.',
+    hint: 'Pick one you’ll remember under stress, but not your phone’s passcode.',
   },
   duress: {
     name: 'Duress PIN',
     title: 'Choose a duress PIN',
-    hint: 'For when you’re forced to stop an alert. It seems to work, but warns your contacts.',
+    hint: 'Use it if you’re forced to end an alert. It secretly warns your contacts.',
   },
 };
 

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import Toast from 'react-native-toast-message';
-import { FormIntro } from '../../components/auth/FormIntro';
-import { Banner, Button, ListGroup, ListRow, Screen, SectionHeader } from '../../components/common';
+import {
+  Banner,
+  Button,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenIntro,
+  SectionHeader,
+} from '../../components/common';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -14,20 +21,17 @@ function PinRules(): ReactElement {
   return (
     <ListGroup>
       <ListRow
-        accessible
         icon="lock"
         title="Needed to stop"
         subtitle="Ending an alert, cancelling or extending a timer, or changing anything while one runs"
       />
       <ListRow
-        accessible
         icon="bolt"
         iconTone="success"
         title="Never needed to send"
-        subtitle="SOS and its 5-second Cancel work without it"
+        subtitle="Or to cancel in the first 5 seconds"
       />
       <ListRow
-        accessible
         icon="smartphone"
         iconTone="neutral"
         title="Stays on this phone"
@@ -56,8 +60,9 @@ export function SafetyPinScreen({ navigation }: ScreenProps<'SafetyPin'>): React
         title="Safety PIN"
         footer={<Button label="Set a safety PIN" onPress={() => setup.run('safety')} />}
       >
-        <FormIntro
+        <ScreenIntro
           icon="shield"
+          tone="info"
           title="Only you can call it off"
           body="With a safety PIN, someone who takes your phone can’t tell your contacts that you’re safe."
         />

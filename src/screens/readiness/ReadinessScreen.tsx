@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText, HaloIcon, Screen, useAnnouncement } from '../../components/common';
+import { Screen, ScreenIntro, useAnnouncement } from '../../components/common';
 import { ReadinessSection } from '../../components/readiness/ReadinessSection';
 import { useReadiness } from '../../hooks/useReadiness';
-import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 
 export function ReadinessScreen(): ReactElement {
@@ -14,22 +12,16 @@ export function ReadinessScreen(): ReactElement {
 
   return (
     <Screen title="Readiness">
-      <View style={styles.summary}>
-        <HaloIcon
-          icon={isReady ? 'verified-user' : 'warning'}
-          tone={isReady ? 'success' : 'warning'}
-          variant="tinted"
-          size={72}
-        />
-        <AppText variant="titleSmall" align="center">
-          {heading}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {isReady
+      <ScreenIntro
+        icon={isReady ? 'verified-user' : 'warning'}
+        tone={isReady ? 'success' : 'warning'}
+        title={heading}
+        body={
+          isReady
             ? 'Home will tell you if anything changes.'
-            : 'Sort these out now, before you need Holdfast.'}
-        </AppText>
-      </View>
+            : 'Best done now, before you need help.'
+        }
+      />
       <ReadinessSection title="Needs attention" tone="warning" items={problems} />
       <ReadinessSection
         title="Recommended"
@@ -44,7 +36,3 @@ export function ReadinessScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { gap: spacing.sm, paddingBottom: spacing.sm },
-});

@@ -1,14 +1,15 @@
+import type { Notice } from '../../components/common';
 import {
   getAlertPhase,
   hasEndedWithoutUser,
   wasCancelledTooLate,
   type TrackedAlert,
 } from '../../store/alerts/TrackedAlert';
-import { describeConfirmedEnding, type AlertNotice } from './alertClosing';
+import { describeConfirmedEnding } from './alertClosing';
 import { describeAlertProgress } from './alertStatus';
 
 /** Returns Home's notice for `alert`, or null if it ended the way the user asked. */
-export function getAlertBanner(alert: TrackedAlert): AlertNotice | null {
+export function getAlertBanner(alert: TrackedAlert): Notice | null {
   const { confirmed, reason } = alert;
   const phase = getAlertPhase(alert);
   if (phase === 'ending') {
@@ -35,6 +36,14 @@ export function getAlertBanner(alert: TrackedAlert): AlertNotice | null {
       : null;
   }
   const body = describeAlertProgress(confirmed, false).subtitle;
+  if (reason === 'missed_checkin') {
+    return {
+      icon: 'notification-important',
+      tone: 'warning',
+      title: 'You missed a check-in',
+      body,
+    };
+  }
   return reason === 'test'
     ? { icon: 'send', tone: 'info', title: 'Your test is running', body }
     : { icon: 'sensors', tone: 'danger', title: 'Your SOS is active', body };

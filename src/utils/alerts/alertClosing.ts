@@ -1,18 +1,10 @@
 import type { Alert } from '../../api/types';
-import type { IconName } from '../../components/common';
+import type { Notice } from '../../components/common';
 import { summarizeServerAlert } from '../../store/alerts/AlertSummary';
 import { wasCancelledTooLate, type TrackedAlert } from '../../store/alerts/TrackedAlert';
-import type { Tone } from '../../theme';
 import { describeAlertOutcome } from './alertStatus';
 import { listAttemptedRecipients } from './deliveryResults';
 import { formatNames, getShortName } from '../text';
-
-export interface AlertNotice {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  body: string;
-}
 
 function describeAllClear(alert: Alert, statement: string): string {
   const recipients = listAttemptedRecipients(alert);
@@ -21,7 +13,7 @@ function describeAllClear(alert: Alert, statement: string): string {
     : 'Holdfast hadn’t contacted anyone.';
 }
 
-function describeUndispatchedEnding({ requestedResolution }: TrackedAlert): AlertNotice {
+function describeUndispatchedEnding({ requestedResolution }: TrackedAlert): Notice {
   return requestedResolution === 'safe' || requestedResolution === 'stopped'
     ? {
         icon: 'check',
@@ -37,7 +29,7 @@ function describeUndispatchedEnding({ requestedResolution }: TrackedAlert): Aler
       };
 }
 
-function describeResolution(alert: Alert): AlertNotice {
+function describeResolution(alert: Alert): Notice {
   switch (alert.resolution) {
     case 'safe':
       return {
@@ -78,7 +70,7 @@ function describeResolution(alert: Alert): AlertNotice {
 }
 
 /** Depends on this alert alone, so that it reads the same while a duress alert is active. */
-export function describeConfirmedEnding(alert: TrackedAlert, confirmed: Alert): AlertNotice {
+export function describeConfirmedEnding(alert: TrackedAlert, confirmed: Alert): Notice {
   if (confirmed.dispatchedAt === null) {
     return describeUndispatchedEnding(alert);
   }
@@ -115,7 +107,7 @@ function describeInterimState({ confirmed }: TrackedAlert): string {
     : 'We’ll tell your contacts that you’re safe as soon as we get through to Holdfast.';
 }
 
-export function describeUnconfirmedEnding(alert: TrackedAlert): AlertNotice {
+export function describeUnconfirmedEnding(alert: TrackedAlert): Notice {
   const title = alert.requestedResolution === 'cancelled' ? 'Not cancelled yet' : 'Not ended yet';
   return {
     icon: 'cloud-off',

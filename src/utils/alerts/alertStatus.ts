@@ -63,12 +63,14 @@ export function describeAlertProgress(
   alert: Alert,
   isDiscreet: boolean,
 ): { title: string; subtitle: string } {
-  const sosNoun = isDiscreet ? 'Message' : 'SOS';
+  const sosNoun = isDiscreet || alert.reason === 'missed_checkin' ? 'Message' : 'SOS';
   const noun = alert.reason === 'test' ? 'Test' : sosNoun;
   const reachedCount = countReachedRecipients(alert);
   if (reachedCount > 0) {
     const contactCount = formatCount(alert.recipients.length, 'contact');
-    return { title: `${noun} sent`, subtitle: `Sent to ${reachedCount} of ${contactCount}` };
+    return alert.reason === 'missed_checkin'
+      ? { title: 'Missed check-in', subtitle: `We’ve told ${reachedCount} of ${contactCount}` }
+      : { title: `${noun} sent`, subtitle: `Sent to ${reachedCount} of ${contactCount}` };
   }
   return alert.state === 'failed'
     ? { title: `${noun} not sent`, subtitle: 'Nobody could be reached' }

@@ -27,6 +27,16 @@ function checkButton({ id, name, isDisconnected, batteryPercent }: ButtonReadine
   return { id, status: 'ok', icon: 'bluetooth', title: `${name} is paired` };
 }
 
-export function checkButtons({ buttons }: ReadinessInput): ReadinessItem[] {
-  return buttons.map(checkButton);
+export function checkButtons({ buttons, otherPhoneButtons }: ReadinessInput): ReadinessItem[] {
+  if (buttons.length > 0) {
+    return buttons.map(checkButton);
+  }
+  return otherPhoneButtons.map(({ id, name }) => ({
+    id,
+    status: 'problem',
+    icon: 'bluetooth-disabled',
+    title: `${name} isn’t paired with this phone`,
+    body: 'Pair it again, or remove it.',
+    fix: { screen: { name: 'Triggers' } },
+  }));
 }

@@ -23,6 +23,8 @@ export interface ReadinessInput {
   entitlement: Pick<Entitlement, 'plan' | 'expiresAt'>;
   permissions: Partial<Record<PermissionName, PermissionStatus>>;
   buttons: ButtonReadiness[];
+  /** The account's buttons that were paired on another phone, or before a reinstall. */
+  otherPhoneButtons: Pick<ButtonReadiness, 'id' | 'name'>[];
   hasSentTestAlert: boolean;
 }
 

@@ -1,21 +1,13 @@
-import type { IconName } from '../../components/common';
+import type { Notice } from '../../components/common';
 import type { TrackedTimer } from '../../store/timer/timerSelectors';
 import type { TimerNotice } from '../../store/timer/timerTransitions';
-import type { Tone } from '../../theme';
 import { formatClockTime } from '../time';
-
-export interface TimerMessage {
-  tone: Tone;
-  icon: IconName;
-  title: string;
-  body: string;
-}
 
 /** Says what the server has confirmed, and what happens if it hears nothing more. */
 export function describeRunningTimer(
   { status, alertsAtMs, isLocal }: TrackedTimer,
   { isOverdue }: { isOverdue: boolean },
-): TimerMessage {
+): Notice {
   const time = formatClockTime(alertsAtMs);
   if (status === 'starting') {
     return {
@@ -54,7 +46,7 @@ export function describeRunningTimer(
 export function describeUnconfirmedCancel(
   { status, alertsAtMs }: TrackedTimer,
   { isOverdue }: { isOverdue: boolean },
-): TimerMessage {
+): Notice {
   const time = formatClockTime(alertsAtMs);
   // The server can have a start whose response was lost.
   const verb = status === 'starting' ? 'may' : 'will';
@@ -69,7 +61,7 @@ export function describeUnconfirmedCancel(
 }
 
 /** Returns null unless `notice` is the final answer to a request. */
-export function describeTimerNotice(notice: TimerNotice | null): TimerMessage | null {
+export function describeTimerNotice(notice: TimerNotice | null): Notice | null {
   if (notice?.type === 'refused') {
     return { tone: 'danger', icon: 'error', title: 'Timer didn’t start', body: notice.message };
   }

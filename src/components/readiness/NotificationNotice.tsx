@@ -28,9 +28,7 @@ export function NotificationNotice({
         body={disabledBody}
         action={{
           label: notifications === 'blocked' ? 'Open Settings' : 'Allow notifications',
-          onPress: () => {
-            void dispatch(enablePermission('notifications'));
-          },
+          onPress: () => dispatch(enablePermission('notifications')),
         }}
       />
     );
@@ -43,9 +41,7 @@ export function NotificationNotice({
       body={inexactBody}
       action={{
         label: 'Open Settings',
-        onPress: () => {
-          void dispatch(enablePermission('exactAlarms'));
-        },
+        onPress: () => dispatch(enablePermission('exactAlarms')),
       }}
     />
   );
