@@ -5,13 +5,14 @@ import type { Context } from '../context.js';
 import type { Database } from '../db/database.js';
 import { createNotFoundError, RateLimitError } from '../http/api-error.js';
 import { createStoredLocation } from '../http/location-schemas.js';
+import { enqueueJobs } from '../queue/jobs.js';
 import { runWithUserLock } from '../users/lock-user.js';
 import { enqueueCheckInEmails } from './check-in-email.js';
 import { assertHasCheckInRecipient, selectCheckInRecipients } from './check-in-recipients.js';
 import { loadCheckInResponse, type CheckInRow } from './list-check-ins.js';
 import { endMissedCheckInAlerts } from './missed-check-ins.js';
-import { getSchedule } from './schedule-rows.js';
-import { listAwaitedDueTimes } from './schedule.js';
+import { createDeadlineJobs, getSchedule } from './schedule-rows.js';
+import { listAwaitedDueTimes, type Schedule } from './schedule.js';
 import type { CheckIn, CheckInInput } from './schemas.js';
 
 const MAX_CHECK_INS_PER_HOUR = 30;
@@ -36,8 +37,7 @@ async function assertWithinHourlyLimit(db: Database, userId: string, now: Date):
 }
 
 /** Returns whether `checkIn`, which is not stored yet, is the first to count for a deadline. */
-async function isCheckInAwaited(db: Database, checkIn: CheckInRow): Promise<boolean> {
-  const schedule = await getSchedule(db, checkIn.userId);
+function isCheckInAwaited(schedule: Schedule, checkIn: CheckInRow): boolean {
   return listAwaitedDueTimes(schedule, checkIn.createdAt).some(
     dueTime => checkIn.checkedInAt >= dueTime.windowOpensAt,
   );
@@ -68,13 +68,19 @@ async function createCheckIn(
     createdAt: now,
   };
   const contacts = await listContacts(transaction, userId);
+  const schedule = await getSchedule(transaction, userId);
+  const isAwaited = isCheckInAwaited(schedule, checkIn);
   const endedAlertCount = await endMissedCheckInAlerts(transaction, checkIn);
   // A check-in that ends or prevents an alert is never refused.
-  if (endedAlertCount === 0 && !(await isCheckInAwaited(transaction, checkIn))) {
+  if (endedAlertCount === 0 && !isAwaited) {
     assertHasCheckInRecipient(contacts);
     await assertWithinHourlyLimit(transaction, userId, now);
   }
   await insertCheckIn(transaction, checkIn);
+  if (isAwaited) {
+    const lastCheckedInAt = checkIn.checkedInAt;
+    await enqueueJobs(transaction, createDeadlineJobs({ ...schedule, lastCheckedInAt }));
+  }
   await enqueueCheckInEmails(transaction, checkIn, selectCheckInRecipients(contacts), publicUrl);
   return checkIn;
 }

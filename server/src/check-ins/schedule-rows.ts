@@ -1,8 +1,8 @@
 import type { Database } from '../db/database.js';
-import { enqueueJobs } from '../queue/jobs.js';
+import { enqueueJobs, type Job } from '../queue/jobs.js';
 import { getUser } from '../users/get-user.js';
 import { findLastCheckIn } from './list-check-ins.js';
-import { getNextDeadline, type Schedule } from './schedule.js';
+import { getDeadline, getNextDeadline, isCheckedIn, type Schedule } from './schedule.js';
 
 export const DETECT_MISSED_CHECK_IN_TASK = 'detect_missed_check_in';
 
@@ -35,6 +35,21 @@ export async function getSchedule(db: Database, userId: string): Promise<Schedul
   };
 }
 
+/**
+ * Returns the job for the next deadline, if there is one. Thousands of users share a round hour,
+ * so the jobs of those who have checked in wait for the jobs that raise an alert.
+ */
+export function createDeadlineJobs(schedule: Schedule): Job[] {
+  const { userId, nextDueTime } = schedule;
+  if (nextDueTime === null) {
+    return [];
+  }
+  const runAt = getDeadline(schedule, nextDueTime);
+  const key = `${userId} ${runAt.toISOString()}`;
+  const isLowPriority = isCheckedIn(schedule, nextDueTime);
+  return [{ task: DETECT_MISSED_CHECK_IN_TASK, rowId: userId, userId, runAt, key, isLowPriority }];
+}
+
 /** Stores `schedule`, with a job for its next deadline if that differs from that of `previous`. */
 export async function saveSchedule(
   transaction: Database,
@@ -59,10 +74,7 @@ export async function saveSchedule(
     .onConflict(conflict => conflict.column('userId').doUpdateSet(values))
     .execute();
 
-  const runAt = getNextDeadline(schedule);
-  if (runAt !== null && runAt.getTime() !== getNextDeadline(previous)?.getTime()) {
-    await enqueueJobs(transaction, [
-      { task: DETECT_MISSED_CHECK_IN_TASK, rowId: userId, userId, runAt },
-    ]);
+  if (getNextDeadline(schedule)?.getTime() !== getNextDeadline(previous)?.getTime()) {
+    await enqueueJobs(transaction, createDeadlineJobs(schedule));
   }
 }

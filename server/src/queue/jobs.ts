@@ -12,6 +12,10 @@ export interface Job {
   userId: string;
   /** Defaults to now. */
   runAt?: Date;
+  /** The job replaces a waiting job with the same key. */
+  key?: string;
+  /** The job runs after the other due jobs of its group. */
+  isLowPriority?: boolean;
 }
 
 /** Pass the transaction of the state change, so that the change and its jobs commit together. */
@@ -23,6 +27,8 @@ export async function enqueueJobs(db: Database, jobs: Job[]): Promise<void> {
     identifier: job.task,
     payload: { rowId: job.rowId },
     run_at: job.runAt ?? new Date(),
+    job_key: job.key,
+    priority: job.isLowPriority ? 1 : 0,
     flags: [job.userId],
   }));
   await sql`
