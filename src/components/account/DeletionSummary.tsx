@@ -4,10 +4,10 @@ import { spacing } from '../../theme';
 import { AppText, Card, Icon, type IconName } from '../common';
 
 const DELETED_DATA: { icon: IconName; text: string }[] = [
-  { icon: 'person', text: 'Your profile and emergency notes' },
-  { icon: 'people', text: 'Your contacts, settings and plan' },
-  { icon: 'history', text: 'Past alerts, locations and photos' },
-  { icon: 'timer', text: 'Timers, check-ins and reminders' },
+  { icon: 'person', text: 'Your profile and notes' },
+  { icon: 'people', text: 'Contacts, settings and plan' },
+  { icon: 'history', text: 'Alerts, locations and photos' },
+  { icon: 'timer', text: 'Timers and check-ins' },
 ];
 
 export function DeletionSummary(): ReactElement {

@@ -10,7 +10,7 @@ import { useTriggerTest } from './useTriggerTest';
 
 export function PairedStep({ name }: { name: string }): ReactElement {
   const closeScreen = useCloseScreen();
-  const iconSize = useIsTallWindow() ? 96 : 48;
+  const iconSize = useIsTallWindow() ? 96 : 64;
   const { startTest, testSheet } = useTriggerTest();
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
 import { getDeviceName } from '../../utils/triggers/discoveredDevices';
-import { Button, HaloIcon, type IconName } from '../common';
+import { Button, type IconName } from '../common';
 import { PairingLayout } from './PairingLayout';
 import { PulsingIcon } from './PulsingIcon';
 import { StatusMessage } from './StatusMessage';
@@ -73,17 +73,15 @@ export function PressStep({ device, onChooseAnother }: PressStepProps): ReactEle
         />
       }
     >
-      <StatusMessage
-        illustration={
-          isProblem ? (
-            <HaloIcon icon={icon} tone="warning" variant="tinted" size={96} />
-          ) : (
-            <PulsingIcon icon={icon} size={96} />
-          )
-        }
-        title={title}
-        body={body}
-      />
+      {isProblem ? (
+        <StatusMessage icon={icon} tone="warning" title={title} body={body} />
+      ) : (
+        <StatusMessage
+          illustration={<PulsingIcon icon={icon} size={96} />}
+          title={title}
+          body={body}
+        />
+      )}
     </PairingLayout>
   );
 }

@@ -5,16 +5,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme';
 import { doesScanNeedLocation } from '../../utils/triggers/bluetoothPermission';
 import { describeProximity, getDeviceName } from '../../utils/triggers/discoveredDevices';
-import {
-  Banner,
-  Button,
-  FadeInView,
-  Footnote,
-  HaloIcon,
-  ListGroup,
-  ListRow,
-  SectionHeader,
-} from '../common';
+import { Banner, Button, FadeInView, Footnote, ListGroup, ListRow, SectionHeader } from '../common';
 import { PairingLayout } from './PairingLayout';
 import { PulsingIcon } from './PulsingIcon';
 import { StatusMessage } from './StatusMessage';
@@ -81,7 +72,8 @@ function NothingFoundMessage({ hasFailed }: { hasFailed: boolean }): ReactElemen
 
   return (
     <StatusMessage
-      illustration={<HaloIcon icon="search-off" tone="warning" variant="tinted" size={96} />}
+      icon="search-off"
+      tone="warning"
       title={hasFailed ? 'The search didn’t work' : 'No buttons found'}
       body={doesScanNeedLocation(device) ? `${advice} Location must be on too.` : advice}
     />

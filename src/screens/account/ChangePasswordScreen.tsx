@@ -46,7 +46,7 @@ export function ChangePasswordScreen(): ReactElement {
     >
       <FormIntro
         icon="key"
-        title="Choose a new one"
+        title="Set a new password"
         body="This phone stays signed in. Your other devices will be signed out."
       />
       <PasswordField

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button, HaloIcon } from '../../components/common';
+import { Button } from '../../components/common';
 import { PairedStep } from '../../components/triggers/PairedStep';
 import { PairingLayout } from '../../components/triggers/PairingLayout';
 import { PressStep } from '../../components/triggers/PressStep';
@@ -20,14 +20,10 @@ export function BluetoothPairingScreen(): ReactElement {
     return <PairedStep name={button.name} />;
   }
   if (problem) {
-    const { icon, tone, title, body, action } = problem;
+    const { action, ...message } = problem;
     return (
       <PairingLayout footer={action && <Button {...action} />}>
-        <StatusMessage
-          illustration={<HaloIcon icon={icon} tone={tone} variant="tinted" size={96} />}
-          title={title}
-          body={body}
-        />
+        <StatusMessage {...message} />
       </PairingLayout>
     );
   }
