@@ -10,6 +10,9 @@ import {
   type TestApplication,
 } from '../../support/startApplication';
 
+/** The test starts the app several hundred times. */
+const TEST_TIMEOUT_MS = 180_000;
+
 const STEPS = [
   'trigger',
   'cancel',
@@ -77,14 +80,18 @@ async function runSteps(steps: (typeof STEPS)[number][]) {
   return { actual, expected };
 }
 
-it('leaves the server as the user asked, whatever is lost and whenever the app crashes', async () => {
-  const stepsArbitrary = fc.array(fc.constantFrom(...STEPS), { minLength: 4, maxLength: 14 });
+it(
+  'leaves the server as the user asked, whatever is lost and whenever the app crashes',
+  async () => {
+    const stepsArbitrary = fc.array(fc.constantFrom(...STEPS), { minLength: 4, maxLength: 14 });
 
-  await fc.assert(
-    fc.asyncProperty(stepsArbitrary, async steps => {
-      const { actual, expected } = await runSteps(steps);
-      expect(actual).toEqual(expected);
-    }),
-    { seed: 2027, numRuns: 200 },
-  );
-});
+    await fc.assert(
+      fc.asyncProperty(stepsArbitrary, async steps => {
+        const { actual, expected } = await runSteps(steps);
+        expect(actual).toEqual(expected);
+      }),
+      { seed: 2027, numRuns: 200 },
+    );
+  },
+  TEST_TIMEOUT_MS,
+);
