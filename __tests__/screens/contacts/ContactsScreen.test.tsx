@@ -117,6 +117,13 @@ describe('reordering', () => {
     await performRowAction(/Dad/, 'moveUp');
 
     expect(server.contacts.map(({ id }) => id)).toEqual(['sam', 'dad', 'priya']);
+  });
+
+  it('renumbers the contacts', async () => {
+    await renderContacts();
+
+    await performRowAction(/Dad/, 'moveUp');
+
     expect(screen.getByText('2 · Dad')).toBeOnTheScreen();
   });
 

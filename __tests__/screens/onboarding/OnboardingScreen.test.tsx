@@ -61,14 +61,21 @@ it('requests the permissions in order', async () => {
   ]);
 });
 
-it('discloses background use and its battery cost before the prompt', async () => {
+it('discloses background use before the prompt', async () => {
   const { services } = await renderLocationStep();
 
   await pressButton('Allow location');
 
   expect(screen.getByText(/location.*even when the app is closed or not in use/)).toBeOnTheScreen();
-  expect(screen.getByText('This can drain your battery')).toBeOnTheScreen();
   expect(services.permissions.requestedPermissions).toEqual(['location']);
+});
+
+it('warns that background location drains the battery', async () => {
+  await renderLocationStep();
+
+  await pressButton('Allow location');
+
+  expect(screen.getByText('This can drain your battery')).toBeOnTheScreen();
 });
 
 it('explains what a denied permission means', async () => {

@@ -26,6 +26,14 @@ describe('the message', () => {
     await pressButton('Save message');
 
     expect(server.settings.message).toBe('Walking home, please call');
+  });
+
+  it('has no Save button once it is saved', async () => {
+    await renderAlertSettings();
+    await fillField('Your message', 'Walking home ');
+
+    await pressButton('Save message');
+
     expect(screen.queryByRole('button', { name: 'Save message' })).toBeNull();
   });
 

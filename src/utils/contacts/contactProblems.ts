@@ -3,7 +3,7 @@ import { getChannelStatus, isContactReachable, type ContactDetails } from './con
 import { CHANNEL_LABELS, CHANNELS } from '../labels';
 import { getShortName } from '../text';
 
-export interface ContactProblem {
+interface ContactProblem {
   tone: 'warning' | 'danger';
   title: string;
   body: string;

@@ -8,7 +8,7 @@ import { countReachedRecipients } from '../alerts/deliveryResults';
 export const TRIGGER_NOTIFICATION_ID = 'external-trigger';
 
 /** What the user is told about a trigger from outside the app. */
-export interface TriggerOutcome {
+interface TriggerOutcome {
   title: string;
   body: string;
   /** Replaces `title` and `body` in discreet mode. It doesn't say what was sent. */
