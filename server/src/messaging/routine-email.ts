@@ -60,16 +60,19 @@ function findQueuedEmail(db: Database, emailId: string): Promise<QueuedEmail | u
     )
     .select(['email.id', 'email.userId', 'attemptCount', 'expiresAt', 'optedOutAt'])
     .select(['content.address as to', 'subject', 'text', 'html', 'optOutUrl'])
-    .select(({ exists, selectFrom }) =>
-      exists(
-        selectFrom(['checkInEmails', 'alerts'])
-          .select('alerts.id')
-          .whereRef('routineEmailId', '=', 'email.id')
-          .whereRef('alerts.userId', '=', 'email.userId')
-          .whereRef('alerts.createdAt', '>', 'email.createdAt')
-          .where('reason', '!=', 'test')
-          .where('resolvedAt', 'is', null),
-      ).as('isOutdatedCheckIn'),
+    .select(eb =>
+      eb
+        .exists(
+          eb
+            .selectFrom(['checkInEmails', 'alerts'])
+            .select('alerts.id')
+            .whereRef('routineEmailId', '=', 'email.id')
+            .whereRef('alerts.userId', '=', 'email.userId')
+            .whereRef('alerts.createdAt', '>', 'email.createdAt')
+            .where('reason', '!=', 'test')
+            .where('resolvedAt', 'is', null),
+        )
+        .as('isOutdatedCheckIn'),
     )
     .where('email.id', '=', emailId)
     .executeTakeFirst();

@@ -5,12 +5,12 @@ import { createFaultFixture, MAX_SENDS_IN_FLIGHT } from './support/fault-fixture
 it('delivers every email after the SMTP server has been down for 20 s', async () => {
   const fixture = await createFaultFixture({ userCount: 5 });
   const instance = await fixture.startInstance();
-  fixture.smtp.refuseConnections();
+  fixture.smtp.stop();
 
   await fixture.postAlerts(instance);
   await instance.waitForOutput('Delivery attempt failed');
   await setTimeout(20_000);
-  await fixture.smtp.acceptConnections();
+  await fixture.smtp.start();
 
   expect(await fixture.waitUntilSettled()).toEqual({ deliveredCount: 25, duplicateCount: 0 });
 });

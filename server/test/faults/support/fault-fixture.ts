@@ -44,7 +44,7 @@ export async function createFaultFixture(options: { userCount: number; databaseU
     PORT: '0',
   };
   onTestFinished(async () => {
-    await smtp.stop();
+    smtp.stop();
     await pool.end();
   });
   const userIds = createUserIds(options.userCount);

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { chown } from 'node:fs/promises';
 import path from 'node:path';
-import { expect, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import {
   createTemporaryDirectory,
   findFreePort,
