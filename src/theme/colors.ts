@@ -1,6 +1,6 @@
 export type Tone = 'info' | 'success' | 'warning' | 'danger' | 'neutral';
 
-export interface ToneColors {
+interface ToneColors {
   text: string;
   fill: string;
   border: string;

@@ -133,7 +133,7 @@ it('says that the status is stale when polls fail', async () => {
 
 it.each([
   ['timer', 'Timer ran out · 0:00'],
-  ['missed_checkin', 'Missed check-in'],
+  ['missed_checkin', 'Missed check-in · 0:00'],
   ['test', 'Test sent'],
 ] as const)('identifies an alert with the reason %s', async (reason, expectedText) => {
   await renderApp({ alerts: [createAlert({ reason })] });

@@ -141,6 +141,15 @@ select,
   cursor: pointer;
 }
 
+select {
+  flex: none;
+  width: 132px;
+}
+
+section[aria-label='Permissions'] select {
+  width: 96px;
+}
+
 button:hover,
 select:hover {
   border-color: var(--primary);

@@ -9,7 +9,7 @@ import { StatusHeader } from '../common';
 import { HideScreenButton } from './HideScreenButton';
 
 /** The user may not expect an alert with one of these reasons, so the header names it. */
-const NAMED_REASONS: AlertReason[] = ['timer', 'test', 'duress'];
+const NAMED_REASONS: AlertReason[] = ['timer', 'missed_checkin', 'test', 'duress'];
 
 function getHeaderTone({ state, reason }: Alert): Tone {
   if (state === 'failed' || reason === 'missed_checkin') {

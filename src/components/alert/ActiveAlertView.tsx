@@ -29,8 +29,8 @@ export function ActiveAlertView({ alert, confirmed, footer }: ActiveAlertViewPro
     >
       {alert.reason === 'missed_checkin' && (
         <Banner
-          icon="waving-hand"
-          title="Are you OK?"
+          icon="thumb-up"
+          title="If all is well"
           body="Press “I'm safe” and we’ll let everyone know."
         />
       )}

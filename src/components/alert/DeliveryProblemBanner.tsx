@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Alert } from '../../api/types';
 import { useIsPast } from '../../hooks/useIsPast';
 import {
@@ -6,9 +7,10 @@ import {
   getCancelDeadlineMs,
   type TrackedAlert,
 } from '../../store/alerts/TrackedAlert';
+import { spacing } from '../../theme';
 import { hasConfirmedDelivery } from '../../utils/alerts/deliveryResults';
 import { describeAlertFailure } from '../../utils/alerts/deliveryWording';
-import { Banner, FadeInView, type ButtonProps } from '../common';
+import { Banner, Button, FadeInView } from '../common';
 import { useTelephony } from './useTelephony';
 
 const DELIVERY_TIMEOUT_MS = 30_000;
@@ -33,15 +35,12 @@ export function DeliveryProblemBanner({
   if (hasConfirmedDelivery(confirmed) || !(hasFailed || isOverdue)) {
     return null;
   }
-  const composerAction: ButtonProps = {
-    label: 'Text them from this phone',
-    icon: 'sms',
-    variant: 'primary',
-    onPress: () => composeSos(alert),
-  };
 
   return (
-    <FadeInView>
+    <FadeInView style={styles.container}>
+      {alert.reason !== 'test' && (
+        <Button label="Text them from this phone" icon="sms" onPress={() => composeSos(alert)} />
+      )}
       <Banner
         isAnnounced
         tone="warning"
@@ -49,8 +48,11 @@ export function DeliveryProblemBanner({
         body={
           hasFailed ? describeAlertFailure(confirmed) : 'No delivery is confirmed after 30 seconds.'
         }
-        action={alert.reason === 'test' ? undefined : composerAction}
       />
     </FadeInView>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md },
+});

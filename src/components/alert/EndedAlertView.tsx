@@ -19,7 +19,7 @@ function FollowUpButtons({ alert }: { alert: TrackedAlert }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
 
-  function sendAgain(): void {
+  function resendAlert(): void {
     // The earphone reason is what keeps the new alert discreet.
     const reason = alert.reason === 'earphone' ? 'earphone' : 'button';
     void dispatch(
@@ -29,7 +29,13 @@ function FollowUpButtons({ alert }: { alert: TrackedAlert }): ReactElement {
 
   return (
     <>
-      <Button label="Send again" icon="replay" variant="danger" size="large" onPress={sendAgain} />
+      <Button
+        label="Send again"
+        icon="replay"
+        variant="danger"
+        size="large"
+        onPress={resendAlert}
+      />
       <Button
         label="I'm safe"
         variant="secondary"

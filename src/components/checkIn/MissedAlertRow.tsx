@@ -23,7 +23,7 @@ export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProp
   const [graceMin, setGraceMin] = useState(schedule.graceMin);
   const saving = useAction((update: CheckInScheduleUpdate) => dispatch(updateSchedule(update)));
 
-  function handleChange(isEnabled: boolean): void {
+  function toggleAlert(isEnabled: boolean): void {
     if (!isEnabled) {
       void saving.run({ missedAlertEnabled: false });
     } else if (hasNoContacts) {
@@ -53,7 +53,7 @@ export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProp
         subtitle={`Once I’m ${formatGracePeriod(schedule.graceMin)} late`}
         value={schedule.missedAlertEnabled}
         isDisabled={saving.isRunning}
-        onValueChange={handleChange}
+        onValueChange={toggleAlert}
       />
       <ConfirmSheet
         isVisible={isConfirming}

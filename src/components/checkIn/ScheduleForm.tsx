@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
 import type { CheckInSchedule } from '../../api/types';
-import { showFormError } from '../../hooks/showError';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useServices } from '../../services/ServicesContext';
 import { updateSchedule } from '../../store/checkIns/checkInsThunks';
@@ -39,17 +39,13 @@ export function ScheduleForm({ schedule }: { schedule: CheckInSchedule }): React
   }
 
   async function saveSchedule(values: ScheduleFormValues): Promise<void> {
-    try {
-      await dispatch(updateSchedule(values));
-      Toast.show(
-        values.remindersEnabled
-          ? { type: 'success', text1: 'Reminders are on', text2: formatSchedule(values) }
-          : { type: 'info', text1: 'Saved. Reminders are off.' },
-      );
-      leaveScreen();
-    } catch (error) {
-      showFormError(error, form);
-    }
+    await dispatch(updateSchedule(values));
+    Toast.show(
+      values.remindersEnabled
+        ? { type: 'success', text1: 'Reminders are on', text2: formatSchedule(values) }
+        : { type: 'info', text1: 'Saved. Reminders are off.' },
+    );
+    leaveScreen();
   }
 
   return (
@@ -59,7 +55,7 @@ export function ScheduleForm({ schedule }: { schedule: CheckInSchedule }): React
         <Button
           label="Save"
           isLoading={formState.isSubmitting}
-          onPress={form.handleSubmit(saveSchedule)}
+          onPress={createSubmitHandler(form, saveSchedule)}
         />
       }
     >

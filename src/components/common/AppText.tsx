@@ -12,7 +12,7 @@ import {
 
 const HEADING_VARIANTS: readonly TextVariant[] = ['title', 'titleSmall', 'heading'];
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorRole;
   align?: 'left' | 'center' | 'right';

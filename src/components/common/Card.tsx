@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radii, shadows, spacing, useTheme, type Tone } from '../../theme';
 import { Touchable } from './Touchable';
 
-export interface CardProps extends ViewProps {
+interface CardProps extends ViewProps {
   tone?: Tone;
   onPress?: () => void;
   /** Takes effect only together with `onPress`. */

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** At the default text size. */
-const MIN_CHIP_WIDTH_PT = 80;
+const MIN_CHIP_WIDTH_PT = 70;
 
 export interface ChoiceOption<Value> {
   value: Value;

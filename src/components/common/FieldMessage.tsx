@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
-export interface FieldMessageProps {
+interface FieldMessageProps {
   hint?: string;
   /** Replaces `hint`, and is announced to screen readers. */
   error?: string;

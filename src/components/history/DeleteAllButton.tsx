@@ -1,15 +1,17 @@
-import { useState, type ReactElement } from 'react';
-import { useAction } from '../../hooks/useAction';
+import type { ReactElement } from 'react';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { deleteEndedAlerts } from '../../store/history/historyThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { Button, ConfirmSheet } from '../common';
+import { Button } from '../common';
 
 export function DeleteAllButton(): ReactElement {
   const dispatch = useAppDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useAction(async () => {
-    setIsConfirming(false);
-    await dispatch(deleteEndedAlerts());
+  const { requestConfirmation, confirmationSheet, isRunning } = useConfirmation({
+    title: 'Delete your history?',
+    body: 'Every alert that has ended is deleted, with its location and photo. This can’t be undone.',
+    confirmLabel: 'Delete history',
+    confirmVariant: 'danger',
+    onConfirm: () => dispatch(deleteEndedAlerts()),
   });
 
   return (
@@ -17,18 +19,10 @@ export function DeleteAllButton(): ReactElement {
       <Button
         label="Delete all"
         variant="link"
-        isLoading={deletion.isRunning}
-        onPress={() => setIsConfirming(true)}
+        isLoading={isRunning}
+        onPress={requestConfirmation}
       />
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title="Delete your history?"
-        body="Every alert that has ended is deleted, with its location and photo. This can’t be undone."
-        confirmLabel="Delete history"
-        confirmVariant="danger"
-        onConfirm={deletion.run}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {confirmationSheet}
     </>
   );
 }

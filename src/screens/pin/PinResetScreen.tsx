@@ -6,7 +6,7 @@ import { object } from 'yup';
 import { FormIntro } from '../../components/auth/FormIntro';
 import { PasswordField } from '../../components/auth/PasswordField';
 import { Button, EmptyState, Screen } from '../../components/common';
-import { showFormError } from '../../hooks/showError';
+import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { resetPins } from '../../store/pin/pinThunks';
@@ -21,14 +21,10 @@ export function PinResetScreen(): ReactElement {
   const isAlertOrTimerActive = useAppSelector(selectIsAlertOrTimerActive);
   const form = useForm({ resolver, defaultValues: { password: '' } });
 
-  const submitForm = form.handleSubmit(async ({ password }) => {
-    try {
-      if (await dispatch(resetPins(password))) {
-        Toast.show({ type: 'success', text1: 'PIN removed', text2: 'You can set a new one now.' });
-        closeScreen();
-      }
-    } catch (error) {
-      showFormError(error, form);
+  const submitForm = createSubmitHandler(form, async ({ password }) => {
+    if (await dispatch(resetPins(password))) {
+      Toast.show({ type: 'success', text1: 'PIN removed', text2: 'You can set a new one now.' });
+      closeScreen();
     }
   });
 

@@ -69,7 +69,7 @@ export function describeAlertProgress(
   if (reachedCount > 0) {
     const contactCount = formatCount(alert.recipients.length, 'contact');
     return alert.reason === 'missed_checkin'
-      ? { title: 'Missed check-in', subtitle: `We’ve told ${reachedCount} of ${contactCount}` }
+      ? { title: 'Are you OK?', subtitle: `We’ve told ${reachedCount} of ${contactCount}` }
       : { title: `${noun} sent`, subtitle: `Sent to ${reachedCount} of ${contactCount}` };
   }
   return alert.state === 'failed'

@@ -7,7 +7,7 @@ const MIN_LATE_ARRIVAL_MS = 30_000;
 
 type EventLabel = IconLabel & StatusLabel;
 
-export interface TimelineEvent extends EventLabel {
+interface TimelineEvent extends EventLabel {
   timeMs: number;
 }
 

@@ -3,7 +3,7 @@ import { textSchema } from '../forms/fieldSchemas';
 import { MAX_TIMER_DURATION_SEC, MIN_TIMER_DURATION_SEC } from './timerDuration';
 import { normalizeTypedNumber } from '../forms/typedText';
 
-export interface DurationFields {
+interface DurationFields {
   hours: string;
   minutes: string;
 }
