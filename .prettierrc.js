@@ -1,6 +1,7 @@
 module.exports = {
   arrowParens: 'avoid',
   printWidth: 100,
+  proseWrap: 'never',
   singleQuote: true,
   trailingComma: 'all',
 };
