@@ -17,6 +17,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  maxWorkers: '100%',
   // The first render in a test file compiles React Native's lazily loaded modules.
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],

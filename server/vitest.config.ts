@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     globalSetup: 'test/support/global-setup.ts',
+    // A test file opens up to 29 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
     // Kysely's migrator imports the TypeScript migrations, so Vitest must transform it.
     server: { deps: { inline: ['kysely'] } },
     projects: [

@@ -1,8 +1,6 @@
-import { setUpTests } from 'react-native-reanimated';
 import { START_TIME } from './fixtures';
 import { ignoreListLibraryWarnings } from './ignoreListLibraryWarnings';
 
-setUpTests();
 ignoreListLibraryWarnings();
 
 beforeEach(() => {

@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { useAction } from './useAction';
-import type {
-  PermissionName,
-  PermissionStatus,
-} from '../services/permissions/PermissionsService';
+import type { PermissionName, PermissionStatus } from '../services/permissions/PermissionsService';
 import { useServices } from '../services/ServicesContext';
 import { selectPermissions } from '../store/device/deviceSlice';
 import { requestPermission } from '../store/device/permissionThunks';

@@ -6,7 +6,10 @@ import { selectEntitlement } from '../../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectPhoto, selectPhotoDraft } from '../../store/photo/photoSlice';
 import { selectIsPinEnabled } from '../../store/pin/pinSlice';
-import { selectIsEarphoneOn, selectThemePreference } from '../../store/preferences/preferencesSlice';
+import {
+  selectIsEarphoneOn,
+  selectThemePreference,
+} from '../../store/preferences/preferencesSlice';
 import { selectEmergencyNumber } from '../../store/region/selectEmergencyNumber';
 import { selectUser } from '../../store/session/sessionSlice';
 import { selectSettings } from '../../store/settings/settingsSlice';
