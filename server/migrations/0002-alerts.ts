@@ -42,6 +42,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       resolved_at timestamptz,
       resolution alert_resolution,
       resolved_by_name text,
+      -- Earlier than resolved_at if the user ended the alert while offline.
+      ending_pressed_at timestamptz,
       -- A deleted alert keeps its row, without its content, until its all-clear has gone out.
       deleted_at timestamptz,
       check ((resolved_at is null) = (resolution is null)),

@@ -60,6 +60,6 @@ export async function resolveAlertByContact(db: Database, recipientId: string): 
       .set({ hasResolved: true })
       .where('id', '=', recipientId)
       .execute();
-    await recordEnding(transaction, alert, 'contact', recipient.name);
+    await recordEnding(transaction, alert, 'contact', { resolvedByName: recipient.name });
   });
 }

@@ -43,11 +43,11 @@ export async function recordEnding(
   transaction: Database,
   alert: AlertRow,
   resolution: AlertResolution,
-  resolvedByName: string | null = null,
+  details: { resolvedByName?: string; endingPressedAt?: Date } = {},
 ): Promise<void> {
   await transaction
     .updateTable('alerts')
-    .set({ resolvedAt: new Date(), resolution, resolvedByName })
+    .set({ resolvedAt: new Date(), resolution, resolvedByName: null, ...details })
     .where('id', '=', alert.id)
     .execute();
   await stopDeliveries(transaction, alert.id);
@@ -85,7 +85,9 @@ export async function applyUserEnding(
       'You sent another SOS after that, so the alert is still active.',
     );
   }
-  await recordEnding(transaction, alert, isLateCancel ? 'stopped' : ending.resolution);
+  await recordEnding(transaction, alert, isLateCancel ? 'stopped' : ending.resolution, {
+    endingPressedAt: ending.pressedAt,
+  });
 }
 
 export function receiveEnding(db: Database, userId: string, ending: UserEnding): Promise<AlertRow> {

@@ -26,6 +26,17 @@ async function endAlertDuringOutage(user: TestUser, alertId: string) {
   smtp.acceptAllRecipients();
 }
 
+it('gives the time of the press when the ending arrives late', async () => {
+  const user = await createUserWithContacts({ plan: 'free', contacts: [SAM] });
+  const { id } = await startAlert(user);
+  advanceClockWithoutJobs(4 * MINUTE_MS);
+
+  await user.api.post(`/alerts/${id}/safe`, { ageMs: 3 * MINUTE_MS });
+  await runDueJobs();
+
+  expect(smtp.takeEmails()[0]?.text).toContain('ended the alert at 21:01');
+});
+
 describe('who gets it', () => {
   it('goes by email and by text, and never by call', async () => {
     const user = await createUserWithContacts({ plan: 'monthly', contacts: [SAM] });

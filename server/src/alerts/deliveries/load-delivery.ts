@@ -41,6 +41,7 @@ const LOAD_DELIVERY_STATEMENT = {
       alerts.user_id as "userId", alerts.reason, alerts.message, alerts.note, alerts.location,
       alerts.photo_id as "photoId", alerts.triggered_at as "triggeredAt", alerts.resolution,
       alerts.resolved_at as "resolvedAt", alerts.resolved_by_name as "resolvedByName",
+      alerts.ending_pressed_at as "endingPressedAt",
       users.name, users.email, users.phone,
       users.time_zone as "timeZone", users.emergency_number as "emergencyNumber",
       destination.address, opt_out_token as "optOutToken",

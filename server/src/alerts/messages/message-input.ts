@@ -17,6 +17,7 @@ export type MessageAlert = Pick<
   | 'resolvedAt'
   | 'resolution'
   | 'resolvedByName'
+  | 'endingPressedAt'
 >;
 
 /** An alert and its user at the time `now`. Messages and the contact page both describe one. */

@@ -188,7 +188,7 @@ export function listMessageAdvice(snapshot: AlertSnapshot): string[] {
 export function describeEnding(snapshot: AlertSnapshot): string {
   const { user, alert, now } = snapshot;
   const name = formatShortName(user);
-  const time = formatEventTime(alert.resolvedAt ?? now, snapshot);
+  const time = formatEventTime(alert.endingPressedAt ?? alert.resolvedAt ?? now, snapshot);
   switch (alert.resolution) {
     case 'safe':
       return `${name} pressed “I'm safe” and ended the alert at ${time}.`;

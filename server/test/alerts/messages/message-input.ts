@@ -65,6 +65,7 @@ export function createMessageInput({
       photoId: null,
       triggeredAt: new Date('2027-01-15T21:00:00Z'),
       resolvedAt: null,
+      endingPressedAt: null,
       resolution: null,
       resolvedByName: null,
       ...ENDING_BY_KIND[kind],
