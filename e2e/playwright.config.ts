@@ -14,8 +14,12 @@ function findChromium(): string {
 
 export default defineConfig({
   fullyParallel: true,
-  // The tests mostly wait for real deadlines, so there can be more workers than cores.
-  workers: 4,
+  // Each deadline test is idle for a minute, so they run beside the others.
+  workers: 7,
+  projects: [
+    { name: 'deadlines', testMatch: 'deadlines.spec.ts', workers: 4 },
+    { name: 'flows', testIgnore: 'deadlines.spec.ts', workers: 3 },
+  ],
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
