@@ -4,16 +4,17 @@ import { checkConnection } from '../src/db/check-connection.js';
 import { createPool } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 
-export const DEV_DATABASE_URL =
-  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/holdfast_dev';
+export function getDevDatabaseUrl(): string {
+  return process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/holdfast_dev';
+}
 
 export function getDevDatabaseName(): string {
-  return decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1));
+  return decodeURIComponent(new URL(getDevDatabaseUrl()).pathname.slice(1));
 }
 
 /** Returns the address of the database `name` on the server that `DATABASE_URL` names. */
 export function getDatabaseUrl(name: string): string {
-  const url = new URL(DEV_DATABASE_URL);
+  const url = new URL(getDevDatabaseUrl());
   url.pathname = name;
   return url.href;
 }

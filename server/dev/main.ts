@@ -4,7 +4,7 @@ import { createLogger } from '../src/logger.js';
 import { createMailer } from '../src/messaging/mailer.js';
 import { drainOnSignal, startServer } from '../src/server.js';
 import { exitWithError } from '../src/startup-error.js';
-import { DEV_DATABASE_URL, getDevDatabaseName, prepareDatabase } from './databases.js';
+import { getDevDatabaseUrl, getDevDatabaseName, prepareDatabase } from './databases.js';
 import { createMailboxGateway } from './mailbox-gateway.js';
 import { MAILBOX_SMTP_URL, MAILBOX_WEB_URL, startMailbox } from './mailbox.js';
 import { devPurchaseVerifier } from './purchase-verifier.js';
@@ -13,7 +13,7 @@ import { seedDatabase } from './seed/seed-database.js';
 
 async function main(): Promise<void> {
   const config = readConfig({
-    DATABASE_URL: DEV_DATABASE_URL,
+    DATABASE_URL: getDevDatabaseUrl(),
     MAIL_FROM: 'Holdfast <alerts@holdfast.test>',
     PUBLIC_URL: `http://localhost:${process.env.PORT ?? 3000}`,
     LOG_LEVEL: 'warn',
