@@ -35,7 +35,7 @@ export function describeSharedLocation(
     return { icon: 'location-off', label: 'Your contacts see “location unavailable”' };
   }
   const capturedAtMs = convertToPhoneTimeMs(alert, location.capturedAt);
-  const age = formatShortDuration((nowMs - capturedAtMs) / 1000);
+  const age = formatShortDuration(Math.max(1, (nowMs - capturedAtMs) / 1000));
   if (location.isApproximate) {
     return { icon: 'location-searching', label: `Your location is approximate · ${age} old` };
   }
