@@ -6,9 +6,9 @@ import { ErrorBoundary, ToastHost } from './components/common';
 import type { Application } from './createApplication';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ServicesProvider } from './services/ServicesContext';
-import { useAppSelector } from './store/hooks';
+import { useStoreSelector } from './store/hooks';
 import { selectThemePreference } from './store/preferences/preferencesSlice';
-import { ThemeProvider } from './theme';
+import { AppThemeProvider } from './theme';
 
 interface AppProps {
   application: Application;
@@ -16,15 +16,15 @@ interface AppProps {
 }
 
 function ThemedApp(): ReactElement {
-  const themePreference = useAppSelector(selectThemePreference);
+  const themePreference = useStoreSelector(selectThemePreference);
 
   return (
-    <ThemeProvider preference={themePreference}>
+    <AppThemeProvider preference={themePreference}>
       <ErrorBoundary>
         <AppNavigation />
       </ErrorBoundary>
       <ToastHost />
-    </ThemeProvider>
+    </AppThemeProvider>
   );
 }
 

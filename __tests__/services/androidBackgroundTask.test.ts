@@ -14,12 +14,12 @@ function createBackgroundTask({ isStartAllowed = true } = {}) {
   const starts: ServiceType[][] = [];
   let isRunning = false;
   const foregroundService = {
-    startService: (types: ServiceType[]) => {
+    startForegroundTask: (types: ServiceType[]) => {
       starts.push(types);
       isRunning = isStartAllowed;
       return Promise.resolve(isRunning);
     },
-    stopService: () => {
+    stopForegroundTask: () => {
       isRunning = false;
       return Promise.resolve();
     },

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import type { BillingService, Product, ProductId } from '../../src/services/billing/BillingService';
 
-const PRODUCTS: Product[] = [
+const FAKE_PRODUCTS: Product[] = [
   { id: 'annual', price: 29.99, displayPrice: '£29.99' },
   { id: 'monthly', price: 3.99, displayPrice: '£3.99' },
   { id: 'pass', price: 4.99, displayPrice: '£4.99' },
@@ -39,7 +39,8 @@ export function createFakeBilling(): FakeBilling {
   }
 
   return {
-    listProducts: () => (outcome === 'unavailable' ? rejectRequest() : Promise.resolve(PRODUCTS)),
+    listProducts: () =>
+      outcome === 'unavailable' ? rejectRequest() : Promise.resolve(FAKE_PRODUCTS),
     purchaseProduct: productId => {
       if (outcome === 'failed' || outcome === 'unavailable') {
         return rejectRequest();

@@ -5,7 +5,7 @@ export async function changePassword(client: AxiosInstance, input: PasswordChang
   await client.put('/me/password', input);
 }
 
-export async function verifyPassword(client: AxiosInstance, password: string): Promise<void> {
+export async function submitPasswordCheck(client: AxiosInstance, password: string): Promise<void> {
   await client.post('/me/password/verify', { password });
 }
 

@@ -1,7 +1,7 @@
-import { useAppSelector } from '../store/hooks';
+import { useStoreSelector } from '../store/hooks';
 import { selectUser } from '../store/session/sessionSlice';
 
 /** Returns the account's country, in which typed national phone numbers are read. */
 export function useCountryCode(): string | null {
-  return useAppSelector(state => selectUser(state)?.countryCode ?? null);
+  return useStoreSelector(state => selectUser(state)?.countryCode ?? null);
 }

@@ -4,7 +4,7 @@ import type { PermissionName, PermissionStatus } from '../services/permissions/P
 import { useServices } from '../services/ServicesContext';
 import { selectPermissions } from '../store/device/deviceSlice';
 import { requestPermission } from '../store/device/permissionThunks';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../store/hooks';
 
 interface PermissionRequest {
   /** Undefined until the first check. */
@@ -20,9 +20,9 @@ export function usePermissionRequest(
   name: PermissionName,
   onGranted?: () => void,
 ): PermissionRequest {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const { permissions } = useServices();
-  const checkedStatus = useAppSelector(selectPermissions)[name];
+  const checkedStatus = useStoreSelector(selectPermissions)[name];
   const [requestResult, setRequestResult] = useState<PermissionStatus | null>(null);
   const request = useAction(async () => {
     const result = await dispatch(requestPermission(name));

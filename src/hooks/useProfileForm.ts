@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { object } from 'yup';
-import { useAppSelector } from '../store/hooks';
+import { useStoreSelector } from '../store/hooks';
 import { selectUser } from '../store/session/sessionSlice';
 import { createPhoneSchema, nameSchema } from '../utils/forms/fieldSchemas';
 import { formatPhone } from '../utils/forms/phoneNumbers';
@@ -14,7 +14,7 @@ export interface ProfileValues {
 
 /** Returns a form for the user's name and callback number. Its values suit `updateUser`. */
 export function useProfileForm(): UseFormReturn<ProfileValues> {
-  const user = useAppSelector(selectUser);
+  const user = useStoreSelector(selectUser);
   const countryCode = useCountryCode();
 
   return useForm<ProfileValues>({

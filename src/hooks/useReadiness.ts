@@ -2,7 +2,7 @@ import { useServices } from '../services/ServicesContext';
 import { selectAreContactsLoaded, selectContacts } from '../store/contacts/contactsSlice';
 import { selectPermissions } from '../store/device/deviceSlice';
 import { selectEntitlement, selectPlan } from '../store/entitlement/entitlementSlice';
-import { useAppSelector } from '../store/hooks';
+import { useStoreSelector } from '../store/hooks';
 import { selectIsTokenRevoked, selectUser } from '../store/session/sessionSlice';
 import { selectOtherPhoneDevices, selectPairedButtons } from '../store/triggers/triggersSlice';
 import { getReadiness } from '../utils/readiness/getReadiness';
@@ -13,17 +13,17 @@ export function useReadiness(): Readiness {
   return getReadiness({
     nowMs: useNow(60_000),
     platform: useServices().device.platform,
-    isTokenRevoked: useAppSelector(selectIsTokenRevoked),
-    contacts: useAppSelector(state =>
+    isTokenRevoked: useStoreSelector(selectIsTokenRevoked),
+    contacts: useStoreSelector(state =>
       selectAreContactsLoaded(state) ? selectContacts(state) : null,
     ),
     entitlement: {
-      plan: useAppSelector(selectPlan),
-      expiresAt: useAppSelector(selectEntitlement)?.expiresAt ?? null,
+      plan: useStoreSelector(selectPlan),
+      expiresAt: useStoreSelector(selectEntitlement)?.expiresAt ?? null,
     },
-    permissions: useAppSelector(selectPermissions),
-    buttons: useAppSelector(selectPairedButtons),
-    otherPhoneButtons: useAppSelector(selectOtherPhoneDevices),
-    hasSentTestAlert: Boolean(useAppSelector(selectUser)?.lastTestAlertAt),
+    permissions: useStoreSelector(selectPermissions),
+    buttons: useStoreSelector(selectPairedButtons),
+    otherPhoneButtons: useStoreSelector(selectOtherPhoneDevices),
+    hasSentTestAlert: Boolean(useStoreSelector(selectUser)?.lastTestAlertAt),
   });
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { selectIsConnected } from '../store/device/deviceSlice';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../store/hooks';
 import type { AppThunk } from '../store/types';
 import { getErrorMessage } from './showError';
 
@@ -14,9 +14,9 @@ interface RefreshStatus {
 
 /** Refreshes a screen's data on focus and on a connection change. `createRefresh` must be stable. */
 export function useRefreshOnFocus(createRefresh: () => AppThunk): RefreshStatus {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const isFocused = useIsFocused();
-  const isConnected = useAppSelector(selectIsConnected);
+  const isConnected = useStoreSelector(selectIsConnected);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   const runRefresh = useCallback(() => {

@@ -6,19 +6,19 @@ import {
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { PinGate } from '../components/pin/PinGate';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../store/hooks';
 import { screenRequestHandled, selectScreenRequest } from '../store/navigation/navigationSlice';
 import { selectAppStage } from '../store/session/sessionSlice';
-import { createNavigationTheme, useTheme } from '../theme';
+import { createNavigationTheme, useAppTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
 
 /** Mounts the navigator and carries out the store's screen requests. */
 export function AppNavigation(): ReactElement {
-  const dispatch = useAppDispatch();
-  const theme = useTheme();
+  const dispatch = useStoreDispatch();
+  const theme = useAppTheme();
   const navigationRef = useNavigationContainerRef();
-  const request = useAppSelector(selectScreenRequest);
-  const stage = useAppSelector(selectAppStage);
+  const request = useStoreSelector(selectScreenRequest);
+  const stage = useStoreSelector(selectAppStage);
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {

@@ -12,7 +12,7 @@ import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { RemindersScreen } from '../screens/checkIn/RemindersScreen';
 import { ContactFormScreen } from '../screens/contacts/ContactFormScreen';
 import { AlertDetailScreen } from '../screens/history/AlertDetailScreen';
-import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { OnboardingStepsScreen } from '../screens/onboarding/OnboardingStepsScreen';
 import { PhotoScreen } from '../screens/photo/PhotoScreen';
 import { PinResetScreen } from '../screens/pin/PinResetScreen';
 import { PinSetupScreen } from '../screens/pin/PinSetupScreen';
@@ -22,22 +22,22 @@ import { ReadinessScreen } from '../screens/readiness/ReadinessScreen';
 import { AlertSettingsScreen } from '../screens/settings/AlertSettingsScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
 import { EmergencyNotesScreen } from '../screens/settings/EmergencyNotesScreen';
-import { ProfileScreen } from '../screens/settings/ProfileScreen';
+import { ProfileFormScreen } from '../screens/settings/ProfileFormScreen';
 import { TimerScreen } from '../screens/timer/TimerScreen';
 import { BluetoothButtonScreen } from '../screens/triggers/BluetoothButtonScreen';
 import { BluetoothPairingScreen } from '../screens/triggers/BluetoothPairingScreen';
 import { ConfirmSosScreen } from '../screens/triggers/ConfirmSosScreen';
 import { TriggerGuideScreen } from '../screens/triggers/TriggerGuideScreen';
 import { TriggersScreen } from '../screens/triggers/TriggersScreen';
-import { useAppSelector } from '../store/hooks';
+import { useStoreSelector } from '../store/hooks';
 import { selectAppStage } from '../store/session/sessionSlice';
 import { TabNavigator } from './TabNavigator';
-import type { RootStackParamList } from './types';
+import type { AppStackParamList } from './types';
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
+const Stack = createNativeStackNavigator<AppStackParamList>();
 
 export function RootNavigator(): ReactElement {
-  const stage = useAppSelector(selectAppStage);
+  const stage = useStoreSelector(selectAppStage);
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -47,7 +47,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="SignUp" component={SignUpScreen} />
         </>
       )}
-      {stage === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+      {stage === 'onboarding' && (
+        <Stack.Screen name="Onboarding" component={OnboardingStepsScreen} />
+      )}
       {stage === 'main' && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -70,7 +72,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="BluetoothPairing" component={BluetoothPairingScreen} />
           <Stack.Screen name="BluetoothButton" component={BluetoothButtonScreen} />
           <Stack.Screen name="Plan" component={PlanScreen} />
-          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="Profile" component={ProfileFormScreen} />
           <Stack.Screen name="EmergencyNotes" component={EmergencyNotesScreen} />
           <Stack.Screen name="SafetyPin" component={SafetyPinScreen} />
           <Stack.Screen name="PinSetup" component={PinSetupScreen} />

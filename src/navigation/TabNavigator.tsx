@@ -8,8 +8,8 @@ import { Icon, type IconName } from '../components/common';
 import { TabBar } from '../components/navigation/TabBar';
 import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SosHomeScreen } from '../screens/home/SosHomeScreen';
+import { SettingsMenuScreen } from '../screens/settings/SettingsMenuScreen';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -25,7 +25,11 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', 'home')} />
+      <Tab.Screen
+        name="Home"
+        component={SosHomeScreen}
+        options={createTabOptions('Home', 'home')}
+      />
       <Tab.Screen
         name="Contacts"
         component={ContactsScreen}
@@ -38,7 +42,7 @@ export function TabNavigator(): ReactElement {
       />
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        component={SettingsMenuScreen}
         options={createTabOptions('Settings', 'settings')}
       />
     </Tab.Navigator>

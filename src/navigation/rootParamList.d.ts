@@ -1,7 +1,7 @@
-import type { RootStackParamList } from './types';
+import type { AppStackParamList } from './types';
 
 declare global {
   namespace ReactNavigation {
-    interface RootParamList extends RootStackParamList {}
+    interface RootParamList extends AppStackParamList {}
   }
 }

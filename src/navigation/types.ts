@@ -9,7 +9,7 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type RootStackParamList = {
+export type AppStackParamList = {
   SignIn: undefined;
   SignUp: undefined;
   ResetPassword: { email: string };
@@ -42,11 +42,11 @@ export type RootStackParamList = {
   DeleteAccount: undefined;
 };
 
-export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
-  RootStackParamList,
+export type ScreenProps<Name extends keyof AppStackParamList> = NativeStackScreenProps<
+  AppStackParamList,
   Name
 >;
 
 export type ScreenRequest = {
-  [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
-}[keyof RootStackParamList];
+  [Name in keyof AppStackParamList]: { name: Name; params?: AppStackParamList[Name] };
+}[keyof AppStackParamList];

@@ -1,13 +1,13 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer, type PersistState } from 'redux-persist';
 import type { StorageService } from '../services/storage/StorageService';
-import { alertsSlice } from './alerts/alertsSlice';
+import { trackedAlertsSlice } from './alerts/trackedAlertsSlice';
 import { checkInsSlice } from './checkIns/checkInsSlice';
 import { contactsSlice } from './contacts/contactsSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { entitlementSlice } from './entitlement/entitlementSlice';
 import { historySlice } from './history/historySlice';
-import { locationSlice } from './location/locationSlice';
+import { locationFixSlice } from './location/locationFixSlice';
 import { navigationSlice } from './navigation/navigationSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { photoSlice } from './photo/photoSlice';
@@ -15,7 +15,7 @@ import { pinSlice } from './pin/pinSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { regionSlice } from './region/regionSlice';
 import { sessionSlice, signedOut } from './session/sessionSlice';
-import { settingsSlice } from './settings/settingsSlice';
+import { alertSettingsSlice } from './settings/alertSettingsSlice';
 import { timerSlice } from './timer/timerSlice';
 import { triggersSlice } from './triggers/triggersSlice';
 
@@ -46,7 +46,7 @@ function persistSlice<State>(
   );
 }
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- `RootState` is inferred from it.
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- `StoreState` is inferred from it.
 export function createRootReducer(storage: StorageService) {
   return combineReducers({
     device: deviceSlice.reducer,
@@ -54,20 +54,20 @@ export function createRootReducer(storage: StorageService) {
     navigation: resetAtSignOut(navigationSlice).reducer,
     // The outbox stores itself, because a trigger must be able to await the write.
     outbox: resetAtSignOut(outboxSlice).reducer,
-    alerts: persistSlice(storage, resetAtSignOut(alertsSlice)),
+    alerts: persistSlice(storage, resetAtSignOut(trackedAlertsSlice)),
     checkIns: persistSlice(storage, resetAtSignOut(checkInsSlice)),
     contacts: persistSlice(storage, resetAtSignOut(contactsSlice)),
     entitlement: persistSlice(storage, resetAtSignOut(entitlementSlice)),
     history: persistSlice(storage, resetAtSignOut(historySlice)),
-    location: persistSlice(storage, resetAtSignOut(locationSlice)),
+    location: persistSlice(storage, resetAtSignOut(locationFixSlice)),
     photo: persistSlice(storage, resetAtSignOut(photoSlice)),
     pin: persistSlice(storage, resetAtSignOut(pinSlice)),
     region: persistSlice(storage, resetAtSignOut(regionSlice)),
     session: persistSlice(storage, resetAtSignOut(sessionSlice)),
-    settings: persistSlice(storage, resetAtSignOut(settingsSlice)),
+    settings: persistSlice(storage, resetAtSignOut(alertSettingsSlice)),
     timer: persistSlice(storage, resetAtSignOut(timerSlice)),
     triggers: persistSlice(storage, resetAtSignOut(triggersSlice)),
   });
 }
 
-export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
+export type StoreState = ReturnType<ReturnType<typeof createRootReducer>>;

@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import type { AppDispatch, RootState } from './types';
+import type { StoreDispatch, StoreState } from './types';
 
-export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
-export const useAppSelector = useSelector.withTypes<RootState>();
+export const useStoreDispatch = useDispatch.withTypes<StoreDispatch>();
+export const useStoreSelector = useSelector.withTypes<StoreState>();

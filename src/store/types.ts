@@ -2,9 +2,9 @@ import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/
 import type { AxiosInstance } from 'axios';
 import type { TokenStore } from '../api/createTokenStore';
 import type { AppServices } from '../services/AppServices';
-import type { RootState } from './createRootReducer';
+import type { StoreState } from './createRootReducer';
 
-export type { RootState };
+export type { StoreState };
 
 export interface ThunkDependencies {
   services: AppServices;
@@ -19,11 +19,11 @@ export interface ThunkExtra extends ThunkDependencies {
 
 export type AppThunk<Result = Promise<void>> = ThunkAction<
   Result,
-  RootState,
+  StoreState,
   ThunkExtra,
   UnknownAction
 >;
 
-export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type StoreDispatch = ThunkDispatch<StoreState, ThunkExtra, UnknownAction>;
 
-export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
+export type AppStore = Omit<Store<StoreState>, 'dispatch'> & { dispatch: StoreDispatch };

@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import type { Unsubscribe } from '../services/Unsubscribe';
-import type { AppStore, RootState } from './types';
+import type { AppStore, StoreState } from './types';
 
 /**
  * The store's counterpart of `useEffect`: runs `effect` with the selected value now and after each
@@ -8,7 +8,7 @@ import type { AppStore, RootState } from './types';
  */
 export function watchState<Value>(
   store: AppStore,
-  selectValue: (state: RootState) => Value,
+  selectValue: (state: StoreState) => Value,
   effect: (value: Value) => Unsubscribe | void,
 ): void {
   let previous: { value: Value; cleanUp: Unsubscribe | void } | null = null;
@@ -40,7 +40,7 @@ export function watchState<Value>(
  */
 export function repeatAtInterval(
   store: AppStore,
-  selectIntervalMs: (state: RootState) => number | null,
+  selectIntervalMs: (state: StoreState) => number | null,
   action: () => unknown,
 ): void {
   let isPending = false;
@@ -70,11 +70,11 @@ export function repeatAtInterval(
 /** Calls `action` at the selected time, or at once if that time has passed. */
 export function runAtDeadline(
   store: AppStore,
-  selectDeadlineMs: (state: RootState) => number | null,
+  selectDeadlineMs: (state: StoreState) => number | null,
   action: (deadlineMs: number) => unknown,
 ): void {
   // Timers stop while the app is suspended, so the timeout is set again on each foreground change.
-  const selectSchedule = (state: RootState): [number | null, boolean] => [
+  const selectSchedule = (state: StoreState): [number | null, boolean] => [
     selectDeadlineMs(state),
     state.device.isForeground,
   ];

@@ -8,7 +8,7 @@ interface ToneColors {
   solid: string;
 }
 
-export interface ThemeColors extends Record<Tone, ToneColors> {
+export interface ColorPalette extends Record<Tone, ToneColors> {
   background: string;
   surface: string;
   /** Surface of the selected segment, which lies on a `border`-coloured track. */
@@ -25,7 +25,7 @@ export interface ThemeColors extends Record<Tone, ToneColors> {
   backdrop: string;
 }
 
-export const lightColors: ThemeColors = {
+export const lightColors: ColorPalette = {
   background: '#F8FAFC',
   surface: '#FFFFFF',
   surfaceRaised: '#FFFFFF',
@@ -44,7 +44,7 @@ export const lightColors: ThemeColors = {
   neutral: { text: '#475569', fill: '#F1F5F9', border: '#E2E8F0', solid: '#475569' },
 };
 
-export const darkColors: ThemeColors = {
+export const darkColors: ColorPalette = {
   background: '#0F172A',
   surface: '#1E293B',
   surfaceRaised: '#55657D',
@@ -71,7 +71,7 @@ const discreetTone: ToneColors = {
 };
 
 /** Dim and without hue, so that nothing on the screen draws attention. */
-export const discreetColors: ThemeColors = {
+export const discreetColors: ColorPalette = {
   ...darkColors,
   background: '#05070B',
   surface: '#0D1118',
@@ -118,7 +118,7 @@ export const avatarColors = [
 export type ColorRole = Tone | 'text' | 'textSecondary' | 'primary' | 'onPrimary' | 'onSolid';
 
 /** Returns the foreground colour for `role`. A tone gives its `text` colour. */
-export function getForegroundColor(colors: ThemeColors, role: ColorRole): string {
+export function getForegroundColor(colors: ColorPalette, role: ColorRole): string {
   const color = colors[role];
   return typeof color === 'string' ? color : color.text;
 }

@@ -4,5 +4,5 @@ export * from './radii';
 export * from './shadows';
 export * from './sizes';
 export * from './spacing';
-export * from './ThemeProvider';
-export * from './typography';
+export * from './AppThemeProvider';
+export * from './textStyles';

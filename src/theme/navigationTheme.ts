@@ -1,9 +1,9 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 
-import type { Theme } from './ThemeProvider';
+import type { AppTheme } from './AppThemeProvider';
 
 /** Returns the theme for `NavigationContainer`, which paints behind screen transitions. */
-export function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
+export function createNavigationTheme({ colors, isDark }: AppTheme): NavigationTheme {
   return {
     dark: isDark,
     fonts: DefaultTheme.fonts,

@@ -2,7 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import type { Entitlement } from '../api/types';
 import type { Product, ProductId } from '../services/billing/BillingService';
-import { formatDate, formatDayAndTime } from './time';
+import { formatCalendarDate, formatDayAndTime } from './time';
 
 const MONTH_COUNT_BY_PRODUCT: Record<ProductId, number> = { annual: 12, monthly: 1, pass: 1 };
 
@@ -45,9 +45,9 @@ export function describeExpiry({ plan, expiresAt }: Entitlement, nowMs: number):
     return null;
   }
   if (plan === 'free') {
-    return `Your paid plan ended on ${formatDate(expiresAt, nowMs)}`;
+    return `Your paid plan ended on ${formatCalendarDate(expiresAt, nowMs)}`;
   }
   return plan === 'pass'
     ? `Ends ${formatDayAndTime(expiresAt, nowMs)}`
-    : `Active until ${formatDate(expiresAt, nowMs)}`;
+    : `Active until ${formatCalendarDate(expiresAt, nowMs)}`;
 }

@@ -13,13 +13,14 @@ export function formatClockTime(time: Time): string {
 }
 
 /** Returns, for example, `3 Jan`, with the year unless it is that of `nowMs`. */
-export function formatDate(time: Time, nowMs: number): string {
+export function formatCalendarDate(time: Time, nowMs: number): string {
   return format(time, isSameYear(time, nowMs) ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** Returns, for example, `today, 18:05` or `3 Jan, 23:14`. */
 export function formatDayAndTime(time: Time, nowMs: number): string {
-  const day = DAY_NAME_BY_OFFSET[differenceInCalendarDays(time, nowMs)] ?? formatDate(time, nowMs);
+  const day =
+    DAY_NAME_BY_OFFSET[differenceInCalendarDays(time, nowMs)] ?? formatCalendarDate(time, nowMs);
   return `${day}, ${formatClockTime(time)}`;
 }
 

@@ -1,4 +1,4 @@
-import { getInitials } from '../../../src/components/common/Avatar';
+import { formatInitials } from '../../../src/components/common/Avatar';
 
 it.each([
   ['Sam Okafor', 'SO'],
@@ -10,5 +10,5 @@ it.each([
   ['❤️ Mum (work)', 'MW'],
   ['999', ''],
 ])('abbreviates %j to %j', (name, expectedInitials) => {
-  expect(getInitials(name)).toBe(expectedInitials);
+  expect(formatInitials(name)).toBe(expectedInitials);
 });

@@ -1,5 +1,5 @@
 import { selectCurrentAlert } from '../../../src/store/alerts/alertSelectors';
-import { alertReceived } from '../../../src/store/alerts/alertsSlice';
+import { alertReceived } from '../../../src/store/alerts/trackedAlertsSlice';
 import { cancelAlert, dismissEndedAlerts, endAlerts } from '../../../src/store/alerts/endAlerts';
 import { getCurrentPhase, startThunk, triggerSos } from '../../support/alerts';
 import { createAlert } from '../../support/fixtures';

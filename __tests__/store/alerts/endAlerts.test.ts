@@ -1,5 +1,5 @@
 import { cancelAlert, dismissEndedAlerts, endAlerts } from '../../../src/store/alerts/endAlerts';
-import { alertReceived } from '../../../src/store/alerts/alertsSlice';
+import { alertReceived } from '../../../src/store/alerts/trackedAlertsSlice';
 import { getCurrentPhase, sendSos, startThunk, triggerSos } from '../../support/alerts';
 import { createAlert } from '../../support/fixtures';
 import { listRequestBodies } from '../../support/mockApi';

@@ -1,4 +1,4 @@
-import { alertReceived } from '../../../src/store/alerts/alertsSlice';
+import { alertReceived } from '../../../src/store/alerts/trackedAlertsSlice';
 import { selectPhoto } from '../../../src/store/photo/photoSlice';
 import { refreshPhoto, removePhoto, uploadPhoto } from '../../../src/store/photo/photoThunks';
 import { listPostedAlerts, startThunk, triggerSos } from '../../support/alerts';

@@ -1,4 +1,4 @@
-import { selectSettings } from '../../../src/store/settings/settingsSlice';
+import { selectSettings } from '../../../src/store/settings/alertSettingsSlice';
 import { refreshSettings, updateSettings } from '../../../src/store/settings/settingsThunks';
 import { startThunk } from '../../support/alerts';
 import { replyAfter } from '../../support/delayedReply';

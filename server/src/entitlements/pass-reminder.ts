@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Database } from '../db/database.js';
 import type { EmailContent } from '../messaging/email.js';
-import { formatDate, formatDateTime } from '../messaging/format.js';
+import { formatCalendarDate, formatDateTime } from '../messaging/format.js';
 import { enqueueRoutineEmail } from '../messaging/routine-email.js';
 import { enqueueJobs } from '../queue/jobs.js';
 import { getUser } from '../users/get-user.js';
@@ -25,7 +25,7 @@ export function schedulePassReminder(
 
 function composeReminderEmail(expiresAt: Date, timeZone: string): EmailContent {
   return {
-    subject: `Your Holdfast pass ends on ${formatDate(expiresAt, timeZone)}`,
+    subject: `Your Holdfast pass ends on ${formatCalendarDate(expiresAt, timeZone)}`,
     tone: 'warning',
     label: 'Your plan',
     heading: 'Your one-month pass ends soon',

@@ -57,10 +57,10 @@ export const formatTime = createZonedFormatter({
 });
 
 /** Returns, for example, "15 January". */
-export const formatDate = createZonedFormatter({ day: 'numeric', month: 'long' });
+export const formatCalendarDate = createZonedFormatter({ day: 'numeric', month: 'long' });
 
 export function formatDateTime(date: Date, timeZone: string): string {
-  return `${formatTime(date, timeZone)} on ${formatDate(date, timeZone)}`;
+  return `${formatTime(date, timeZone)} on ${formatCalendarDate(date, timeZone)}`;
 }
 
 function formatCount(value: number, unit: string): string {

@@ -11,7 +11,7 @@ function changePassword(user: TestUser, password: string, newPassword = NEW_PASS
   return user.api.put('/me/password', { password, newPassword });
 }
 
-function verifyPassword(user: TestUser, password: string) {
+function postPasswordCheck(user: TestUser, password: string) {
   return user.api.post('/me/password/verify', { password });
 }
 
@@ -21,8 +21,8 @@ describe('password change', () => {
 
     await changePassword(user, PASSWORD);
 
-    expect(await verifyPassword(user, PASSWORD)).toMatchObject({ status: 403 });
-    expect(await verifyPassword(user, NEW_PASSWORD)).toMatchObject({ status: 204 });
+    expect(await postPasswordCheck(user, PASSWORD)).toMatchObject({ status: 403 });
+    expect(await postPasswordCheck(user, NEW_PASSWORD)).toMatchObject({ status: 204 });
   });
 
   it('signs out only the other devices', async () => {
@@ -65,7 +65,7 @@ describe('wrong password limit', () => {
   it('allows 10 failures, also when they are concurrent', async () => {
     const user = await createUser();
 
-    const responses = await sendConcurrently(15, () => verifyPassword(user, 'wrong password'));
+    const responses = await sendConcurrently(15, () => postPasswordCheck(user, 'wrong password'));
 
     expect(countStatuses(responses)).toEqual({ 403: 10, 429: 5 });
   });
@@ -73,7 +73,7 @@ describe('wrong password limit', () => {
   it('is shared by every route that takes the password', async () => {
     const user = await createUser();
 
-    await sendConcurrently(10, () => verifyPassword(user, 'wrong password'));
+    await sendConcurrently(10, () => postPasswordCheck(user, 'wrong password'));
 
     expect(await changePassword(user, PASSWORD)).toMatchObject({ status: 429 });
     expect(await user.api.delete('/me', { password: PASSWORD })).toMatchObject({ status: 429 });
@@ -81,7 +81,7 @@ describe('wrong password limit', () => {
 
   it('does not stop the owner from signing in on another phone', async () => {
     const user = await createUser();
-    await sendConcurrently(10, () => verifyPassword(user, 'wrong password'));
+    await sendConcurrently(10, () => postPasswordCheck(user, 'wrong password'));
 
     const response = await anonymousApi.post('/auth/login', {
       email: user.email,

@@ -3,15 +3,15 @@ import { showError } from '../../hooks/showError';
 import { useServices } from '../../services/ServicesContext';
 import { selectHasAlertToEnd } from '../../store/account/accountSelectors';
 import { selectEntitlement } from '../../store/entitlement/entitlementSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectIsTimerRunning } from '../../store/timer/timerSlice';
 import { Banner } from '../common';
 
 export function DeletionWarnings(): ReactElement {
   const { billing } = useServices();
-  const hasAlertToEnd = useAppSelector(selectHasAlertToEnd);
-  const isTimerRunning = useAppSelector(selectIsTimerRunning);
-  const entitlement = useAppSelector(selectEntitlement);
+  const hasAlertToEnd = useStoreSelector(selectHasAlertToEnd);
+  const isTimerRunning = useStoreSelector(selectIsTimerRunning);
+  const entitlement = useStoreSelector(selectEntitlement);
   // A lapsed subscription counts, because the store may still be retrying its payment.
   const mayHaveSubscription = entitlement?.plan !== 'pass' && entitlement?.expiresAt !== null;
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import Toast from 'react-native-toast-message';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { signOutOtherDevices } from '../../store/account/accountThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { ListRow } from '../common';
 
 export function SignOutOthersRow(): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const { requestConfirmation, confirmationSheet, isRunning } = useConfirmation({
     title: 'Sign out of other devices?',
     body: 'They can’t send an SOS until you sign in on them again. This phone stays signed in.',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Alert, AlertReason } from '../../api/types';
 import { useNow } from '../../hooks/useNow';
-import { useTheme, type Tone } from '../../theme';
+import { useAppTheme, type Tone } from '../../theme';
 import { ALERT_REASON_LABELS } from '../../utils/alerts/alertLabels';
 import { describeAlertProgress } from '../../utils/alerts/alertStatus';
 import { formatStopwatch } from '../../utils/time';
@@ -24,7 +24,7 @@ interface ActiveAlertHeaderProps {
 }
 
 export function ActiveAlertHeader({ alert, triggeredAtMs }: ActiveAlertHeaderProps): ReactElement {
-  const { isDiscreet } = useTheme();
+  const { isDiscreet } = useAppTheme();
   const elapsedSec = (useNow(1000) - triggeredAtMs) / 1000;
   const status = NAMED_REASONS.includes(alert.reason)
     ? ALERT_REASON_LABELS[alert.reason].label

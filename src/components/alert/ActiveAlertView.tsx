@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Alert } from '../../api/types';
 import { convertToPhoneTimeMs, type TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { describeLatestFailure } from '../../utils/alerts/deliveryWording';
-import { Banner, LoadingState, Screen, useAnnouncement } from '../common';
+import { Banner, SkeletonView, Screen, useAnnouncement } from '../common';
 import { ActiveAlertHeader } from './ActiveAlertHeader';
 import { DeliveryProblemBanner } from './DeliveryProblemBanner';
 import { EmergencyCallButton } from './EmergencyCallButton';
@@ -42,7 +42,7 @@ export function ActiveAlertView({ alert, confirmed, footer }: ActiveAlertViewPro
       <StaleStatusBanner responseTimeMs={convertToPhoneTimeMs(alert, confirmed.serverTime)} />
       {confirmed.state !== 'failed' && <LocationStatus alert={alert} />}
       {confirmed.dispatchedAt === null ? (
-        <LoadingState label="Waiting for the first results" rowCount={2} />
+        <SkeletonView label="Waiting for the first results" rowCount={2} />
       ) : (
         <RecipientList alert={confirmed} clockOffsetMs={alert.clockOffsetMs} />
       )}

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useAppTheme } from '../../theme';
 import { AppText, FadeInView, HaloIcon, useAnnouncement, type Notice } from '../common';
 
 export function ClosingNotice({ icon, tone, title, body }: Notice): ReactElement {
-  const { isDiscreet } = useTheme();
+  const { isDiscreet } = useAppTheme();
   const isTallWindow = useIsTallWindow();
   const hasIcon = !useIsNarrowWindow() && !isDiscreet;
   useAnnouncement(`${title}. ${body}`);

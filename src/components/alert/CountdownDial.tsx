@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNow } from '../../hooks/useNow';
 import { CANCEL_WINDOW_MS } from '../../store/alerts/TrackedAlert';
-import { createDisplaySizeStyle, overlayColors, useTheme } from '../../theme';
+import { createDisplaySizeStyle, overlayColors, useAppTheme } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText, ProgressRing } from '../common';
 
@@ -15,7 +15,7 @@ const DISCREET_SIZE = 72;
 
 /** Holds the ticking state, so that a tick re-renders nothing around it. */
 export function CountdownDial({ deadlineMs }: { deadlineMs: number }): ReactElement {
-  const { colors, isDiscreet } = useTheme();
+  const { colors, isDiscreet } = useAppTheme();
   const { height } = useWindowDimensions();
   const remainingMs = deadlineMs - useNow(TICK_INTERVAL_MS);
   const remainingSec = Math.max(1, Math.ceil(remainingMs / 1000));

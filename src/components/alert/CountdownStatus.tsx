@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { selectIsConnected, selectPermissions } from '../../store/device/deviceSlice';
-import { useAppSelector } from '../../store/hooks';
-import { selectLastFix } from '../../store/location/locationSlice';
+import { useStoreSelector } from '../../store/hooks';
+import { selectLastFix } from '../../store/location/locationFixSlice';
 import { overlayColors, PINNED_TEXT_MAX_FONT_SCALE, radii, spacing } from '../../theme';
 import { describePendingLocation } from '../../utils/alerts/alertLocation';
 import type { IconLabel } from '../../utils/labels';
@@ -50,9 +50,9 @@ interface CountdownStatusProps {
 }
 
 export function CountdownStatus({ alert, isNobodyReachable }: CountdownStatusProps): ReactElement {
-  const isConnected = useAppSelector(selectIsConnected);
-  const fix = useAppSelector(selectLastFix);
-  const canLocate = useAppSelector(state => selectPermissions(state).location === 'granted');
+  const isConnected = useStoreSelector(selectIsConnected);
+  const fix = useStoreSelector(selectLastFix);
+  const canLocate = useStoreSelector(state => selectPermissions(state).location === 'granted');
   const serverStatus = isNobodyReachable
     ? NOBODY_REACHABLE_STATUS
     : describeServerStatus(alert, isConnected);

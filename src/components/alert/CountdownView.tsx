@@ -5,8 +5,8 @@ import { cancelAlert } from '../../store/alerts/endAlerts';
 import { getCancelDeadlineMs, type TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { selectAreContactsLoaded, selectContacts } from '../../store/contacts/contactsSlice';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { PINNED_TEXT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
+import { PINNED_TEXT_MAX_FONT_SCALE, spacing, useAppTheme } from '../../theme';
 import { isContactReachable } from '../../utils/contacts/contactChannels';
 import { formatNames } from '../../utils/text';
 import { AppText, Button, Screen, useAnnouncement } from '../common';
@@ -17,13 +17,13 @@ import { CountdownStatus } from './CountdownStatus';
 const CANCEL_GUARD_MS = 700;
 
 export function CountdownView({ alert }: { alert: TrackedAlert }): ReactElement {
-  const dispatch = useAppDispatch();
-  const { isDiscreet } = useTheme();
-  const plan = useAppSelector(selectPlan);
-  const contacts = useAppSelector(selectContacts).filter(contact =>
+  const dispatch = useStoreDispatch();
+  const { isDiscreet } = useAppTheme();
+  const plan = useStoreSelector(selectPlan);
+  const contacts = useStoreSelector(selectContacts).filter(contact =>
     isContactReachable(contact, plan),
   );
-  const areContactsLoaded = useAppSelector(selectAreContactsLoaded);
+  const areContactsLoaded = useStoreSelector(selectAreContactsLoaded);
   const isGuardOver = useIsPast(alert.triggeredAtMs + CANCEL_GUARD_MS);
 
   const sosTitle = isDiscreet ? 'Sending' : 'Sending SOS';

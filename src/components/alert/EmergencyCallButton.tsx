@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectEmergencyNumber } from '../../store/region/selectEmergencyNumber';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { Button } from '../common';
 import { useTelephony } from './useTelephony';
 
 export function EmergencyCallButton(): ReactElement {
-  const { isDiscreet } = useTheme();
+  const { isDiscreet } = useAppTheme();
   const { callEmergencyNumber } = useTelephony();
-  const emergencyNumber = useAppSelector(selectEmergencyNumber);
+  const emergencyNumber = useStoreSelector(selectEmergencyNumber);
 
   return (
     <Button

@@ -6,8 +6,8 @@ import { summarizeTrackedAlert } from '../../store/alerts/AlertSummary';
 import { confirmSafety } from '../../store/alerts/endAlerts';
 import { hasEndedWithoutUser, type TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { triggerAlert } from '../../store/alerts/triggerAlert';
-import { useAppDispatch } from '../../store/hooks';
-import { useTheme } from '../../theme';
+import { useStoreDispatch } from '../../store/hooks';
+import { useAppTheme } from '../../theme';
 import { describeConfirmedEnding } from '../../utils/alerts/alertClosing';
 import { AppText, Button, ListGroup, Screen } from '../common';
 import { AlertRow } from '../history/AlertRow';
@@ -16,7 +16,7 @@ import { ClosingNotice } from './ClosingNotice';
 import { RecipientList } from './RecipientList';
 
 function FollowUpButtons({ alert }: { alert: TrackedAlert }): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const navigation = useNavigation();
 
   function resendAlert(): void {
@@ -63,7 +63,7 @@ interface EndedAlertViewProps {
 }
 
 export function EndedAlertView({ alert, confirmed }: EndedAlertViewProps): ReactElement {
-  const { isDiscreet } = useTheme();
+  const { isDiscreet } = useAppTheme();
   const isTest = alert.reason === 'test';
   const needsFollowUp = !isTest && hasEndedWithoutUser(alert);
   const hasSummary = !isTest && !needsFollowUp && !isDiscreet && confirmed.dispatchedAt !== null;

@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useIsPast } from '../../hooks/useIsPast';
 import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { selectIsConnected } from '../../store/device/deviceSlice';
-import { useAppSelector } from '../../store/hooks';
-import { useTheme } from '../../theme';
+import { useStoreSelector } from '../../store/hooks';
+import { useAppTheme } from '../../theme';
 import { describeUnconfirmedEnding } from '../../utils/alerts/alertClosing';
 import { AppText, Button, Screen } from '../common';
 import { AllClearTextButton } from './AllClearTextButton';
@@ -17,8 +17,8 @@ const CONFIRMATION_TIMEOUT_MS = 4_000;
 
 export function EndingAlertView({ alert }: { alert: TrackedAlert }): ReactElement {
   const navigation = useNavigation();
-  const { colors } = useTheme();
-  const isConnected = useAppSelector(selectIsConnected);
+  const { colors } = useAppTheme();
+  const isConnected = useStoreSelector(selectIsConnected);
   const isOverdue = useIsPast((alert.resolutionRequestedAtMs ?? 0) + CONFIRMATION_TIMEOUT_MS);
 
   if (isConnected && !isOverdue && alert.refusal === null) {

@@ -3,17 +3,17 @@ import { showError } from '../../hooks/showError';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { selectOpenAlerts } from '../../store/alerts/alertSelectors';
 import { endAlerts } from '../../store/alerts/endAlerts';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useTheme } from '../../theme';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
+import { useAppTheme } from '../../theme';
 import { Button } from '../common';
 
 const STOP_LABEL = 'Stop, it was a false alarm';
 
 export function EndingButtons({ isDisabled }: { isDisabled: boolean }): ReactElement {
-  const dispatch = useAppDispatch();
-  const { isDiscreet } = useTheme();
+  const dispatch = useStoreDispatch();
+  const { isDiscreet } = useAppTheme();
   const hasLargeText = useHasLargeText();
-  const openAlerts = useAppSelector(selectOpenAlerts);
+  const openAlerts = useStoreSelector(selectOpenAlerts);
   const isTestOnly = openAlerts.every(alert => alert.reason === 'test');
   const isMissedCheckInOnly = openAlerts.every(alert => alert.reason === 'missed_checkin');
 

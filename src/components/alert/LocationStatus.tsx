@@ -4,16 +4,16 @@ import { selectIsSharingLocation } from '../../store/alerts/alertSelectors';
 import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { selectPermissions } from '../../store/device/deviceSlice';
 import { enablePermission } from '../../store/device/permissionThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { locateDevice } from '../../store/location/locationThunks';
 import { describeSharedLocation } from '../../utils/alerts/alertLocation';
 import { Button, Footnote } from '../common';
 
 export function LocationStatus({ alert }: { alert: TrackedAlert }): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const nowMs = useNow(1000);
-  const permission = useAppSelector(state => selectPermissions(state).location);
-  const isSharing = useAppSelector(state => selectIsSharingLocation(state, alert));
+  const permission = useStoreSelector(state => selectPermissions(state).location);
+  const isSharing = useStoreSelector(state => selectIsSharingLocation(state, alert));
   const isDenied = permission !== undefined && permission !== 'granted';
   const { icon, label } = describeSharedLocation(alert, isSharing && !isDenied, nowMs);
 

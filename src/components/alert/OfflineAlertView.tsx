@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { selectSosText } from '../../store/alerts/telephonyThunks';
 import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { selectContacts } from '../../store/contacts/contactsSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectHasValidSession } from '../../store/session/sessionSlice';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useAppTheme } from '../../theme';
 import { formatNames } from '../../utils/text';
 import { AppText, Banner, Button, Card, Screen, StatusHeader } from '../common';
 import { EmergencyCallButton } from './EmergencyCallButton';
@@ -15,9 +15,9 @@ import { RefusalBanner } from './RefusalBanner';
 import { useTelephony } from './useTelephony';
 
 function SosTextCard({ alert }: { alert: TrackedAlert }): ReactElement {
-  const { isDiscreet } = useTheme();
-  const text = useAppSelector(state => selectSosText(state, alert));
-  const contacts = useAppSelector(selectContacts).filter(contact => contact.phone !== null);
+  const { isDiscreet } = useAppTheme();
+  const text = useStoreSelector(state => selectSosText(state, alert));
+  const contacts = useStoreSelector(selectContacts).filter(contact => contact.phone !== null);
 
   return (
     <Card style={styles.card}>
@@ -38,7 +38,7 @@ interface OfflineAlertViewProps {
 
 export function OfflineAlertView({ alert, footer }: OfflineAlertViewProps): ReactElement {
   const { composeSos } = useTelephony();
-  const hasValidSession = useAppSelector(selectHasValidSession);
+  const hasValidSession = useStoreSelector(selectHasValidSession);
   const { refusal } = alert;
 
   return (

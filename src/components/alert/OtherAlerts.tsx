@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { selectVisibleAlerts } from '../../store/alerts/alertSelectors';
 import { summarizeTrackedAlert } from '../../store/alerts/AlertSummary';
 import { isAlertOpen } from '../../store/alerts/TrackedAlert';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { Footnote, ListGroup, SectionHeader } from '../common';
 import { AlertRow } from '../history/AlertRow';
 
 /** Lists the alerts that overlap in time with the one on screen. */
 export function OtherAlerts({ currentAlertId }: { currentAlertId: string }): ReactElement | null {
-  const alerts = useAppSelector(selectVisibleAlerts).filter(({ id }) => id !== currentAlertId);
+  const alerts = useStoreSelector(selectVisibleAlerts).filter(({ id }) => id !== currentAlertId);
   if (alerts.length === 0) {
     return null;
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Recipient } from '../../api/types';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import type { ChannelResult } from '../../utils/alerts/deliveryResults';
 import { describeResultError, getResultLabel } from '../../utils/alerts/deliveryWording';
 import { CHANNEL_LABELS } from '../../utils/labels';
@@ -26,7 +26,7 @@ function listNotes({ recipient, results, turnNote }: RecipientRowProps): string[
 }
 
 export function RecipientRow(props: RecipientRowProps): ReactElement {
-  const { isDiscreet } = useTheme();
+  const { isDiscreet } = useAppTheme();
   const hasAvatar = !useIsNarrowWindow() && !isDiscreet;
   const { recipient, results } = props;
   const notes = listNotes(props);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import type { Refusal } from '../../store/outbox/OutboxEntry';
 import { selectIsTokenRevoked } from '../../store/session/sessionSlice';
 import { Banner } from '../common';
@@ -8,7 +8,7 @@ import { Banner } from '../common';
 /** Shows why the server refused a request, and offers to sign in if that is the reason. */
 export function RefusalBanner({ refusal }: { refusal: Refusal | null }): ReactElement | null {
   const navigation = useNavigation();
-  const isTokenRevoked = useAppSelector(selectIsTokenRevoked);
+  const isTokenRevoked = useStoreSelector(selectIsTokenRevoked);
 
   if (isTokenRevoked) {
     return (

@@ -5,7 +5,7 @@ import {
   openSosComposer,
 } from '../../store/alerts/telephonyThunks';
 import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import type { AppThunk } from '../../store/types';
 
 const COMPOSER_FAILURE_MESSAGE = 'This phone couldn’t open a text';
@@ -18,7 +18,7 @@ interface Telephony {
 
 /** Opens the dialer or the composer for a button press, and tells the user if that fails. */
 export function useTelephony(): Telephony {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
 
   async function openApp(thunk: AppThunk<Promise<boolean>>, failureMessage: string): Promise<void> {
     if (!(await dispatch(thunk))) {

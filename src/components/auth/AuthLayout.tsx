@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
-import { gradients, radii, spacing, useTheme } from '../../theme';
+import { gradients, radii, spacing, useAppTheme } from '../../theme';
 import { AppText, FocusedStatusBar, Gradient, Logo } from '../common';
 
 function Brand(): ReactElement {
@@ -30,7 +30,7 @@ interface AuthLayoutProps {
 
 /** The brand above a sheet that holds a form. The keyboard scrolls the brand out of view. */
 export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   const sheetOffsetRef = useRef(0);

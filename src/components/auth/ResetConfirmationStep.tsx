@@ -6,7 +6,7 @@ import { object } from 'yup';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { confirmPasswordReset, requestPasswordReset } from '../../store/session/authThunks';
 import { selectIsSignedIn } from '../../store/session/sessionSlice';
 import { newPasswordSchema, resetCodeSchema } from '../../utils/forms/fieldSchemas';
@@ -23,8 +23,8 @@ interface ResetConfirmationStepProps {
 }
 
 export function ResetConfirmationStep({ email, onBack }: ResetConfirmationStepProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const dispatch = useStoreDispatch();
+  const isSignedIn = useStoreSelector(selectIsSignedIn);
   const form = useForm({
     resolver: yupResolver(confirmationSchema),
     defaultValues: { code: '', password: '' },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { requestPasswordReset } from '../../store/session/authThunks';
 import { selectIsSignedIn } from '../../store/session/sessionSlice';
 import { emailSchema } from '../../utils/forms/fieldSchemas';
@@ -23,8 +23,8 @@ export function ResetRequestStep({
   initialEmail,
   onContinue,
 }: ResetRequestStepProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const dispatch = useStoreDispatch();
+  const isSignedIn = useStoreSelector(selectIsSignedIn);
   const form = useForm({
     resolver: yupResolver(requestSchema),
     defaultValues: { email: initialEmail },

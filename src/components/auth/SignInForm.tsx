@@ -7,7 +7,7 @@ import { object } from 'yup';
 import { ApiError } from '../../api/ApiError';
 import type { SignInInput } from '../../api/types';
 import { showFormError } from '../../hooks/showError';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { signIn } from '../../store/session/authThunks';
 import { spacing } from '../../theme';
 import { currentPasswordSchema, emailSchema } from '../../utils/forms/fieldSchemas';
@@ -23,7 +23,7 @@ interface SignInFormProps {
 }
 
 export function SignInForm({ accountEmail }: SignInFormProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const navigation = useNavigation();
   const form = useForm<SignInInput>({
     resolver: yupResolver(signInSchema),

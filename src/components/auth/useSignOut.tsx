@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useConfirmation, type Confirmation } from '../../hooks/useConfirmation';
 import { selectOpenAlerts } from '../../store/alerts/alertSelectors';
 import { getAlertPhase } from '../../store/alerts/TrackedAlert';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectUnsentSummary } from '../../store/outbox/selectUnsentSummary';
 import { signOut } from '../../store/session/sessionThunks';
 import { selectIsTimerRunning } from '../../store/timer/timerSlice';
 import { Banner } from '../common';
 
 function SignOutWarnings(): ReactElement {
-  const unsentSummary = useAppSelector(selectUnsentSummary);
-  const isTimerRunning = useAppSelector(selectIsTimerRunning);
-  const isAlertActive = useAppSelector(selectOpenAlerts).some(
+  const unsentSummary = useStoreSelector(selectUnsentSummary);
+  const isTimerRunning = useStoreSelector(selectIsTimerRunning);
+  const isAlertActive = useStoreSelector(selectOpenAlerts).some(
     alert => getAlertPhase(alert) === 'active',
   );
 
@@ -39,7 +39,7 @@ function SignOutWarnings(): ReactElement {
 }
 
 export function useSignOut(): Confirmation {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
 
   return useConfirmation({
     title: 'Sign out?',

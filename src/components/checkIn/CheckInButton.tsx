@@ -7,8 +7,8 @@ import { selectLastCheckIn } from '../../store/checkIns/checkInSelectors';
 import { selectCheckInRefusal } from '../../store/checkIns/checkInsSlice';
 import { checkIn } from '../../store/checkIns/checkInsThunks';
 import { selectIsConnected } from '../../store/device/deviceSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { radii, shadows, spacing, useTheme } from '../../theme';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
+import { radii, shadows, spacing, useAppTheme } from '../../theme';
 import { AppText, FadeInView, Gradient, Icon, Touchable, useAnnouncement } from '../common';
 import { CHECK_IN_STATE_LABELS } from './checkInStateLabels';
 
@@ -20,10 +20,10 @@ const ICON_SIZE = 56;
 const SENDING_LABEL = { label: 'Sending', icon: 'send', tone: 'info' } as const;
 
 function CheckInResult({ sizeStyle }: { sizeStyle: ViewStyle }): ReactElement {
-  const { colors } = useTheme();
-  const lastCheckIn = useAppSelector(selectLastCheckIn);
+  const { colors } = useAppTheme();
+  const lastCheckIn = useStoreSelector(selectLastCheckIn);
   const state = lastCheckIn?.state ?? 'queued';
-  const isSending = useAppSelector(selectIsConnected) && state === 'queued';
+  const isSending = useStoreSelector(selectIsConnected) && state === 'queued';
   const { label, icon, tone } = isSending ? SENDING_LABEL : CHECK_IN_STATE_LABELS[state];
   useAnnouncement(`Check-in: ${label}`);
 
@@ -42,12 +42,12 @@ function CheckInResult({ sizeStyle }: { sizeStyle: ViewStyle }): ReactElement {
 }
 
 export function CheckInButton(): ReactElement {
-  const dispatch = useAppDispatch();
-  const { colors } = useTheme();
+  const dispatch = useStoreDispatch();
+  const { colors } = useAppTheme();
   const size = useIsTallWindow() ? BUTTON_SIZE : COMPACT_BUTTON_SIZE;
   const sizeStyle = { width: size, height: size };
   const [resultEndMs, setResultEndMs] = useState(0);
-  const isRefused = useAppSelector(selectCheckInRefusal)?.isRetryable === false;
+  const isRefused = useStoreSelector(selectCheckInRefusal)?.isRetryable === false;
   const isResultVisible = !useIsPast(resultEndMs) && !isRefused;
   const action = useAction(async () => {
     await dispatch(checkIn());

@@ -3,18 +3,18 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { selectLastCheckIn } from '../../store/checkIns/checkInSelectors';
 import { selectCheckInRefusal, selectSchedule } from '../../store/checkIns/checkInsSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import type { Tone } from '../../theme';
-import { formatDate, formatDayAndTime } from '../../utils/time';
+import { formatCalendarDate, formatDayAndTime } from '../../utils/time';
 import type { IconName } from '../common';
 import { ToolCard } from '../home/ToolCard';
 import { useNextDueTime } from './useNextDueTime';
 
 function useCheckInStatus(): { subtitle: string; icon?: IconName; tone?: Tone } {
   const { dueTime, nowMs } = useNextDueTime();
-  const lastCheckIn = useAppSelector(selectLastCheckIn);
-  const refusal = useAppSelector(selectCheckInRefusal);
-  const pausedUntil = useAppSelector(state => selectSchedule(state)?.pausedUntil);
+  const lastCheckIn = useStoreSelector(selectLastCheckIn);
+  const refusal = useStoreSelector(selectCheckInRefusal);
+  const pausedUntil = useStoreSelector(state => selectSchedule(state)?.pausedUntil);
 
   if (lastCheckIn && !lastCheckIn.isConfirmed) {
     return { subtitle: 'Not sent yet', icon: 'sync', tone: 'warning' };
@@ -26,7 +26,7 @@ function useCheckInStatus(): { subtitle: string; icon?: IconName; tone?: Tone } 
     return { subtitle: 'Last one wasn’t sent', icon: 'error', tone: 'warning' };
   }
   if (pausedUntil && parseISO(pausedUntil).getTime() > nowMs) {
-    return { subtitle: `Paused until ${formatDate(parseISO(pausedUntil), nowMs)}` };
+    return { subtitle: `Paused until ${formatCalendarDate(parseISO(pausedUntil), nowMs)}` };
   }
   if (dueTime) {
     return { subtitle: `Due ${formatDayAndTime(dueTime.dueAtMs, nowMs)}` };

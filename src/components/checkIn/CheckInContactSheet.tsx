@@ -4,7 +4,7 @@ import type { Contact } from '../../api/types';
 import { showError } from '../../hooks/showError';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { updateContact } from '../../store/contacts/contactsThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { AppText, Avatar, BottomSheet, Button, ListGroup, ListRow } from '../common';
 
 interface CheckInContactSheetProps {
@@ -16,9 +16,9 @@ export function CheckInContactSheet({
   isVisible,
   onClose,
 }: CheckInContactSheetProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const navigation = useNavigation();
-  const candidates = useAppSelector(selectContacts).filter(
+  const candidates = useStoreSelector(selectContacts).filter(
     contact => !contact.optedOutChannels.includes('email'),
   );
 

@@ -7,7 +7,7 @@ import {
   selectLastCheckIn,
 } from '../../store/checkIns/checkInSelectors';
 import { selectCheckInRefusal } from '../../store/checkIns/checkInsSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { formatClockTime } from '../../utils/time';
 import { Banner } from '../common';
 import { useNextDueTime } from './useNextDueTime';
@@ -63,9 +63,9 @@ export function CheckInProblemBanner({
   onChooseContact: () => void;
 }): ReactElement | null {
   const navigation = useNavigation();
-  const lastCheckIn = useAppSelector(selectLastCheckIn);
-  const refusal = useAppSelector(selectCheckInRefusal);
-  const hasNoContacts = useAppSelector(selectHasNoCheckInContacts);
+  const lastCheckIn = useStoreSelector(selectLastCheckIn);
+  const refusal = useStoreSelector(selectCheckInRefusal);
+  const hasNoContacts = useStoreSelector(selectHasNoCheckInContacts);
   const chooseAction = { label: 'Choose a contact', onPress: onChooseContact };
 
   if (refusal && !refusal.isRetryable) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { selectCheckInContacts, selectLastCheckIn } from '../../store/checkIns/checkInSelectors';
 import { selectPermissions } from '../../store/device/deviceSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { formatNames } from '../../utils/text';
 import { formatDayAndTime } from '../../utils/time';
@@ -15,9 +15,9 @@ const TICK_INTERVAL_MS = 10_000;
 /** The last check-in with its state, and who gets the next one. */
 export function CheckInSummary(): ReactElement {
   const nowMs = useNow(TICK_INTERVAL_MS);
-  const lastCheckIn = useAppSelector(selectLastCheckIn);
-  const contacts = useAppSelector(selectCheckInContacts);
-  const { location = 'granted' } = useAppSelector(selectPermissions);
+  const lastCheckIn = useStoreSelector(selectLastCheckIn);
+  const contacts = useStoreSelector(selectCheckInContacts);
+  const { location = 'granted' } = useStoreSelector(selectPermissions);
 
   return (
     <View style={styles.summary}>

@@ -4,7 +4,7 @@ import type { CheckInSchedule, CheckInScheduleUpdate } from '../../api/types';
 import { useAction } from '../../hooks/useAction';
 import { selectHasNoCheckInContacts } from '../../store/checkIns/checkInSelectors';
 import { updateSchedule } from '../../store/checkIns/checkInsThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { formatGracePeriod, formatSchedule } from '../../utils/checkIns/scheduleText';
 import { Banner, ConfirmSheet, SwitchRow } from '../common';
 import { GracePeriodPicker } from './GracePeriodPicker';
@@ -16,9 +16,9 @@ interface MissedAlertRowProps {
 
 /** Turning the alert on asks first, because a stray tap would lead to a false alarm. */
 export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const navigation = useNavigation();
-  const hasNoContacts = useAppSelector(selectHasNoCheckInContacts);
+  const hasNoContacts = useStoreSelector(selectHasNoCheckInContacts);
   const [isConfirming, setIsConfirming] = useState(false);
   const [graceMin, setGraceMin] = useState(schedule.graceMin);
   const saving = useAction((update: CheckInScheduleUpdate) => dispatch(updateSchedule(update)));

@@ -6,14 +6,14 @@ import { useState, type ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../services/ServicesContext';
 import { updateSchedule } from '../../store/checkIns/checkInsThunks';
-import { useAppDispatch } from '../../store/hooks';
-import { useTheme } from '../../theme';
+import { useStoreDispatch } from '../../store/hooks';
+import { useAppTheme } from '../../theme';
 import { formatResumeDate } from '../../utils/checkIns/scheduleText';
 import { Button, ListRow } from '../common';
 
 export function PauseRow({ pausedUntil }: { pausedUntil: string | null }): ReactElement {
-  const dispatch = useAppDispatch();
-  const { isDark } = useTheme();
+  const dispatch = useStoreDispatch();
+  const { isDark } = useAppTheme();
   const { DateTimePicker } = useServices().views;
   const [isPicking, setIsPicking] = useState(false);
   const saving = useAction((date: string | null) =>

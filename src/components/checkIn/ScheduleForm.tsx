@@ -7,7 +7,7 @@ import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useServices } from '../../services/ServicesContext';
 import { updateSchedule } from '../../store/checkIns/checkInsThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { scheduleFormSchema, type ScheduleFormValues } from '../../utils/checkIns/scheduleForm';
 import { formatSchedule, formatTimeZone } from '../../utils/checkIns/scheduleText';
 import { Button, FieldMessage, ListGroup, Screen, SectionHeader, SwitchRow } from '../common';
@@ -18,7 +18,7 @@ import { WeekdayPicker } from './WeekdayPicker';
 
 /** Saves all fields at once, so that a half-edited schedule can't raise an alert. */
 export function ScheduleForm({ schedule }: { schedule: CheckInSchedule }): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const isPhoneTimeZone = useServices().device.getTimeZone() === schedule.timeZone;
   const form = useForm({
     resolver: yupResolver(scheduleFormSchema),

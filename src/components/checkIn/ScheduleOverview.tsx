@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { selectSchedule } from '../../store/checkIns/checkInsSlice';
 import { refreshCheckIns } from '../../store/checkIns/checkInsThunks';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { formatSchedule } from '../../utils/checkIns/scheduleText';
-import { Banner, ListGroup, ListRow, LoadingState } from '../common';
+import { Banner, ListGroup, ListRow, SkeletonView } from '../common';
 import { MissedAlertRow } from './MissedAlertRow';
 import { PauseRow } from './PauseRow';
 import { ReminderNotice } from './ReminderNotice';
@@ -16,7 +16,7 @@ export function ScheduleOverview({
   onChooseContact: () => void;
 }): ReactElement {
   const navigation = useNavigation();
-  const schedule = useAppSelector(selectSchedule);
+  const schedule = useStoreSelector(selectSchedule);
   const { errorMessage, retryRefresh } = useRefreshOnFocus(refreshCheckIns);
 
   if (!schedule) {
@@ -29,7 +29,7 @@ export function ScheduleOverview({
         action={{ label: 'Retry', onPress: retryRefresh }}
       />
     ) : (
-      <LoadingState label="Loading your reminders" rowCount={2} />
+      <SkeletonView label="Loading your reminders" rowCount={2} />
     );
   }
 

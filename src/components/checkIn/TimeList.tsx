@@ -4,7 +4,7 @@ import { startOfToday } from 'date-fns/startOfToday';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useAppTheme } from '../../theme';
 import { insertTime, MAX_TIMES_PER_DAY } from '../../utils/checkIns/scheduleForm';
 import { AppText, IconButton, IconTile, ListGroup, ListRow, Touchable } from '../common';
 
@@ -22,7 +22,7 @@ function parseTimeOfDay(time: string): Date {
 }
 
 export function TimeList({ times, onChange }: TimeListProps): ReactElement {
-  const { isDark } = useTheme();
+  const { isDark } = useAppTheme();
   const { DateTimePicker } = useServices().views;
   const [isPicking, setIsPicking] = useState(false);
   const [replacedTime, setReplacedTime] = useState<string | null>(null);

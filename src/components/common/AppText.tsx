@@ -4,8 +4,8 @@ import { Text, type TextProps } from 'react-native';
 import {
   getForegroundColor,
   maxFontScales,
-  typography,
-  useTheme,
+  textStyles,
+  useAppTheme,
   type ColorRole,
   type TextVariant,
 } from '../../theme';
@@ -25,14 +25,14 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <Text
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
       maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
-        typography[variant],
+        textStyles[variant],
         { color: getForegroundColor(colors, color), textAlign: align },
         style,
       ]}

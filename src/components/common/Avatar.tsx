@@ -8,14 +8,14 @@ import { Icon } from './Icon';
 const INITIAL_PATTERN = /\p{L}\p{M}*/u;
 
 /** Returns the first letters of the first and last words of `name`, or '' if it has no letter. */
-export function getInitials(name: string): string {
+export function formatInitials(name: string): string {
   const [firstInitial = '', ...otherInitials] = name
     .split(/\s+/)
     .flatMap(word => INITIAL_PATTERN.exec(word)?.[0] ?? []);
   return (firstInitial + (otherInitials.pop() ?? '')).toUpperCase();
 }
 
-function getAvatarColor(name: string): string | undefined {
+function selectColorForName(name: string): string | undefined {
   const checksum = [...name].reduce(
     (sum, character, index) => sum + character.charCodeAt(0) * (index + 1),
     0,
@@ -29,12 +29,15 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, size = 44 }: AvatarProps): ReactElement {
-  const initials = getInitials(name);
+  const initials = formatInitials(name);
 
   return (
     <View
       aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: getAvatarColor(name) }]}
+      style={[
+        styles.circle,
+        { width: size, height: size, backgroundColor: selectColorForName(name) },
+      ]}
     >
       {initials ? (
         <AppText

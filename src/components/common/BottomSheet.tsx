@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { FadeInView } from './FadeInView';
 import { IconButton } from './IconButton';
@@ -22,7 +22,7 @@ export function BottomSheet({
   onClose,
   children,
 }: BottomSheetProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   // A modal is drawn above every screen, so it would cover the countdown of a new alert.
   const isScreenFocused = useIsFocused();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type GestureResponderEvent } from 'react-native';
 
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { radii, sizes, spacing, typography, useTheme, type ThemeColors } from '../../theme';
+import { radii, sizes, spacing, textStyles, useAppTheme, type ColorPalette } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -19,7 +19,7 @@ interface ButtonColors {
   border?: string;
 }
 
-function getButtonColors(colors: ThemeColors, variant: ButtonVariant): ButtonColors {
+function getButtonColors(colors: ColorPalette, variant: ButtonVariant): ButtonColors {
   const colorsByVariant: Record<ButtonVariant, ButtonColors> = {
     primary: { text: colors.onPrimary, fill: colors.primary },
     secondary: { text: colors.text, fill: colors.surface, border: colors.border },
@@ -54,7 +54,7 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { text, fill, border } = getButtonColors(colors, variant);
   const isNarrowWindow = useIsNarrowWindow();
   const isTextOnly = fill === undefined;
@@ -78,7 +78,7 @@ export function Button({
         variant={isTextOnly ? 'bodyStrong' : 'rowTitle'}
         align="center"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.label, size === 'large' && typography.heading, { color: text }]}
+        style={[styles.label, size === 'large' && textStyles.heading, { color: text }]}
       >
         {label}
       </AppText>

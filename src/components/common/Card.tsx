@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { radii, shadows, spacing, useTheme, type Tone } from '../../theme';
+import { radii, shadows, spacing, useAppTheme, type Tone } from '../../theme';
 import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
@@ -12,7 +12,7 @@ interface CardProps extends ViewProps {
 }
 
 export function Card({ tone, onPress, onLongPress, style, ...viewProps }: CardProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const colorStyle = tone
     ? { backgroundColor: colors[tone].fill, borderColor: colors[tone].border }
     : { backgroundColor: colors.surface, borderColor: colors.border, ...shadows.card };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
-import { radii, spacing, useTheme, type Tone } from '../../theme';
+import { radii, spacing, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -22,7 +22,7 @@ export function Chip({
   style,
   ...viewProps
 }: ChipProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const iconSize = ICON_SIZE * Math.min(fontScale, maxFontScale);
 

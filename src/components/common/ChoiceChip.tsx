@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -26,7 +26,7 @@ export function ChoiceChip({
   style,
   ...touchableProps
 }: ChoiceChipProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const colorStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.border };

@@ -1,18 +1,18 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { spacing, useTheme } from '../../theme';
-import { EmptyState } from './EmptyState';
+import { spacing, useAppTheme } from '../../theme';
+import { EmptyView } from './EmptyView';
 
 function ErrorFallback({ onRetry }: { onRetry: () => void }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <ScrollView
       style={{ backgroundColor: colors.background }}
       contentContainerStyle={styles.content}
     >
-      <EmptyState
+      <EmptyView
         icon="error-outline"
         tone="danger"
         title="Something went wrong"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, useTheme, type Tone } from '../../theme';
+import { radii, useAppTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
 interface HaloIconProps {
@@ -18,7 +18,7 @@ export function HaloIcon({
   variant = 'solid',
   size = 120,
 }: HaloIconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { solid, border } = colors[tone];
   const isSolid = variant === 'solid';
 

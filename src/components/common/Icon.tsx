@@ -4,7 +4,7 @@ import {
 } from '@react-native-vector-icons/material-icons/static';
 import type { ReactElement } from 'react';
 
-import { getForegroundColor, useTheme, type ColorRole } from '../../theme';
+import { getForegroundColor, useAppTheme, type ColorRole } from '../../theme';
 
 export type IconName = MaterialIconsIconName;
 
@@ -23,7 +23,7 @@ export function Icon({
   color = 'textSecondary',
   tintColor,
 }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <MaterialIcons

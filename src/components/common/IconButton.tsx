@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { overlayColors, radii, sizes, useTheme } from '../../theme';
+import { overlayColors, radii, sizes, useAppTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -19,7 +19,7 @@ export function IconButton({
   style,
   ...touchableProps
 }: IconButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const colorsByVariant = {
     plain: { tintColor: colors.text, backgroundColor: 'transparent' },
     muted: { tintColor: colors.textSecondary, backgroundColor: 'transparent' },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, useTheme, type Tone } from '../../theme';
+import { radii, useAppTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
@@ -18,7 +18,7 @@ export function IconTile({
   variant = 'tinted',
   size = 40,
 }: IconTileProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const backgroundColor = variant === 'tinted' ? colors[tone].fill : colors.surface;
 
   return (

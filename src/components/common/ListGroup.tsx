@@ -1,12 +1,12 @@
 import { Children, Fragment, isValidElement, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { spacing, useTheme } from '../../theme';
+import { spacing, useAppTheme } from '../../theme';
 import { Card } from './Card';
 
 /** A card of rows, with a divider between its direct children. */
 export function ListGroup({ children, style, ...viewProps }: ViewProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (

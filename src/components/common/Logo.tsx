@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { gradients, useTheme } from '../../theme';
+import { gradients, useAppTheme } from '../../theme';
 
 interface LogoProps {
   size?: number;
@@ -11,7 +11,7 @@ interface LogoProps {
 
 /** The Holdfast mark: a dot inside a three-quarter ring. */
 export function Logo({ size = 28, variant = 'brand' }: LogoProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isBrand = variant === 'brand';
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from './Banner';
-import { EmptyState } from './EmptyState';
+import { EmptyView } from './EmptyView';
 import type { IconName } from './Icon';
 
 interface PermissionNoticeProps {
@@ -18,7 +18,7 @@ export function PermissionNotice({
   variant = 'banner',
   ...contentProps
 }: PermissionNoticeProps): ReactElement {
-  const Notice = variant === 'banner' ? Banner : EmptyState;
+  const Notice = variant === 'banner' ? Banner : EmptyView;
 
   return (
     <Notice

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getForegroundColor, radii, useTheme, type ColorRole } from '../../theme';
+import { getForegroundColor, radii, useAppTheme, type ColorRole } from '../../theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -16,7 +16,7 @@ export function ProgressBar({
   label,
   color = 'primary',
 }: ProgressBarProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
 
   return (

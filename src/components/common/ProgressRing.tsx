@@ -7,7 +7,7 @@ import {
 } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { spacing, useTheme } from '../../theme';
+import { spacing, useAppTheme } from '../../theme';
 
 interface ProgressRingProps {
   /** From 0 to 1, clockwise from the top. */
@@ -31,7 +31,7 @@ export function ProgressRing({
   transitionMs = 0,
   children,
 }: ProgressRingProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isMotionReduced = useReducedMotion();
   const ringProps: CircularProgressProps = {
     size,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radii, useTheme } from '../../theme';
+import { radii, useAppTheme } from '../../theme';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -18,7 +18,7 @@ export function RadioRow({
   style,
   ...rowProps
 }: RadioRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const indicator = isSelected ? (
     <Icon name="radio-button-checked" color="primary" />
   ) : (

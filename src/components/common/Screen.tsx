@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme, type GradientName } from '../../theme';
+import { spacing, useAppTheme, type GradientName } from '../../theme';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { Gradient } from './Gradient';
 import { ScreenHeader } from './ScreenHeader';
@@ -44,7 +44,7 @@ export function Screen({
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
   const [viewportHeight, setViewportHeight] = useState(Infinity);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import type { ChoiceOption } from './ChoiceChip';
 import { Touchable } from './Touchable';
@@ -20,7 +20,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <View

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PINNED_TEXT_MAX_FONT_SCALE, radii, spacing, useTheme, type Tone } from '../../theme';
+import { PINNED_TEXT_MAX_FONT_SCALE, radii, spacing, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
@@ -30,7 +30,7 @@ export function StatusHeader({
   subtitle,
   action,
 }: StatusHeaderProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(`${title}. ${subtitle}`);
 

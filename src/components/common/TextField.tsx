@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { fonts, radii, sizes, spacing, useTheme } from '../../theme';
+import { fonts, radii, sizes, spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { FieldMessage } from './FieldMessage';
 import { Icon, type IconName } from './Icon';
@@ -40,7 +40,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { radii, useTheme } from '../../theme';
+import { radii, useAppTheme } from '../../theme';
 
 const TRACK_WIDTH = 48;
 const TRACK_PADDING = 2;
@@ -16,7 +16,7 @@ interface ToggleProps {
 
 /** Draws a switch. `SwitchRow` supplies the role, the name and the touch target. */
 export function Toggle({ value }: ToggleProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const trackColor = value ? colors.primary : colors.controlBorder;
   const trackStyle = useAnimatedStyle(() => ({
     backgroundColor: withTiming(trackColor, TIMING_CONFIG),

@@ -3,8 +3,8 @@ import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import type { Contact, Plan } from '../../api/types';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
-import { useAppSelector } from '../../store/hooks';
-import { shadows, useTheme } from '../../theme';
+import { useStoreSelector } from '../../store/hooks';
+import { shadows, useAppTheme } from '../../theme';
 import { canReceiveCheckIns, listReachableChannels } from '../../utils/contacts/contactChannels';
 import { listContactProblems } from '../../utils/contacts/contactProblems';
 import { CHANNEL_LABELS } from '../../utils/labels';
@@ -57,8 +57,8 @@ export function ContactCard({
   onPress,
   onDragStart,
 }: ContactCardProps): ReactElement {
-  const { colors } = useTheme();
-  const plan = useAppSelector(selectPlan);
+  const { colors } = useAppTheme();
+  const plan = useStoreSelector(selectPlan);
   const isNarrow = useIsNarrowWindow();
   const title = position ? `${position} · ${contact.name}` : contact.name;
 

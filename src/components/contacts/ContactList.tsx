@@ -7,8 +7,8 @@ import { showError } from '../../hooks/showError';
 import { useServices } from '../../services/ServicesContext';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { reorderContacts } from '../../store/contacts/contactsThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/settings/settingsSlice';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settings/alertSettingsSlice';
 import { spacing } from '../../theme';
 import { screenContentStyle, useAnnouncement } from '../common';
 import { ContactCard, type ContactAction } from './ContactCard';
@@ -24,11 +24,11 @@ interface ContactListProps {
 }
 
 export function ContactList({ header, footer }: ContactListProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const contacts = useAppSelector(selectContacts);
-  const isSequential = useAppSelector(selectSettings)?.mode === 'sequential';
+  const contacts = useStoreSelector(selectContacts);
+  const isSequential = useStoreSelector(selectSettings)?.mode === 'sequential';
   const { requestDeletion, deletionPrompt, deletingId } = useContactDeletion();
   const [announcement, setAnnouncement] = useState<string | null>(null);
   useAnnouncement(announcement);

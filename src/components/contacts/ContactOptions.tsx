@@ -3,7 +3,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
 import type { Channel, Contact } from '../../api/types';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { isChannelInPlan } from '../../utils/contacts/contactChannels';
 import {
   createContactDraft,
@@ -38,7 +38,7 @@ interface ContactOptionsProps {
 
 /** The form's switches, below any warning that the values typed so far give rise to. */
 export function ContactOptions({ form, savedContact }: ContactOptionsProps): ReactElement {
-  const plan = useAppSelector(selectPlan);
+  const plan = useStoreSelector(selectPlan);
   const values = useWatch({ control: form.control, compute: allValues => allValues });
   const draft = createContactDraft(values, savedContact);
   const isBlank = !draft.name && !draft.phone && !draft.email;

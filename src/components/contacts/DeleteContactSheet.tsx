@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Contact } from '../../api/types';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { isContactReachable } from '../../utils/contacts/contactChannels';
 import { Banner, ConfirmSheet } from '../common';
 
@@ -16,8 +16,8 @@ export function DeleteContactSheet({
   contact,
   ...sheetProps
 }: DeleteContactSheetProps): ReactElement {
-  const plan = useAppSelector(selectPlan);
-  const hasOtherRecipient = useAppSelector(selectContacts).some(
+  const plan = useStoreSelector(selectPlan);
+  const hasOtherRecipient = useStoreSelector(selectContacts).some(
     other => other.id !== contact.id && isContactReachable(other, plan),
   );
 

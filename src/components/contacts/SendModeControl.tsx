@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Plan, SendMode } from '../../api/types';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
-import { useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/settings/settingsSlice';
+import { useStoreSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settings/alertSettingsSlice';
 import { SEND_MODE_LABELS } from '../../utils/labels';
 import { formatCount } from '../../utils/text';
 import { Footnote, SegmentedControl } from '../common';
@@ -25,8 +25,8 @@ function describeSendMode(mode: SendMode, waitSec: number, plan: Plan): string {
 
 export function SendModeControl(): ReactElement | null {
   const saveSettings = useSaveSettings();
-  const settings = useAppSelector(selectSettings);
-  const plan = useAppSelector(selectPlan);
+  const settings = useStoreSelector(selectSettings);
+  const plan = useStoreSelector(selectPlan);
 
   if (!settings) {
     return null;

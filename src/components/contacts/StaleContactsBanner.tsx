@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { selectIsConnected } from '../../store/device/deviceSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectIsTokenRevoked } from '../../store/session/sessionSlice';
 import { SignInAgainBanner } from '../auth/SignInAgainBanner';
 import { Banner } from '../common';
@@ -11,8 +11,8 @@ interface StaleContactsBannerProps {
 
 /** Says why the cached contacts could not be refreshed, and offers the fix. */
 export function StaleContactsBanner({ onRetry }: StaleContactsBannerProps): ReactElement {
-  const isConnected = useAppSelector(selectIsConnected);
-  const isTokenRevoked = useAppSelector(selectIsTokenRevoked);
+  const isConnected = useStoreSelector(selectIsConnected);
+  const isTokenRevoked = useStoreSelector(selectIsTokenRevoked);
 
   if (isTokenRevoked) {
     return <SignInAgainBanner />;

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { PINNED_TEXT_MAX_FONT_SCALE, radii, spacing, useTheme } from '../../theme';
+import { PINNED_TEXT_MAX_FONT_SCALE, radii, spacing, useAppTheme } from '../../theme';
 import { AppText, Icon, Touchable } from '../common';
 
 interface DeleteActionProps {
@@ -12,7 +12,7 @@ interface DeleteActionProps {
 
 /** Hidden from screen readers, which use the row's accessibility action instead. */
 function DeleteAction({ progress, onPress }: DeleteActionProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(progress.value, 1) }));
 
   return (

@@ -5,8 +5,8 @@ import { useConfirmation } from '../../hooks/useConfirmation';
 import { sendTestAlert } from '../../store/alerts/sendTestAlert';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useTheme } from '../../theme';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
+import { useAppTheme } from '../../theme';
 import { isContactReachable, listReachableChannels } from '../../utils/contacts/contactChannels';
 import { CHANNEL_LABELS, CHANNELS } from '../../utils/labels';
 import { formatList, formatNames, getShortName } from '../../utils/text';
@@ -49,10 +49,10 @@ function RecipientSummary({ contacts, plan }: RecipientSummaryProps): ReactEleme
 }
 
 export function TestAlertRow(): ReactElement {
-  const dispatch = useAppDispatch();
-  const { colors } = useTheme();
-  const contacts = useAppSelector(selectContacts);
-  const plan = useAppSelector(selectPlan);
+  const dispatch = useStoreDispatch();
+  const { colors } = useAppTheme();
+  const contacts = useStoreSelector(selectContacts);
+  const plan = useStoreSelector(selectPlan);
   const hasRecipient = contacts.some(contact => isContactReachable(contact, plan));
   const { requestConfirmation, confirmationSheet, isRunning } = useConfirmation({
     title: 'Send a test alert?',

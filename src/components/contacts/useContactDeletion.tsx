@@ -3,7 +3,7 @@ import Toast from 'react-native-toast-message';
 import type { Contact } from '../../api/types';
 import { showError } from '../../hooks/showError';
 import { deleteContact } from '../../store/contacts/contactsThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { DeleteContactSheet } from './DeleteContactSheet';
 
 interface ContactDeletion {
@@ -15,7 +15,7 @@ interface ContactDeletion {
 }
 
 export function useContactDeletion(onDeleted?: () => void): ContactDeletion {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const [contact, setContact] = useState<Contact | null>(null);
   const [deletingId, setDeletingId] = useState<string | null>(null);
 

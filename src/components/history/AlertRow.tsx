@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { AlertSummary } from '../../store/alerts/AlertSummary';
 import { ALERT_REASON_LABELS } from '../../utils/alerts/alertLabels';
 import { describeAlertOutcome } from '../../utils/alerts/alertStatus';
-import { formatClockTime, formatDate } from '../../utils/time';
+import { formatClockTime, formatCalendarDate } from '../../utils/time';
 import { AppText, ListRow } from '../common';
 import { AlertStatusChip } from './AlertStatusChip';
 
@@ -14,7 +14,7 @@ export function AlertRow({ alert }: { alert: AlertSummary }): ReactElement {
   return (
     <ListRow
       title={label}
-      subtitle={`${formatDate(alert.triggeredAtMs, Date.now())}, ${formatClockTime(alert.triggeredAtMs)}`}
+      subtitle={`${formatCalendarDate(alert.triggeredAtMs, Date.now())}, ${formatClockTime(alert.triggeredAtMs)}`}
       icon={icon}
       iconTone={tone}
       trailing={<AlertStatusChip alert={alert} />}

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { deleteAlert } from '../../store/history/historyThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { IconButton } from '../common';
 
 export function DeleteAlertButton({ alertId }: { alertId: string }): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const closeScreen = useCloseScreen();
   const { requestConfirmation, confirmationSheet, isRunning } = useConfirmation({
     title: 'Delete this alert?',

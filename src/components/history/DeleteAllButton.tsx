@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { deleteEndedAlerts } from '../../store/history/historyThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { Button } from '../common';
 
 export function DeleteAllButton(): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const { requestConfirmation, confirmationSheet, isRunning } = useConfirmation({
     title: 'Delete your history?',
     body: 'Every alert that has ended is deleted, with its location and photo. This can’t be undone.',

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AlertSummary } from '../../store/alerts/AlertSummary';
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useAppTheme } from '../../theme';
 import { AlertRow } from './AlertRow';
 
 interface HistoryCellProps {
@@ -12,7 +12,7 @@ interface HistoryCellProps {
 
 /** Draws its own part of the month's card, since a virtualised list has no view per section. */
 export const HistoryCell = memo(({ alert, isFirst, isLast }: HistoryCellProps): ReactElement => {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <View

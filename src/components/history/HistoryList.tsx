@@ -7,9 +7,9 @@ import {
   type SectionListRenderItemInfo,
 } from 'react-native';
 import type { AlertSummary } from '../../store/alerts/AlertSummary';
-import { sizes, useTheme } from '../../theme';
+import { sizes, useAppTheme } from '../../theme';
 import { groupAlertsByMonth, type MonthSection } from '../../utils/history/alertMonths';
-import { Button, EmptyState, screenContentStyle, SectionHeader } from '../common';
+import { Button, EmptyView, screenContentStyle, SectionHeader } from '../common';
 import { HistoryCell } from './HistoryCell';
 import { useNextHistoryPage } from './useNextHistoryPage';
 
@@ -40,7 +40,7 @@ export function HistoryList({
   isRefreshing,
   onRefresh,
 }: HistoryListProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { hasNextPage, hasFailed, loadNextPage } = useNextHistoryPage();
   const sections = useMemo(() => groupAlertsByMonth(alerts, Date.now()), [alerts]);
 
@@ -77,7 +77,7 @@ export function HistoryList({
       ListHeaderComponent={header}
       ListFooterComponent={hasNextPage ? footer : null}
       ListEmptyComponent={
-        <EmptyState
+        <EmptyView
           icon="history"
           title="No alerts yet"
           body="Your alerts are kept here, with their location and results."

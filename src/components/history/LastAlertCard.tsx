@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { selectLastAlert } from '../../store/history/historySelectors';
 import { selectIsHistoryLoaded } from '../../store/history/historySlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { describeAlertOutcome } from '../../utils/alerts/alertStatus';
-import { formatDate } from '../../utils/time';
+import { formatCalendarDate } from '../../utils/time';
 import { ListGroup, ListRow, type ListRowProps } from '../common';
 import { AlertStatusChip } from './AlertStatusChip';
 
 export function LastAlertCard(): ReactElement | null {
   const navigation = useNavigation();
-  const alert = useAppSelector(selectLastAlert);
-  const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
+  const alert = useStoreSelector(selectLastAlert);
+  const isHistoryLoaded = useStoreSelector(selectIsHistoryLoaded);
   if (!alert && !isHistoryLoaded) {
     return null;
   }
@@ -19,7 +19,7 @@ export function LastAlertCard(): ReactElement | null {
   const rowProps: ListRowProps = alert
     ? {
         title: 'Last alert',
-        subtitle: `${formatDate(alert.triggeredAtMs, Date.now())} · ${describeAlertOutcome(alert).toLowerCase()}`,
+        subtitle: `${formatCalendarDate(alert.triggeredAtMs, Date.now())} · ${describeAlertOutcome(alert).toLowerCase()}`,
         trailing: <AlertStatusChip alert={alert} />,
         hasChevron: false,
         onPress: () => navigation.navigate('AlertDetail', { alertId: alert.id }),

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { Location } from '../../api/types';
 import { useServices } from '../../services/ServicesContext';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { formatAccuracy } from '../../utils/alerts/alertLocation';
 import { createMapUrl, formatCoordinates } from '../../utils/location';
 import { formatDayAndTime } from '../../utils/time';
@@ -11,7 +11,7 @@ import { Card, Icon, ListGroup, ListRow } from '../common';
 
 export function LocationCard({ location }: { location: Location | null }): ReactElement {
   const { links, views } = useServices();
-  const { isDark } = useTheme();
+  const { isDark } = useAppTheme();
 
   async function openMap(url: string): Promise<void> {
     if (!(await links.openUrl(url))) {

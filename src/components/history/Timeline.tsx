@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Alert } from '../../api/types';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useAppTheme } from '../../theme';
 import { listTimelineEvents } from '../../utils/history/alertTimeline';
 import { formatClockTime, formatDayAndTime } from '../../utils/time';
 import { AppText, Card, IconTile } from '../common';
@@ -10,7 +10,7 @@ import { AppText, Card, IconTile } from '../common';
 const MARKER_SIZE = 30;
 
 export function Timeline({ alert }: { alert: Alert }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const events = listTimelineEvents(alert);
 
   return (

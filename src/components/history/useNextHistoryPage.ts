@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { selectNextCursor } from '../../store/history/historySlice';
 import { loadNextHistoryPage } from '../../store/history/historyThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 
 interface NextPage {
   hasNextPage: boolean;
@@ -10,8 +10,8 @@ interface NextPage {
 }
 
 export function useNextHistoryPage(): NextPage {
-  const dispatch = useAppDispatch();
-  const hasNextPage = useAppSelector(selectNextCursor) !== null;
+  const dispatch = useStoreDispatch();
+  const hasNextPage = useStoreSelector(selectNextCursor) !== null;
   const [hasFailed, setHasFailed] = useState(false);
 
   function loadNextPage(): void {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useIsJustMounted } from '../../hooks/useIsJustMounted';
 import { selectHasNoContacts } from '../../store/contacts/contactsSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { AppText, FadeInView } from '../common';
 
 const ABORT_HINT_DURATION_MS = 5_000;
@@ -9,7 +9,7 @@ const ABORT_HINT_DURATION_MS = 5_000;
 export type HoldStatus = 'idle' | 'holding' | 'aborted';
 
 function IdleHint(): ReactElement {
-  const hasNoContacts = useAppSelector(selectHasNoContacts);
+  const hasNoContacts = useStoreSelector(selectHasNoContacts);
 
   return (
     <AppText color="textSecondary" align="center">
@@ -19,7 +19,7 @@ function IdleHint(): ReactElement {
 }
 
 function AbortHint(): ReactElement {
-  const hasNoContacts = useAppSelector(selectHasNoContacts);
+  const hasNoContacts = useStoreSelector(selectHasNoContacts);
   const isRecent = useIsJustMounted(ABORT_HINT_DURATION_MS);
 
   if (!isRecent) {

@@ -6,7 +6,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { gradients, useTheme } from '../../theme';
+import { gradients, useAppTheme } from '../../theme';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -20,7 +20,7 @@ const CROSS_FADE_PROGRESS = 0.06;
 
 /** Fills its square parent with a halo at rest, and with a progress ring during a hold. */
 export function HoldRing({ progress }: { progress: SharedValue<number> }): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark } = useAppTheme();
   const [sosColor] = gradients.sos;
   const haloStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - progress.get() / CROSS_FADE_PROGRESS),

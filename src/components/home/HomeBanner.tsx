@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { selectCurrentAlert, selectHasDiscreetAlert } from '../../store/alerts/alertSelectors';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { getAlertBanner } from '../../utils/alerts/alertBanner';
 import { describeOverdueCheckIn } from '../../utils/checkIns/dueTimeNotices';
 import { useNextDueTime } from '../checkIn/useNextDueTime';
@@ -37,8 +37,8 @@ function NoticeLink({ notice, screenName }: NoticeLinkProps): ReactNode {
 
 /** Leads to an alert or a late check-in. Renders `fallback` when there is neither. */
 export function HomeBanner({ fallback }: { fallback: ReactNode }): ReactNode {
-  const alert = useAppSelector(selectCurrentAlert);
-  const isDiscreet = useAppSelector(selectHasDiscreetAlert);
+  const alert = useStoreSelector(selectCurrentAlert);
+  const isDiscreet = useStoreSelector(selectHasDiscreetAlert);
   const { dueTime, nowMs } = useNextDueTime();
   const alertNotice = alert && getAlertBanner(alert);
   const checkInNotice = describeOverdueCheckIn(dueTime, nowMs);

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectEntitlement, selectPlan } from '../../store/entitlement/entitlementSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { PINNED_TEXT_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
 import { PLAN_LABELS } from '../../utils/labels';
 import { AppText, Chip, Logo, Touchable } from '../common';
 
 export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
-  const isPlanKnown = useAppSelector(selectEntitlement) !== null;
-  const plan = useAppSelector(selectPlan);
+  const isPlanKnown = useStoreSelector(selectEntitlement) !== null;
+  const plan = useStoreSelector(selectPlan);
   const label = PLAN_LABELS[plan];
   const isPaid = plan !== 'free';
 

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/settings/settingsSlice';
+import { useStoreSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settings/alertSettingsSlice';
 import { spacing } from '../../theme';
 import { SEND_MODE_LABELS } from '../../utils/labels';
 import { Chip, Touchable } from '../common';
 
 export function SendModeButton(): ReactElement | null {
   const navigation = useNavigation();
-  const mode = useAppSelector(state => selectSettings(state)?.mode);
+  const mode = useStoreSelector(state => selectSettings(state)?.mode);
   if (mode === undefined) {
     return null;
   }

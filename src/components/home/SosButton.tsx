@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '../../services/ServicesContext';
 import { selectIsDiscreet } from '../../store/alerts/alertSelectors';
 import { triggerAlert } from '../../store/alerts/triggerAlert';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { locateDevice } from '../../store/location/locationThunks';
 import { createDisplaySizeStyle, radii, shadows, spacing } from '../../theme';
 import { AppText, Gradient } from '../common';
@@ -19,10 +19,10 @@ const MAX_WIDTH_FRACTION = 0.68;
 const MAX_HEIGHT_FRACTION = 0.31;
 
 export function SosButton(): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const { haptics } = useServices();
   const { width, height } = useWindowDimensions();
-  const isDiscreet = useAppSelector(state => selectIsDiscreet(state, 'button'));
+  const isDiscreet = useStoreSelector(state => selectIsDiscreet(state, 'button'));
   const [status, setStatus] = useState<HoldStatus>('idle');
   const size = Math.round(Math.min(width * MAX_WIDTH_FRACTION, height * MAX_HEIGHT_FRACTION));
 

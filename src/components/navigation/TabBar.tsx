@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fonts, PINNED_TEXT_MAX_FONT_SCALE, radii, spacing, useTheme } from '../../theme';
+import { fonts, PINNED_TEXT_MAX_FONT_SCALE, radii, spacing, useAppTheme } from '../../theme';
 import { AppText, Touchable } from '../common';
 
 const ICON_SIZE = 24;
@@ -15,7 +15,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   function selectTab(route: TabRoute, isFocused: boolean): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { usePermissionRequest } from '../../hooks/usePermissionRequest';
 import { Banner, Button } from '../common';
-import { OnboardingPage, type StepProgress } from './OnboardingPage';
+import { StepLayout, type StepProgress } from './StepLayout';
 import { PERMISSION_CONTENT, type OnboardingPermission } from './permissionContent';
 
 interface PermissionStepProps {
@@ -46,7 +46,7 @@ export function PermissionStep({
   }
 
   return (
-    <OnboardingPage
+    <StepLayout
       progress={progress}
       icon={content.icon}
       title={content.title}
@@ -55,6 +55,6 @@ export function PermissionStep({
       onSkip={status === 'granted' || isRequesting ? undefined : onSkip}
     >
       {renderBanner()}
-    </OnboardingPage>
+    </StepLayout>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useProfileForm } from '../../hooks/useProfileForm';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { updateUser } from '../../store/session/userThunks';
 import { Button } from '../common';
-import { OnboardingPage, type StepProgress } from './OnboardingPage';
+import { StepLayout, type StepProgress } from './StepLayout';
 import { ProfileFields } from './ProfileFields';
 
 interface ProfileStepProps {
@@ -14,7 +14,7 @@ interface ProfileStepProps {
 
 /** Can be skipped, so that a lost connection doesn't keep the user from the SOS button. */
 export function ProfileStep({ progress, onContinue }: ProfileStepProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const form = useProfileForm();
   const { isSubmitting } = form.formState;
 
@@ -24,7 +24,7 @@ export function ProfileStep({ progress, onContinue }: ProfileStepProps): ReactEl
   });
 
   return (
-    <OnboardingPage
+    <StepLayout
       progress={progress}
       icon="person"
       title="What’s your name?"
@@ -33,6 +33,6 @@ export function ProfileStep({ progress, onContinue }: ProfileStepProps): ReactEl
       onSkip={isSubmitting ? undefined : onContinue}
     >
       <ProfileFields form={form} onSubmit={submitForm} />
-    </OnboardingPage>
+    </StepLayout>
   );
 }

@@ -7,9 +7,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { downloadPhoto } from '../../store/photo/photoThunks';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useAppTheme } from '../../theme';
 import { AppText, Button, Icon } from '../common';
 
 type Download = { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; uri: string };
@@ -26,8 +26,8 @@ interface AuthenticatedImageProps extends ImageContentProps {
 }
 
 function ImageContent({ path, 'aria-label': label }: ImageContentProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const { colors } = useTheme();
+  const dispatch = useStoreDispatch();
+  const { colors } = useAppTheme();
   const [download, setDownload] = useState<Download>({ status: 'loading' });
 
   useEffect(() => {
@@ -66,7 +66,7 @@ function ImageContent({ path, 'aria-label': label }: ImageContentProps): ReactEl
 
 /** Shows a photo that the API serves only with the session's token. */
 export function AuthenticatedImage({ style, ...props }: AuthenticatedImageProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.neutral.fill }, style]}>

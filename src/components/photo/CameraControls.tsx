@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing, useTheme } from '../../theme';
+import { radii, sizes, spacing, useAppTheme } from '../../theme';
 import { Icon, IconButton, Touchable } from '../common';
 
 const SHUTTER_SIZE_PT = 80;
@@ -16,7 +16,7 @@ export function CameraControls({
   onCapture,
   onSwitchCamera,
 }: CameraControlsProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <View style={styles.row}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { usePermissionRequest } from '../../hooks/usePermissionRequest';
-import { EmptyState, PermissionNotice } from '../common';
+import { EmptyView, PermissionNotice } from '../common';
 
 export function CameraPermissionRequest(): ReactElement {
   const { status, isRequesting, requestAccess, openSettings } = usePermissionRequest('camera');
@@ -17,7 +17,7 @@ export function CameraPermissionRequest(): ReactElement {
     );
   }
   return (
-    <EmptyState
+    <EmptyView
       icon="photo-camera"
       title="Add a photo to your next SOS"
       body="A number plate, a door or what you’re wearing can help your contacts find you."

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { showError } from '../../hooks/showError';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import type { PhotoDraft } from '../../store/photo/photoSlice';
 import { uploadPhoto } from '../../store/photo/photoThunks';
 import { sizes, spacing } from '../../theme';
@@ -26,7 +26,7 @@ function UploadProgress({ progress }: { progress: number }): ReactElement {
 }
 
 export function DraftPhoto({ draft, onRetake }: DraftPhotoProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const { upload } = draft;
   const hasFailed = upload.status === 'failed';
   useAnnouncement('Photo taken. It isn’t saved yet.');

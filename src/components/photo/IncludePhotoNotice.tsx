@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsPhotoIncluded } from '../../store/settings/settingsSlice';
+import { useStoreSelector } from '../../store/hooks';
+import { selectIsPhotoIncluded } from '../../store/settings/alertSettingsSlice';
 import { Banner } from '../common';
 import { useSaveSettings } from '../settings/useSaveSettings';
 
 export function IncludePhotoNotice(): ReactElement | null {
-  const isPhotoIncluded = useAppSelector(selectIsPhotoIncluded);
+  const isPhotoIncluded = useStoreSelector(selectIsPhotoIncluded);
   const saveSettings = useSaveSettings();
 
   if (isPhotoIncluded) {

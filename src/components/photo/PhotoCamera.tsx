@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import type { CameraFacing, CameraHandle } from '../../services/views/DeviceViews';
 import { selectIsForeground, selectPermissions } from '../../store/device/deviceSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { darkColors } from '../../theme';
-import { AppText, ErrorState } from '../common';
+import { AppText, LoadErrorView } from '../common';
 import { CameraControls } from './CameraControls';
 import { CameraPermissionRequest } from './CameraPermissionRequest';
 import { photoFrameStyle } from './photoFrameStyle';
 
 export function PhotoCamera({ onCapture }: { onCapture: (uri: string) => void }): ReactElement {
   const { CameraView } = useServices().views;
-  const isPermitted = useAppSelector(selectPermissions).camera === 'granted';
-  const isForeground = useAppSelector(selectIsForeground);
+  const isPermitted = useStoreSelector(selectPermissions).camera === 'granted';
+  const isForeground = useStoreSelector(selectIsForeground);
   const isFocused = useIsFocused();
   const cameraRef = useRef<CameraHandle>(null);
   const [facing, setFacing] = useState<CameraFacing>('back');
@@ -30,7 +30,7 @@ export function PhotoCamera({ onCapture }: { onCapture: (uri: string) => void })
   }
   if (status === 'failed') {
     return (
-      <ErrorState
+      <LoadErrorView
         icon="no-photography"
         title="The camera isn’t working"
         body="Another app may be using it. Your SOS works without a photo."

@@ -4,9 +4,9 @@ import Toast from 'react-native-toast-message';
 import type { Photo } from '../../api/types';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useNow } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { removePhoto } from '../../store/photo/photoThunks';
-import { selectIsPhotoIncluded } from '../../store/settings/settingsSlice';
+import { selectIsPhotoIncluded } from '../../store/settings/alertSettingsSlice';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/time';
 import { Banner, Button } from '../common';
@@ -19,8 +19,8 @@ interface SavedPhotoProps {
 }
 
 export function SavedPhoto({ photo, onReplace }: SavedPhotoProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const isIncluded = useAppSelector(selectIsPhotoIncluded);
+  const dispatch = useStoreDispatch();
+  const isIncluded = useStoreSelector(selectIsPhotoIncluded);
   const nowMs = useNow(60_000);
   const { requestConfirmation, confirmationSheet, isRunning } = useConfirmation({
     title: 'Remove this photo?',

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { PIN_LENGTH } from '../../store/pin/pinRecord';
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useAppTheme } from '../../theme';
 
 const DOT_SIZE = 16;
 const SHAKE_OFFSETS_PT = [-12, 12, -8, 8, 0];
@@ -20,7 +20,7 @@ interface PinDotsProps {
 }
 
 export function PinDots({ digitCount, isRefused }: PinDotsProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const emptyStyle = { borderColor: isRefused ? colors.danger.text : colors.controlBorder };

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectHasDiscreetAlert } from '../../store/alerts/alertSelectors';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectIsPinPromptOpen } from '../../store/pin/pinSlice';
 import { DiscreetThemeProvider } from '../../theme';
 import { PinPrompt } from './PinPrompt';
 
 /** Covers `children` with the PIN prompt. It is no `Modal`: iOS can't open one as a sheet closes. */
 export function PinGate({ children }: { children: ReactNode }): ReactElement {
-  const isPromptOpen = useAppSelector(selectIsPinPromptOpen);
-  const isDiscreet = useAppSelector(selectHasDiscreetAlert);
+  const isPromptOpen = useStoreSelector(selectIsPinPromptOpen);
+  const isDiscreet = useStoreSelector(selectHasDiscreetAlert);
 
   return (
     <>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
-import { PINNED_TEXT_MAX_FONT_SCALE, radii, sizes, spacing, useTheme } from '../../theme';
+import { PINNED_TEXT_MAX_FONT_SCALE, radii, sizes, spacing, useAppTheme } from '../../theme';
 import { AppText, Icon, Touchable } from '../common';
 
 const DIGIT_ROWS = [
@@ -18,7 +18,7 @@ interface PinKeypadProps {
 }
 
 export function PinKeypad({ isDisabled, onDigit, onDelete }: PinKeypadProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isTallWindow = useIsTallWindow();
   const keyStyle = [styles.key, isTallWindow && styles.roundKey];
 

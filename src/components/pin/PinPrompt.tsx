@@ -2,10 +2,10 @@ import { useCallback, useEffect, type ReactElement } from 'react';
 import { BackHandler, Keyboard, Platform, ScrollView, StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useNow } from '../../hooks/useNow';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { pinPromptClosed, selectLockedUntilMs } from '../../store/pin/pinSlice';
 import { submitPin } from '../../store/pin/pinThunks';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { formatStopwatch } from '../../utils/time';
 import { Button, screenContentStyle, useAnnouncement } from '../common';
 import { PinEntry } from './PinEntry';
@@ -13,9 +13,9 @@ import { PinEntry } from './PinEntry';
 const TITLE = 'Enter your PIN';
 
 export function PinPrompt(): ReactElement {
-  const dispatch = useAppDispatch();
-  const { colors, isDark } = useTheme();
-  const lockedUntilMs = useAppSelector(selectLockedUntilMs);
+  const dispatch = useStoreDispatch();
+  const { colors, isDark } = useAppTheme();
+  const lockedUntilMs = useStoreSelector(selectLockedUntilMs);
   const lockoutSec = (lockedUntilMs - useNow(1_000)) / 1000;
   const isLockedOut = lockoutSec > 0;
   const closePrompt = useCallback(

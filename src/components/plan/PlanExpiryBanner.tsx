@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Entitlement } from '../../api/types';
 import { useNow } from '../../hooks/useNow';
 import { selectContacts } from '../../store/contacts/contactsSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { isContactReachable } from '../../utils/contacts/contactChannels';
 import { describeExpiry } from '../../utils/plans';
 import { formatNames } from '../../utils/text';
@@ -16,7 +16,7 @@ export function PlanExpiryBanner({
 }): ReactElement | null {
   const expiry = describeExpiry(entitlement, useNow(60_000));
   const phoneOnlyNames = formatNames(
-    useAppSelector(selectContacts).filter(
+    useStoreSelector(selectContacts).filter(
       contact => isContactReachable(contact, 'pass') && !isContactReachable(contact, 'free'),
     ),
   );

@@ -5,7 +5,7 @@ import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useNow } from '../../hooks/useNow';
 import type { BillingService, ProductId } from '../../services/billing/BillingService';
 import { selectUnsentReceipt } from '../../store/entitlement/entitlementSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { PLAN_LABELS } from '../../utils/labels';
 import { getProductAvailability, type ProductAvailability } from '../../utils/plans';
@@ -28,7 +28,7 @@ export function PlanStoreView({ billing, entitlement }: PlanStoreViewProps): Rea
   const productQuery = useProducts(billing);
   const { purchaseProduct, restorePurchases, manageSubscription, isPurchasing, isRestoring } =
     useBillingActions(billing);
-  const hasUnsentReceipt = useAppSelector(selectUnsentReceipt) !== null;
+  const hasUnsentReceipt = useStoreSelector(selectUnsentReceipt) !== null;
   const [preferredId, setPreferredId] = useState<ProductId>(
     entitlement.plan === 'pass' ? 'pass' : 'annual',
   );

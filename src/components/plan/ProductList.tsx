@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ProductId } from '../../services/billing/BillingService';
 import { spacing } from '../../theme';
 import { getAnnualSavingPercent, type ProductAvailability } from '../../utils/plans';
-import { Banner, Footnote, LoadingState } from '../common';
+import { Banner, Footnote, SkeletonView } from '../common';
 import { ProductCard } from './ProductCard';
 import type { ProductQuery } from './useProducts';
 
@@ -21,7 +21,7 @@ export function ProductList({
   onSelect,
 }: ProductListProps): ReactElement {
   if (status === 'loading') {
-    return <LoadingState label="Loading the plans" />;
+    return <SkeletonView label="Loading the plans" />;
   }
   if (status === 'failed') {
     return (

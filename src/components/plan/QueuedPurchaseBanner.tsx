@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { refreshEntitlement } from '../../store/entitlement/entitlementThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { Banner } from '../common';
 
 export function QueuedPurchaseBanner(): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const retry = useAction(() => dispatch(refreshEntitlement()));
 
   return (

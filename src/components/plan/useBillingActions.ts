@@ -7,7 +7,7 @@ import {
   restorePlan,
   type PurchaseOutcome,
 } from '../../store/entitlement/purchaseThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 
 /** A queued purchase has a banner instead, which stays until the server confirms it. */
 const TOASTS_BY_OUTCOME: Record<Exclude<PurchaseOutcome, 'queued'>, ToastShowParams> = {
@@ -45,7 +45,7 @@ interface BillingActions {
 
 /** Each action shows its outcome. One that activates a plan returns to Home. */
 export function useBillingActions(billing: BillingService): BillingActions {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const navigation = useNavigation();
 
   function showOutcome(outcome: PurchaseOutcome): void {

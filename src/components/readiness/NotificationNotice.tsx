@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { selectPermissions } from '../../store/device/deviceSlice';
 import { enablePermission } from '../../store/device/permissionThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { Banner } from '../common';
 
 interface NotificationNoticeProps {
@@ -16,8 +16,9 @@ export function NotificationNotice({
   disabledBody,
   inexactBody,
 }: NotificationNoticeProps): ReactElement | null {
-  const dispatch = useAppDispatch();
-  const { notifications = 'granted', exactAlarms = 'granted' } = useAppSelector(selectPermissions);
+  const dispatch = useStoreDispatch();
+  const { notifications = 'granted', exactAlarms = 'granted' } =
+    useStoreSelector(selectPermissions);
 
   if (notifications !== 'granted') {
     return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { enablePermission } from '../../store/device/permissionThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { screenRequested } from '../../store/navigation/navigationSlice';
 import type { Tone } from '../../theme';
 import type { ReadinessFix, ReadinessItem } from '../../utils/readiness/types';
@@ -18,7 +18,7 @@ export function ReadinessSection({
   tone,
   items,
 }: ReadinessSectionProps): ReactElement | null {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const fixing = useAction(async (fix: ReadinessFix) => {
     if ('screen' in fix) {
       dispatch(screenRequested(fix.screen));

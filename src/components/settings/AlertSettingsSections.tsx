@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { AlertSettings } from '../../api/types';
 import { showError } from '../../hooks/showError';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectIsDiscreetModeOn } from '../../store/preferences/preferencesSlice';
 import { updatePreferences } from '../../store/settings/settingsThunks';
 import { formatShortDuration } from '../../utils/time';
@@ -100,8 +100,8 @@ export function SharingSection({ settings }: SectionProps): ReactElement {
 }
 
 export function DiscreetModeSection(): ReactElement {
-  const dispatch = useAppDispatch();
-  const isOn = useAppSelector(selectIsDiscreetModeOn);
+  const dispatch = useStoreDispatch();
+  const isOn = useStoreSelector(selectIsDiscreetModeOn);
 
   return (
     <>

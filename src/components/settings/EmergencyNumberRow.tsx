@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectUnsentEmergencyNumber } from '../../store/region/regionSelectors';
 import { selectEmergencyNumber } from '../../store/region/selectEmergencyNumber';
 import { AppText, ListRow } from '../common';
 import { EmergencyNumberSheet } from './EmergencyNumberSheet';
 
 export function EmergencyNumberRow(): ReactElement {
-  const emergencyNumber = useAppSelector(selectEmergencyNumber);
-  const isUnsent = useAppSelector(selectUnsentEmergencyNumber) !== null;
+  const emergencyNumber = useStoreSelector(selectEmergencyNumber);
+  const isUnsent = useStoreSelector(selectUnsentEmergencyNumber) !== null;
   const [isEditing, setIsEditing] = useState(false);
 
   return (

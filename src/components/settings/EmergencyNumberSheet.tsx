@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
 import { object } from 'yup';
 import { showError } from '../../hooks/showError';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { changeEmergencyNumber } from '../../store/region/regionThunks';
 import { emergencyNumberSchema } from '../../utils/forms/fieldSchemas';
 import { AppText, BottomSheet, Button, FormTextField, type ButtonProps } from '../common';
@@ -27,7 +27,7 @@ export function EmergencyNumberSheet({
   secondaryAction,
   onClose,
 }: EmergencyNumberSheetProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const form = useForm({
     resolver: yupResolver(schema),
     defaultValues: { emergencyNumber: defaultNumber },

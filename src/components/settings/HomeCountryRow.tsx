@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import Toast from 'react-native-toast-message';
 import { useAction } from '../../hooks/useAction';
 import { useCountryCode } from '../../hooks/useCountryCode';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { updateUser } from '../../store/session/userThunks';
 import { getCountryName } from '../../utils/region/countries';
 import { ListRow } from '../common';
@@ -10,7 +10,7 @@ import { CountrySheet } from './CountrySheet';
 
 /** Saves at once, so that the phone number beside it is read in the new country. */
 export function HomeCountryRow(): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const countryCode = useCountryCode();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const saving = useAction(async (selectedCode: string) => {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectPhoto } from '../../store/photo/photoSlice';
 import { selectDisplayName, selectUser } from '../../store/session/sessionSlice';
-import { selectIsPhotoIncluded } from '../../store/settings/settingsSlice';
+import { selectIsPhotoIncluded } from '../../store/settings/alertSettingsSlice';
 import { spacing } from '../../theme';
 import { formatPhone } from '../../utils/forms/phoneNumbers';
 import { getShortName } from '../../utils/text';
@@ -13,9 +13,9 @@ import { AppText, Card, Chip, ChipRow, Icon } from '../common';
 
 /** The opening that the server gives every SOS, with chips in place of its links. */
 export function MessagePreview({ message }: { message: string }): ReactElement {
-  const name = useAppSelector(selectDisplayName);
-  const phone = useAppSelector(selectUser)?.phone;
-  const hasPhoto = useAppSelector(
+  const name = useStoreSelector(selectDisplayName);
+  const phone = useStoreSelector(selectUser)?.phone;
+  const hasPhoto = useStoreSelector(
     state => selectPhoto(state) !== null && selectIsPhotoIncluded(state),
   );
   const nowMs = useNow(60_000);

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { selectOpenAlerts } from '../../store/alerts/alertSelectors';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectRegionChange } from '../../store/region/regionSelectors';
 import { regionConfirmed } from '../../store/region/regionSlice';
 import { selectEmergencyNumber } from '../../store/region/selectEmergencyNumber';
@@ -14,8 +14,8 @@ const TITLES_BY_CAUSE: Record<RegionChange['cause'], string> = {
 };
 
 function RegionBanner({ change }: { change: RegionChange }): ReactElement {
-  const dispatch = useAppDispatch();
-  const emergencyNumber = useAppSelector(selectEmergencyNumber);
+  const dispatch = useStoreDispatch();
+  const emergencyNumber = useStoreSelector(selectEmergencyNumber);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const suggestedNumber = change.suggestion?.emergencyNumber;
 
@@ -49,8 +49,8 @@ function RegionBanner({ change }: { change: RegionChange }): ReactElement {
 
 /** A banner, because a sheet that opened by itself would cover the SOS button. */
 export function RegionPrompt(): ReactElement | null {
-  const change = useAppSelector(selectRegionChange);
-  const hasOpenAlert = useAppSelector(state => selectOpenAlerts(state).length > 0);
+  const change = useStoreSelector(selectRegionChange);
+  const hasOpenAlert = useStoreSelector(state => selectOpenAlerts(state).length > 0);
 
   return change && !hasOpenAlert ? <RegionBanner change={change} /> : null;
 }

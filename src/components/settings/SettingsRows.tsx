@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useReadiness } from '../../hooks/useReadiness';
 import { selectEntitlement } from '../../store/entitlement/entitlementSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectPhoto, selectPhotoDraft } from '../../store/photo/photoSlice';
 import { selectIsPinEnabled } from '../../store/pin/pinSlice';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../../store/preferences/preferencesSlice';
 import { selectEmergencyNumber } from '../../store/region/selectEmergencyNumber';
 import { selectUser } from '../../store/session/sessionSlice';
-import { selectSettings } from '../../store/settings/settingsSlice';
+import { selectSettings } from '../../store/settings/alertSettingsSlice';
 import { selectPairedButtons } from '../../store/triggers/triggersSlice';
 import { PLAN_LABELS, SEND_MODE_LABELS } from '../../utils/labels';
 import { describeExpiry } from '../../utils/plans';
@@ -38,8 +38,8 @@ export function ReadinessRow(): ReactElement {
 
 export function AlertSettingsRow(): ReactElement {
   const navigation = useNavigation();
-  const settings = useAppSelector(selectSettings);
-  const emergencyNumber = useAppSelector(selectEmergencyNumber);
+  const settings = useStoreSelector(selectSettings);
+  const emergencyNumber = useStoreSelector(selectEmergencyNumber);
   const autodial = settings?.autodial ? `Autodial ${emergencyNumber}` : 'Autodial off';
 
   return (
@@ -54,8 +54,8 @@ export function AlertSettingsRow(): ReactElement {
 
 export function PhotoRow(): ReactElement {
   const navigation = useNavigation();
-  const photo = useAppSelector(selectPhoto);
-  const uploadStatus = useAppSelector(state => selectPhotoDraft(state)?.upload.status);
+  const photo = useStoreSelector(selectPhoto);
+  const uploadStatus = useStoreSelector(state => selectPhotoDraft(state)?.upload.status);
   const nowMs = useNow(60_000);
   const draftChip =
     uploadStatus === 'uploading' ? (
@@ -79,8 +79,8 @@ export function PhotoRow(): ReactElement {
 
 export function TriggersRow(): ReactElement {
   const navigation = useNavigation();
-  const buttonCount = useAppSelector(state => selectPairedButtons(state).length);
-  const isEarphoneOn = useAppSelector(selectIsEarphoneOn);
+  const buttonCount = useStoreSelector(state => selectPairedButtons(state).length);
+  const isEarphoneOn = useStoreSelector(selectIsEarphoneOn);
   const details = [
     buttonCount > 0 && formatCount(buttonCount, 'Bluetooth button'),
     isEarphoneOn && 'Earphones on',
@@ -98,7 +98,7 @@ export function TriggersRow(): ReactElement {
 
 export function EmergencyNotesRow(): ReactElement {
   const navigation = useNavigation();
-  const user = useAppSelector(selectUser);
+  const user = useStoreSelector(selectUser);
   const savedNotes = [
     user?.medicalNotes && 'Medical',
     user?.homeAddress && 'Address',
@@ -117,7 +117,7 @@ export function EmergencyNotesRow(): ReactElement {
 
 export function SafetyPinRow(): ReactElement {
   const navigation = useNavigation();
-  const isEnabled = useAppSelector(selectIsPinEnabled);
+  const isEnabled = useStoreSelector(selectIsPinEnabled);
 
   return (
     <ListRow
@@ -131,7 +131,7 @@ export function SafetyPinRow(): ReactElement {
 
 export function PlanRow(): ReactElement {
   const navigation = useNavigation();
-  const entitlement = useAppSelector(selectEntitlement);
+  const entitlement = useStoreSelector(selectEntitlement);
   const nowMs = useNow(60_000);
   const details = entitlement && [
     PLAN_LABELS[entitlement.plan],
@@ -151,7 +151,7 @@ export function PlanRow(): ReactElement {
 
 export function AppearanceRow(): ReactElement {
   const navigation = useNavigation();
-  const preference = useAppSelector(selectThemePreference);
+  const preference = useStoreSelector(selectThemePreference);
 
   return (
     <ListRow
@@ -166,7 +166,7 @@ export function AppearanceRow(): ReactElement {
 
 export function AccountRow(): ReactElement {
   const navigation = useNavigation();
-  const user = useAppSelector(selectUser);
+  const user = useStoreSelector(selectUser);
 
   return (
     <ListRow

@@ -6,15 +6,15 @@ import {
   gradients,
   lightColors,
   radii,
-  useTheme,
-  type ThemeColors,
+  useAppTheme,
+  type ColorPalette,
   type ThemePreference,
 } from '../../theme';
 
 const WIDTH_PT = 56;
 const HEIGHT_PT = 88;
 
-function HomeDrawing({ colors }: { colors: ThemeColors }): ReactElement {
+function HomeDrawing({ colors }: { colors: ColorPalette }): ReactElement {
   return (
     <Svg width={WIDTH_PT} height={HEIGHT_PT}>
       <Rect width={WIDTH_PT} height={HEIGHT_PT} fill={colors.background} />
@@ -29,7 +29,7 @@ function HomeDrawing({ colors }: { colors: ThemeColors }): ReactElement {
 
 /** A miniature of Home. For `system`, its left half is light and its right half dark. */
 export function ThemeThumbnail({ preference }: { preference: ThemePreference }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <View aria-hidden style={[styles.frame, { borderColor: colors.border }]}>

@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { object } from 'yup';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectConfirmedSettings } from '../../store/settings/settingsSlice';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
+import { selectConfirmedSettings } from '../../store/settings/alertSettingsSlice';
 import { updateSettings } from '../../store/settings/settingsThunks';
 import { textSchema } from '../../utils/forms/fieldSchemas';
 import { cleanText } from '../../utils/forms/typedText';
@@ -22,8 +22,8 @@ interface MessageForm {
 }
 
 export function useMessageForm(): MessageForm {
-  const dispatch = useAppDispatch();
-  const savedMessage = useAppSelector(state => selectConfirmedSettings(state)?.message ?? '');
+  const dispatch = useStoreDispatch();
+  const savedMessage = useStoreSelector(state => selectConfirmedSettings(state)?.message ?? '');
   const form = useForm({
     resolver: yupResolver(schema),
     mode: 'onChange',

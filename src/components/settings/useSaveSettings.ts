@@ -1,7 +1,7 @@
 import Toast from 'react-native-toast-message';
 import type { AlertSettingsUpdate } from '../../api/types';
 import { getErrorMessage } from '../../hooks/showError';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { PinCancelledError } from '../../store/pin/PinCancelledError';
 import { updateSettings } from '../../store/settings/settingsThunks';
 
@@ -13,7 +13,7 @@ function showRollback(error: unknown): void {
 
 /** Returns the change handler for a control that saves without a button. */
 export function useSaveSettings(): (update: AlertSettingsUpdate) => void {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
 
   return update => {
     dispatch(updateSettings(update)).catch(showRollback);

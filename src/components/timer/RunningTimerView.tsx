@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { showError } from '../../hooks/showError';
 import { useIsPast } from '../../hooks/useIsPast';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import type { TrackedTimer } from '../../store/timer/timerSelectors';
 import { cancelTimer, extendTimer } from '../../store/timer/timerThunks';
 import { formatCount } from '../../utils/text';
@@ -15,7 +15,7 @@ import { UnconfirmedBanner } from './UnconfirmedBanner';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export function RunningTimerView({ timer }: { timer: TrackedTimer }): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const isOverdue = useIsPast(timer.alertsAtMs);
   const isGuarded = useDoubleTapGuard();
   const message = describeRunningTimer(timer, { isOverdue });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import {
   selectCancellingTimer,
   selectRunningTimer,
@@ -48,9 +48,9 @@ function RunningTimerCard({ timer, onPress }: RunningTimerCardProps): ReactEleme
 
 export function TimerCard(): ReactElement {
   const navigation = useNavigation();
-  const timer = useAppSelector(selectRunningTimer);
-  const cancellingTimer = useAppSelector(selectCancellingTimer);
-  const notice = describeTimerNotice(useAppSelector(selectTimerNotice));
+  const timer = useStoreSelector(selectRunningTimer);
+  const cancellingTimer = useStoreSelector(selectCancellingTimer);
+  const notice = describeTimerNotice(useStoreSelector(selectTimerNotice));
   const openTimer = (): void => navigation.navigate('Timer');
 
   if (cancellingTimer) {

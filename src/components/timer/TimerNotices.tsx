@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useIsPast } from '../../hooks/useIsPast';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectCancellingTimer, type TrackedTimer } from '../../store/timer/timerSelectors';
 import { selectTimerNotice, timerNoticeDismissed } from '../../store/timer/timerSlice';
 import { describeTimerNotice, describeUnconfirmedCancel } from '../../utils/timer/timerMessages';
@@ -24,9 +24,9 @@ function UnconfirmedCancelBanner({ timer }: { timer: TrackedTimer }): ReactEleme
 
 /** Reports each request that is waiting, was refused or arrived too late. */
 export function TimerRequestNotices(): ReactElement {
-  const dispatch = useAppDispatch();
-  const cancellingTimer = useAppSelector(selectCancellingTimer);
-  const notice = useAppSelector(selectTimerNotice);
+  const dispatch = useStoreDispatch();
+  const cancellingTimer = useStoreSelector(selectCancellingTimer);
+  const notice = useStoreSelector(selectTimerNotice);
   const message = describeTimerNotice(notice);
 
   return (

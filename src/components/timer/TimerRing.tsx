@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useNow } from '../../hooks/useNow';
 import type { TrackedTimer } from '../../store/timer/timerSelectors';
-import { createDisplaySizeStyle, PINNED_TEXT_MAX_FONT_SCALE, useTheme } from '../../theme';
+import { createDisplaySizeStyle, PINNED_TEXT_MAX_FONT_SCALE, useAppTheme } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { formatClockTime, formatStopwatch } from '../../utils/time';
 import { getWarningTimeMs } from '../../utils/timer/timerDuration';
@@ -18,7 +18,7 @@ const FONT_SIZE_PER_RING_SIZE = { minutes: 0.21, hours: 0.16 };
 
 /** The only part of the screen that re-renders each second. */
 export function TimerRing({ timer }: { timer: TrackedTimer }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const nowMs = useNow(TICK_INTERVAL_MS);
   const isTallWindow = useIsTallWindow();
 

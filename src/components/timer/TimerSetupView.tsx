@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectCancellingTimer } from '../../store/timer/timerSelectors';
 import { selectTimerNotice } from '../../store/timer/timerSlice';
 import { startTimer } from '../../store/timer/timerThunks';
@@ -23,9 +23,9 @@ import { useDoubleTapGuard } from './useDoubleTapGuard';
 const DEFAULT_TIMER = { durationSec: 30 * 60, note: '' };
 
 export function TimerSetupView(): ReactElement {
-  const dispatch = useAppDispatch();
-  const notice = useAppSelector(selectTimerNotice);
-  const isCancelling = useAppSelector(selectCancellingTimer) !== null;
+  const dispatch = useStoreDispatch();
+  const notice = useStoreSelector(selectTimerNotice);
+  const isCancelling = useStoreSelector(selectCancellingTimer) !== null;
   const initial = notice?.type === 'refused' ? notice : DEFAULT_TIMER;
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(timerFormSchema),

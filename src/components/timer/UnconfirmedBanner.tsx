@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useIsJustMounted } from '../../hooks/useIsJustMounted';
 import { selectIsConnected } from '../../store/device/deviceSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { Banner, type ButtonProps, type Notice } from '../common';
 
 /** A working connection confirms a request sooner, so the warning doesn't flash. */
@@ -14,7 +14,7 @@ interface UnconfirmedBannerProps {
 
 export function UnconfirmedBanner({ message, action }: UnconfirmedBannerProps): ReactElement {
   const isRecent = useIsJustMounted(WARNING_DELAY_MS);
-  const isConnected = useAppSelector(selectIsConnected);
+  const isConnected = useStoreSelector(selectIsConnected);
 
   return isRecent && isConnected ? (
     <Banner

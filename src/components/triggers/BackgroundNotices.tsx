@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { PermissionName } from '../../services/permissions/PermissionsService';
 import { selectPermissions } from '../../store/device/deviceSlice';
 import { enablePermission } from '../../store/device/permissionThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { Banner, type IconName } from '../common';
 
 interface PermissionWarning {
@@ -29,8 +29,8 @@ const WARNINGS: PermissionWarning[] = [
 
 /** Warns about the settings that weaken a trigger from outside the app. */
 export function BackgroundNotices(): ReactElement {
-  const dispatch = useAppDispatch();
-  const permissions = useAppSelector(selectPermissions);
+  const dispatch = useStoreDispatch();
+  const permissions = useStoreSelector(selectPermissions);
   const warnings = WARNINGS.filter(({ name }) => (permissions[name] ?? 'granted') !== 'granted');
 
   return (

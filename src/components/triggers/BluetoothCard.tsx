@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import type { PairedButton } from '../../store/triggers/PairedButton';
 import { selectConnectedButtons, selectPairedButtons } from '../../store/triggers/triggersSlice';
 import { describeButton, getButtonStatus } from '../../utils/triggers/buttonStatus';
@@ -26,8 +26,8 @@ function ButtonRow({ button }: { button: PairedButton }): ReactElement {
 
 export function BluetoothCard({ onTest }: { onTest: () => void }): ReactElement {
   const navigation = useNavigation();
-  const buttons = useAppSelector(selectPairedButtons);
-  const connectedButtons = useAppSelector(selectConnectedButtons);
+  const buttons = useStoreSelector(selectPairedButtons);
+  const connectedButtons = useStoreSelector(selectConnectedButtons);
   const openPairing = (): void => navigation.navigate('BluetoothPairing');
 
   if (buttons.length === 0) {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import type { PairedButton } from '../../store/triggers/PairedButton';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useAppTheme } from '../../theme';
 import { formatLastSeen, getButtonStatus } from '../../utils/triggers/buttonStatus';
 import { AppText, Card, Chip, HaloIcon, useAnnouncement } from '../common';
 
@@ -20,7 +20,7 @@ function Reading({ label, value }: { label: string; value: string }): ReactEleme
 }
 
 export function ButtonOverview({ button }: { button: PairedButton }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const nowMs = useNow(30_000);
   const { name, batteryPercent, isDisconnected } = button;
   const lastSeen = formatLastSeen(button, nowMs);

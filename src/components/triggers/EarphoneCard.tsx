@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectIsEarphoneOn } from '../../store/preferences/preferencesSlice';
 import { EarphoneSwitchRow } from './EarphoneSwitchRow';
 import { TriggerCard } from './TriggerCard';
@@ -8,7 +8,7 @@ import { VolumeNotice } from './VolumeNotice';
 
 export function EarphoneCard({ onTest }: { onTest: () => void }): ReactElement {
   const navigation = useNavigation();
-  const isOn = useAppSelector(selectIsEarphoneOn);
+  const isOn = useStoreSelector(selectIsEarphoneOn);
 
   return (
     <TriggerCard

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { overlayColors, radii, spacing, useTheme } from '../../theme';
+import { overlayColors, radii, spacing, useAppTheme } from '../../theme';
 import type { GuideName } from '../../utils/triggers/TriggerGuide';
 import { AppText, Gradient, Icon, Logo } from '../common';
 
@@ -12,7 +12,7 @@ interface GuideIllustrationProps {
 }
 
 function VoiceDrawing({ phrase }: { phrase?: string }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <>

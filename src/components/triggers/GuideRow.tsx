@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectSendBlocker } from '../../store/triggers/selectSendBlocker';
 import { getTriggerGuide } from '../../utils/triggers/guides';
 import type { GuideName } from '../../utils/triggers/TriggerGuide';
@@ -9,7 +9,7 @@ import { Chip, ListRow } from '../common';
 
 /** "Available" and not "Ready": the app can't see the assistant's settings or the home screen. */
 function AvailabilityChip({ isLimited }: { isLimited?: boolean }): ReactElement {
-  const blocker = useAppSelector(selectSendBlocker);
+  const blocker = useStoreSelector(selectSendBlocker);
 
   if (blocker) {
     return <Chip label="Can’t send" tone="warning" icon="block" />;

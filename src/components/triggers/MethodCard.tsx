@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useAppTheme } from '../../theme';
 import type { TriggerStatus } from '../../utils/triggers/buttonStatus';
 import type { LockedSupport, TriggerMethod } from '../../utils/triggers/TriggerGuide';
 import { AppText, Card, Chip } from '../common';
@@ -12,7 +12,7 @@ const LOCKED_SUPPORT_LABELS: Record<LockedSupport, TriggerStatus> = {
 };
 
 export function MethodCard({ method }: { method: TriggerMethod }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <Card style={styles.card}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TriggerDevice } from '../../api/types';
 import { useNow } from '../../hooks/useNow';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectOtherPhoneDevices } from '../../store/triggers/triggersSlice';
 import { formatDayAndTime } from '../../utils/time';
 import { Footnote, IconButton, ListGroup, ListRow, SectionHeader } from '../common';
@@ -37,7 +37,7 @@ function OtherPhoneButtonRow({ device }: { device: TriggerDevice }): ReactElemen
 }
 
 export function OtherPhoneButtons(): ReactElement | null {
-  const devices = useAppSelector(selectOtherPhoneDevices);
+  const devices = useStoreSelector(selectOtherPhoneDevices);
 
   if (devices.length === 0) {
     return null;

@@ -6,7 +6,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { radii, useTheme } from '../../theme';
+import { radii, useAppTheme } from '../../theme';
 import { HaloIcon, type IconName } from '../common';
 
 const PULSE_DURATION_MS = 1_600;
@@ -18,7 +18,7 @@ interface PulsingIconProps {
 
 /** Shows that the app is waiting for a signal. Reanimated skips the pulse with reduced motion. */
 export function PulsingIcon({ icon, size }: PulsingIconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const progress = useSharedValue(0);
   const pulseStyle = useAnimatedStyle(() => ({
     opacity: 0.35 * (1 - progress.get()),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
 import { useServices } from '../../services/ServicesContext';
-import { useTheme } from '../../theme';
+import { useAppTheme } from '../../theme';
 import { doesScanNeedLocation } from '../../utils/triggers/bluetoothPermission';
 import { describeProximity, getDeviceName } from '../../utils/triggers/discoveredDevices';
 import { Banner, Button, FadeInView, Footnote, ListGroup, ListRow, SectionHeader } from '../common';
@@ -24,7 +24,7 @@ interface DeviceListProps extends ScanStepProps {
 }
 
 function DeviceList({ devices, isScanning, onSelect }: DeviceListProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <>

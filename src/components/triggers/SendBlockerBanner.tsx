@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectSendBlocker } from '../../store/triggers/selectSendBlocker';
 import { SignInAgainBanner } from '../auth/SignInAgainBanner';
 import { Banner } from '../common';
 
 export function SendBlockerBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const blocker = useAppSelector(selectSendBlocker);
+  const blocker = useStoreSelector(selectSendBlocker);
 
   if (blocker === 'session') {
     return <SignInAgainBanner />;

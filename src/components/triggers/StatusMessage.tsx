@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { EmptyState, useAnnouncement } from '../common';
+import { EmptyView, useAnnouncement } from '../common';
 
-interface StatusMessageProps extends ComponentProps<typeof EmptyState> {
+interface StatusMessageProps extends ComponentProps<typeof EmptyView> {
   body: string;
 }
 
@@ -9,5 +9,5 @@ interface StatusMessageProps extends ComponentProps<typeof EmptyState> {
 export function StatusMessage(props: StatusMessageProps): ReactElement {
   useAnnouncement(`${props.title}. ${props.body}`);
 
-  return <EmptyState {...props} />;
+  return <EmptyView {...props} />;
 }

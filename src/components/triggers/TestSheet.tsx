@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useNow } from '../../hooks/useNow';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { finishTriggerTest, TEST_DURATION_MS } from '../../store/triggers/testMode';
 import type { TestableTrigger, TriggerTest } from '../../store/triggers/triggersSlice';
 import { spacing } from '../../theme';
@@ -48,7 +48,7 @@ function TestCountdown({ endsAtMs }: { endsAtMs: number }): ReactElement {
 }
 
 export function TestSheet({ test }: { test: TriggerTest }): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const { trigger, detectionCount, endsAtMs } = test;
   const iconSize = useIsTallWindow() ? 72 : 44;
   const prompt = PROMPTS[trigger];

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { selectIsForeground } from '../../store/device/deviceSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { getUndetectableKey } from '../../utils/triggers/triplePress';
 import { Banner } from '../common';
 
@@ -23,7 +23,7 @@ const NOTICES = {
 
 function useVolumeLevel(): number | null {
   const { volume } = useServices();
-  const isForeground = useAppSelector(selectIsForeground);
+  const isForeground = useStoreSelector(selectIsForeground);
   const [level, setLevel] = useState<number | null>(null);
 
   // Changes in the background aren't reported, so each return reads the level again.

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { object } from 'yup';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import type { PairedButton } from '../../store/triggers/PairedButton';
 import { renameButton } from '../../store/triggers/triggersThunks';
 import { nameSchema } from '../../utils/forms/fieldSchemas';
@@ -19,7 +19,7 @@ interface ButtonNameForm {
 }
 
 export function useButtonNameForm(button: PairedButton): ButtonNameForm {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { name: button.name } });
   const { isDirty, isSubmitting } = form.formState;
 

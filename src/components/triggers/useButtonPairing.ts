@@ -3,7 +3,7 @@ import { showError } from '../../hooks/showError';
 import { useIsJustMounted } from '../../hooks/useIsJustMounted';
 import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
 import { useServices } from '../../services/ServicesContext';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { pairButton } from '../../store/triggers/triggersThunks';
 import { getDeviceName } from '../../utils/triggers/discoveredDevices';
 
@@ -15,7 +15,7 @@ export type PairingStatus =
 
 /** Connects to `device` and pairs it at its first press, which proves that presses arrive. */
 export function useButtonPairing(device: DiscoveredDevice): PairingStatus {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const { bluetooth, haptics } = useServices();
   const [status, setStatus] = useState<PairingStatus>('connecting');
   const hasTimedOut = !useIsJustMounted(CONNECTION_TIMEOUT_MS);

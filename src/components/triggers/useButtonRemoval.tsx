@@ -1,7 +1,7 @@
 import Toast from 'react-native-toast-message';
 import type { TriggerDevice } from '../../api/types';
 import { useConfirmation, type Confirmation } from '../../hooks/useConfirmation';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { removeButton } from '../../store/triggers/triggersThunks';
 
 interface RemovalOptions {
@@ -12,7 +12,7 @@ interface RemovalOptions {
 }
 
 export function useButtonRemoval({ device, consequence, onRemoved }: RemovalOptions): Confirmation {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
 
   return useConfirmation({
     title: `Remove ${device.name}?`,

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
 import { useServices } from '../../services/ServicesContext';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectPairedButtons } from '../../store/triggers/triggersSlice';
 import { addDiscoveredDevice } from '../../utils/triggers/discoveredDevices';
 
@@ -17,7 +17,7 @@ interface ButtonScan {
 /** Scans from the moment that it mounts. The adapter must be on. */
 export function useButtonScan(): ButtonScan {
   const { bluetooth } = useServices();
-  const pairedBleIds = useAppSelector(selectPairedButtons).map(button => button.bleId);
+  const pairedBleIds = useStoreSelector(selectPairedButtons).map(button => button.bleId);
   const [status, setStatus] = useState<ButtonScan['status']>('scanning');
   const [devices, setDevices] = useState<DiscoveredDevice[]>([]);
 

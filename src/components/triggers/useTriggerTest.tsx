@@ -1,7 +1,7 @@
 import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { startTriggerTest } from '../../store/triggers/testMode';
 import {
   selectTriggerTest,
@@ -18,10 +18,10 @@ interface TriggerTestControls {
 
 /** Call it once in a screen. The test ends when that screen loses focus. */
 export function useTriggerTest(): TriggerTestControls {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const test = useAppSelector(selectTriggerTest);
+  const test = useStoreSelector(selectTriggerTest);
 
   useFocusEffect(
     useCallback(

@@ -5,14 +5,14 @@ import { SignInAgainBanner } from '../../components/auth/SignInAgainBanner';
 import { useSignOut } from '../../components/auth/useSignOut';
 import { Banner, ListGroup, ListRow, Screen, SectionHeader } from '../../components/common';
 import { selectIsDeletionPending } from '../../store/account/accountSelectors';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectIsTokenRevoked, selectUser } from '../../store/session/sessionSlice';
 
 export function AccountScreen(): ReactElement {
   const navigation = useNavigation();
-  const email = useAppSelector(selectUser)?.email ?? '';
-  const isTokenRevoked = useAppSelector(selectIsTokenRevoked);
-  const isDeletionPending = useAppSelector(selectIsDeletionPending);
+  const email = useStoreSelector(selectUser)?.email ?? '';
+  const isTokenRevoked = useStoreSelector(selectIsTokenRevoked);
+  const isDeletionPending = useStoreSelector(selectIsDeletionPending);
   const signOut = useSignOut();
 
   return (

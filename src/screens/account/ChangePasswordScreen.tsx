@@ -11,16 +11,16 @@ import { Button, Screen } from '../../components/common';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { changePassword } from '../../store/account/accountThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/sessionSlice';
 import { currentPasswordSchema, newPasswordSchema } from '../../utils/forms/fieldSchemas';
 
 const schema = object({ password: currentPasswordSchema, newPassword: newPasswordSchema });
 
 export function ChangePasswordScreen(): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const navigation = useNavigation();
-  const email = useAppSelector(selectUser)?.email ?? '';
+  const email = useStoreSelector(selectUser)?.email ?? '';
   const form = useForm({
     resolver: yupResolver(schema),
     defaultValues: { password: '', newPassword: '' },

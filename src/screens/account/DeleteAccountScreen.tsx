@@ -10,13 +10,13 @@ import { Button, Screen } from '../../components/common';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { deleteAccount } from '../../store/account/accountThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { currentPasswordSchema } from '../../utils/forms/fieldSchemas';
 
 const schema = object({ password: currentPasswordSchema });
 
 export function DeleteAccountScreen(): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const closeScreen = useCloseScreen();
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { password: '' } });
 

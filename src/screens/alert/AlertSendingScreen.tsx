@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { selectCurrentAlert, selectHasDiscreetAlert } from '../../store/alerts/alertSelectors';
 import { dismissEndedAlerts } from '../../store/alerts/endAlerts';
 import { getAlertPhase, type TrackedAlert } from '../../store/alerts/TrackedAlert';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { DiscreetThemeProvider } from '../../theme';
 
 /** The ending buttons appear where Cancel was, so they ignore presses for this long. */
@@ -43,9 +43,9 @@ function AlertPhaseView({ alert }: { alert: TrackedAlert }): ReactElement {
 }
 
 export function AlertSendingScreen({ navigation }: ScreenProps<'AlertSending'>): ReactElement {
-  const dispatch = useAppDispatch();
-  const alert = useAppSelector(selectCurrentAlert);
-  const isDiscreet = useAppSelector(selectHasDiscreetAlert);
+  const dispatch = useStoreDispatch();
+  const alert = useStoreSelector(selectCurrentAlert);
+  const isDiscreet = useStoreSelector(selectHasDiscreetAlert);
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => dispatch(dismissEndedAlerts())),

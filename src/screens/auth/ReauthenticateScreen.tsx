@@ -5,14 +5,14 @@ import { SignInForm } from '../../components/auth/SignInForm';
 import { useSignOut } from '../../components/auth/useSignOut';
 import { Banner, Screen } from '../../components/common';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectUnsentSummary } from '../../store/outbox/selectUnsentSummary';
 import { selectHasValidSession, selectUser } from '../../store/session/sessionSlice';
 
 export function ReauthenticateScreen(): ReactElement {
-  const email = useAppSelector(selectUser)?.email;
-  const hasValidSession = useAppSelector(selectHasValidSession);
-  const unsentSummary = useAppSelector(selectUnsentSummary);
+  const email = useStoreSelector(selectUser)?.email;
+  const hasValidSession = useStoreSelector(selectHasValidSession);
+  const unsentSummary = useStoreSelector(selectUnsentSummary);
   const signOut = useSignOut();
   const closeScreen = useCloseScreen();
 

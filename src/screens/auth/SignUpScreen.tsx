@@ -9,14 +9,14 @@ import { PromptLink } from '../../components/auth/PromptLink';
 import { AppText, Button } from '../../components/common';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { signUp } from '../../store/session/authThunks';
 import { emailSchema, newPasswordSchema } from '../../utils/forms/fieldSchemas';
 
 const signUpSchema = object({ email: emailSchema, password: newPasswordSchema });
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const form = useForm({
     resolver: yupResolver(signUpSchema),
     defaultValues: { email: '', password: '' },

@@ -11,13 +11,13 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { selectPermissions } from '../../store/device/deviceSlice';
 import { enablePermission } from '../../store/device/permissionThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { locateDevice } from '../../store/location/locationThunks';
 import { spacing } from '../../theme';
 
 export function CheckInScreen(): ReactElement {
-  const dispatch = useAppDispatch();
-  const { location = 'granted' } = useAppSelector(selectPermissions);
+  const dispatch = useStoreDispatch();
+  const { location = 'granted' } = useStoreSelector(selectPermissions);
   const [isChoosingContact, setIsChoosingContact] = useState(false);
   const openContactSheet = (): void => setIsChoosingContact(true);
   // With large text, the summary would push a warning off the screen.

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { ScheduleForm } from '../../components/checkIn/ScheduleForm';
-import { ErrorState, LoadingState, Screen } from '../../components/common';
+import { LoadErrorView, SkeletonView, Screen } from '../../components/common';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { selectSchedule } from '../../store/checkIns/checkInsSlice';
 import { refreshSchedule } from '../../store/checkIns/syncCheckIns';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 
 export function RemindersScreen(): ReactElement {
-  const schedule = useAppSelector(selectSchedule);
+  const schedule = useStoreSelector(selectSchedule);
   const { errorMessage, retryRefresh } = useRefreshOnFocus(refreshSchedule);
 
   if (schedule) {
@@ -15,7 +15,11 @@ export function RemindersScreen(): ReactElement {
   }
   return (
     <Screen title="Reminders">
-      {errorMessage ? <ErrorState body={errorMessage} onRetry={retryRefresh} /> : <LoadingState />}
+      {errorMessage ? (
+        <LoadErrorView body={errorMessage} onRetry={retryRefresh} />
+      ) : (
+        <SkeletonView />
+      )}
     </Screen>
   );
 }

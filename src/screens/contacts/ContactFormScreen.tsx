@@ -11,7 +11,7 @@ import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import type { ScreenProps } from '../../navigation/types';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { addContact, updateContact } from '../../store/contacts/contactsThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import {
   createContactFormValues,
   createContactInput,
@@ -20,9 +20,9 @@ import {
 } from '../../utils/contacts/contactForm';
 
 export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const countryCode = useCountryCode();
-  const contacts = useAppSelector(selectContacts);
+  const contacts = useStoreSelector(selectContacts);
   // A snapshot, so that the screen doesn't turn into "Add contact" as it closes after a deletion.
   const [contact] = useState(contacts.find(({ id }) => id === route.params?.contactId));
   const form = useForm<ContactFormValues>({

@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import Toast from 'react-native-toast-message';
-import { EmptyState, ErrorState, IconButton, LoadingState, Screen } from '../../components/common';
+import {
+  EmptyView,
+  LoadErrorView,
+  IconButton,
+  SkeletonView,
+  Screen,
+} from '../../components/common';
 import { ContactList } from '../../components/contacts/ContactList';
 import { SendModeControl } from '../../components/contacts/SendModeControl';
 import { StaleContactsBanner } from '../../components/contacts/StaleContactsBanner';
@@ -13,12 +19,12 @@ import {
   selectContacts,
 } from '../../store/contacts/contactsSlice';
 import { refreshContacts } from '../../store/contacts/contactsThunks';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 
 export function ContactsScreen(): ReactElement {
   const navigation = useNavigation();
-  const contactCount = useAppSelector(selectContacts).length;
-  const isLoaded = useAppSelector(selectAreContactsLoaded);
+  const contactCount = useStoreSelector(selectContacts).length;
+  const isLoaded = useStoreSelector(selectAreContactsLoaded);
   const { errorMessage, retryRefresh } = useRefreshOnFocus(refreshContacts);
 
   function openContactForm(): void {
@@ -39,13 +45,13 @@ export function ContactsScreen(): ReactElement {
     return (
       <Screen title="Contacts">
         {errorMessage ? (
-          <ErrorState
+          <LoadErrorView
             title="Your contacts didn’t load"
             body={errorMessage}
             onRetry={retryRefresh}
           />
         ) : (
-          <LoadingState label="Loading contacts" />
+          <SkeletonView label="Loading contacts" />
         )}
       </Screen>
     );
@@ -53,7 +59,7 @@ export function ContactsScreen(): ReactElement {
   if (contactCount === 0) {
     return (
       <Screen title="Contacts">
-        <EmptyState
+        <EmptyView
           icon="group-add"
           title="Add someone to alert"
           body="They’ll get your message and location when you send an SOS. They don’t need the app."

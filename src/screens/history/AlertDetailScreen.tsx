@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { RecipientList } from '../../components/alert/RecipientList';
-import { EmptyState, Screen, SectionHeader } from '../../components/common';
+import { EmptyView, Screen, SectionHeader } from '../../components/common';
 import { AlertContent } from '../../components/history/AlertContent';
 import { AlertOverview } from '../../components/history/AlertOverview';
 import { DeleteAlertButton } from '../../components/history/DeleteAlertButton';
@@ -8,15 +8,15 @@ import { LocationCard } from '../../components/history/LocationCard';
 import { Timeline } from '../../components/history/Timeline';
 import type { ScreenProps } from '../../navigation/types';
 import { selectAlertSummary } from '../../store/history/historySelectors';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 
 export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>): ReactElement {
-  const alert = useAppSelector(state => selectAlertSummary(state, route.params.alertId));
+  const alert = useStoreSelector(state => selectAlertSummary(state, route.params.alertId));
 
   if (alert === null) {
     return (
       <Screen title="Alert">
-        <EmptyState
+        <EmptyView
           icon="history"
           tone="neutral"
           title="Alert not found"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner, ErrorState, LoadingState, Screen } from '../../components/common';
+import { Banner, LoadErrorView, SkeletonView, Screen } from '../../components/common';
 import { DeleteAllButton } from '../../components/history/DeleteAllButton';
 import { HistoryList } from '../../components/history/HistoryList';
 import { useAction } from '../../hooks/useAction';
@@ -8,12 +8,12 @@ import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { selectHistory } from '../../store/history/historySelectors';
 import { selectIsHistoryLoaded } from '../../store/history/historySlice';
 import { refreshHistory } from '../../store/history/historyThunks';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 
 export function HistoryScreen(): ReactElement {
-  const alerts = useAppSelector(selectHistory);
-  const isLoaded = useAppSelector(selectIsHistoryLoaded);
+  const alerts = useStoreSelector(selectHistory);
+  const isLoaded = useStoreSelector(selectIsHistoryLoaded);
   const { errorMessage, retryRefresh } = useRefreshOnFocus(refreshHistory);
   const manualRefresh = useAction(retryRefresh);
 
@@ -21,9 +21,9 @@ export function HistoryScreen(): ReactElement {
     return (
       <Screen title="History">
         {errorMessage ? (
-          <ErrorState body={errorMessage} onRetry={retryRefresh} />
+          <LoadErrorView body={errorMessage} onRetry={retryRefresh} />
         ) : (
-          <LoadingState label="Loading your history" />
+          <SkeletonView label="Loading your history" />
         )}
       </Screen>
     );

@@ -5,7 +5,7 @@ import { IncludePhotoNotice } from '../../components/photo/IncludePhotoNotice';
 import { PhotoCamera } from '../../components/photo/PhotoCamera';
 import { SavedPhoto } from '../../components/photo/SavedPhoto';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import {
   draftDiscarded,
   photoCaptured,
@@ -15,13 +15,13 @@ import {
 import { refreshPhoto } from '../../store/photo/photoThunks';
 
 export function PhotoScreen(): ReactElement {
-  const dispatch = useAppDispatch();
-  const photo = useAppSelector(selectPhoto);
-  const draft = useAppSelector(selectPhotoDraft);
+  const dispatch = useStoreDispatch();
+  const photo = useStoreSelector(selectPhoto);
+  const draft = useStoreSelector(selectPhotoDraft);
   const [isReplacing, setIsReplacing] = useState(false);
   useRefreshOnFocus(refreshPhoto);
 
-  function openCamera(): void {
+  function showViewfinder(): void {
     setIsReplacing(true);
     dispatch(draftDiscarded());
   }
@@ -33,10 +33,10 @@ export function PhotoScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (draft) {
-      return <DraftPhoto draft={draft} onRetake={openCamera} />;
+      return <DraftPhoto draft={draft} onRetake={showViewfinder} />;
     }
     if (photo && !isReplacing) {
-      return <SavedPhoto photo={photo} onReplace={openCamera} />;
+      return <SavedPhoto photo={photo} onReplace={showViewfinder} />;
     }
     return <PhotoCamera onCapture={showDraft} />;
   }

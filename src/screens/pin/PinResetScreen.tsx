@@ -5,10 +5,10 @@ import Toast from 'react-native-toast-message';
 import { object } from 'yup';
 import { FormIntro } from '../../components/auth/FormIntro';
 import { PasswordField } from '../../components/auth/PasswordField';
-import { Button, EmptyState, Screen } from '../../components/common';
+import { Button, EmptyView, Screen } from '../../components/common';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { resetPins } from '../../store/pin/pinThunks';
 import { selectIsAlertOrTimerActive } from '../../store/pin/requirePin';
 import { currentPasswordSchema } from '../../utils/forms/fieldSchemas';
@@ -16,9 +16,9 @@ import { currentPasswordSchema } from '../../utils/forms/fieldSchemas';
 const resolver = yupResolver(object({ password: currentPasswordSchema }));
 
 export function PinResetScreen(): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const closeScreen = useCloseScreen();
-  const isAlertOrTimerActive = useAppSelector(selectIsAlertOrTimerActive);
+  const isAlertOrTimerActive = useStoreSelector(selectIsAlertOrTimerActive);
   const form = useForm({ resolver, defaultValues: { password: '' } });
 
   const submitForm = createSubmitHandler(form, async ({ password }) => {
@@ -31,7 +31,7 @@ export function PinResetScreen(): ReactElement {
   if (isAlertOrTimerActive) {
     return (
       <Screen title="Reset PIN">
-        <EmptyState
+        <EmptyView
           icon="lock-clock"
           title="Not during an alert or a timer"
           body="This stops anyone else from using your password to end it. You can reset your PIN once it’s over."

@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { selectIsForeground } from '../../store/device/deviceSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectHasVisibleDuressPin } from '../../store/pin/duress';
 import type { PinKind } from '../../store/pin/pinRecord';
 import { removeDuressPin, setPin } from '../../store/pin/pinThunks';
@@ -27,10 +27,10 @@ const WORDING: Record<PinKind, { name: string; title: string; hint: string }> = 
 export function PinSetupScreen({ route }: ScreenProps<'PinSetup'>): ReactElement {
   const { kind } = route.params;
   const { name, title, hint } = WORDING[kind];
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const closeScreen = useCloseScreen();
-  const isForeground = useAppSelector(selectIsForeground);
-  const canRemove = useAppSelector(selectHasVisibleDuressPin) && kind === 'duress';
+  const isForeground = useStoreSelector(selectIsForeground);
+  const canRemove = useStoreSelector(selectHasVisibleDuressPin) && kind === 'duress';
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
   const removal = useAction(async () => {
     await dispatch(removeDuressPin());

@@ -11,7 +11,7 @@ import {
 } from '../../components/common';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import type { PinKind } from '../../store/pin/pinRecord';
 import { selectIsPinEnabled } from '../../store/pin/pinSlice';
 import { removePins } from '../../store/pin/pinThunks';
@@ -42,8 +42,8 @@ function PinRules(): ReactElement {
 }
 
 export function SafetyPinScreen({ navigation }: ScreenProps<'SafetyPin'>): ReactElement {
-  const dispatch = useAppDispatch();
-  const isPinEnabled = useAppSelector(selectIsPinEnabled);
+  const dispatch = useStoreDispatch();
+  const isPinEnabled = useStoreSelector(selectIsPinEnabled);
   const setup = useAction(async (kind: PinKind) => {
     await dispatch(requirePin());
     navigation.navigate('PinSetup', { kind });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner, ErrorState, LoadingState, Screen } from '../../components/common';
+import { Banner, LoadErrorView, SkeletonView, Screen } from '../../components/common';
 import { PlanExpiryBanner } from '../../components/plan/PlanExpiryBanner';
 import { PlanHero } from '../../components/plan/PlanHero';
 import { PlanStoreView } from '../../components/plan/PlanStoreView';
@@ -7,20 +7,20 @@ import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useServices } from '../../services/ServicesContext';
 import { selectEntitlement } from '../../store/entitlement/entitlementSlice';
 import { refreshEntitlement } from '../../store/entitlement/entitlementThunks';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 
 export function PlanScreen(): ReactElement {
   const { billing } = useServices();
-  const entitlement = useAppSelector(selectEntitlement);
+  const entitlement = useStoreSelector(selectEntitlement);
   const { errorMessage, retryRefresh } = useRefreshOnFocus(refreshEntitlement);
 
   if (entitlement === null) {
     return (
       <Screen title="Plan">
         {errorMessage === null ? (
-          <LoadingState label="Loading your plan" />
+          <SkeletonView label="Loading your plan" />
         ) : (
-          <ErrorState title="Your plan didn’t load" body={errorMessage} onRetry={retryRefresh} />
+          <LoadErrorView title="Your plan didn’t load" body={errorMessage} onRetry={retryRefresh} />
         )}
       </Screen>
     );

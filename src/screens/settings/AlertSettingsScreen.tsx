@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button, ErrorState, FormTextField, LoadingState, Screen } from '../../components/common';
+import {
+  Button,
+  LoadErrorView,
+  FormTextField,
+  SkeletonView,
+  Screen,
+} from '../../components/common';
 import {
   DiscreetModeSection,
   EmergencyCallSection,
@@ -10,13 +16,13 @@ import { MessagePreview } from '../../components/settings/MessagePreview';
 import { useMessageForm } from '../../components/settings/useMessageForm';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/settings/settingsSlice';
+import { useStoreSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settings/alertSettingsSlice';
 import { refreshSettings } from '../../store/settings/settingsThunks';
 import { MAX_TEXT_LENGTH } from '../../utils/forms/fieldSchemas';
 
 export function AlertSettingsScreen(): ReactElement {
-  const settings = useAppSelector(selectSettings);
+  const settings = useStoreSelector(selectSettings);
   const { errorMessage, retryRefresh } = useRefreshOnFocus(refreshSettings);
   const { control, message, hasChanges, isSaving, saveMessage } = useMessageForm();
   const { discardPrompt } = useDiscardPrompt(hasChanges);
@@ -25,9 +31,9 @@ export function AlertSettingsScreen(): ReactElement {
     return (
       <Screen title="Alert settings">
         {errorMessage === null ? (
-          <LoadingState label="Loading your settings" rowCount={5} />
+          <SkeletonView label="Loading your settings" rowCount={5} />
         ) : (
-          <ErrorState
+          <LoadErrorView
             title="Your settings didn’t load"
             body={errorMessage}
             onRetry={retryRefresh}

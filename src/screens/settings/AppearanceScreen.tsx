@@ -3,7 +3,7 @@ import { Footnote, ListGroup, RadioRow, Screen } from '../../components/common';
 import { THEME_LABELS } from '../../components/settings/themeLabels';
 import { ThemeThumbnail } from '../../components/settings/ThemeThumbnail';
 import { showError } from '../../hooks/showError';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectThemePreference } from '../../store/preferences/preferencesSlice';
 import { updatePreferences } from '../../store/settings/settingsThunks';
 import type { ThemePreference } from '../../theme';
@@ -11,8 +11,8 @@ import type { ThemePreference } from '../../theme';
 const THEMES: ThemePreference[] = ['system', 'light', 'dark'];
 
 export function AppearanceScreen(): ReactElement {
-  const dispatch = useAppDispatch();
-  const selectedTheme = useAppSelector(selectThemePreference);
+  const dispatch = useStoreDispatch();
+  const selectedTheme = useStoreSelector(selectThemePreference);
 
   return (
     <Screen title="Appearance">

@@ -6,7 +6,7 @@ import { object } from 'yup';
 import { Banner, Button, FormTextField, Screen } from '../../components/common';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/sessionSlice';
 import { updateUser } from '../../store/session/userThunks';
 import { MAX_TEXT_LENGTH, textSchema } from '../../utils/forms/fieldSchemas';
@@ -24,8 +24,8 @@ const FIELDS = [
 ] as const;
 
 export function EmergencyNotesScreen(): ReactElement {
-  const dispatch = useAppDispatch();
-  const user = useAppSelector(selectUser);
+  const dispatch = useStoreDispatch();
+  const user = useStoreSelector(selectUser);
   const form = useForm({
     resolver: yupResolver(schema),
     defaultValues: {

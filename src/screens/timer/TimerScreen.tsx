@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { EmptyState, Screen } from '../../components/common';
+import { EmptyView, Screen } from '../../components/common';
 import { RunningTimerView } from '../../components/timer/RunningTimerView';
 import { TimerRequestNotices } from '../../components/timer/TimerNotices';
 import { TimerSetupView } from '../../components/timer/TimerSetupView';
 import type { ScreenProps } from '../../navigation/types';
 import { selectHasNoContacts } from '../../store/contacts/contactsSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectRunningTimer } from '../../store/timer/timerSelectors';
 
 export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement {
-  const timer = useAppSelector(selectRunningTimer);
-  const hasNoContacts = useAppSelector(selectHasNoContacts);
+  const timer = useStoreSelector(selectRunningTimer);
+  const hasNoContacts = useStoreSelector(selectHasNoContacts);
 
   if (timer) {
     return <RunningTimerView timer={timer} />;
@@ -19,7 +19,7 @@ export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement 
     return (
       <Screen title="Timer">
         <TimerRequestNotices />
-        <EmptyState
+        <EmptyView
           icon="timer"
           title="Add a contact first"
           body="A timer alerts your contacts if you don’t cancel it in time."

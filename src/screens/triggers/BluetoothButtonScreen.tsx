@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, EmptyState, FormTextField, Screen } from '../../components/common';
+import { Button, EmptyView, FormTextField, Screen } from '../../components/common';
 import { BackgroundNotices } from '../../components/triggers/BackgroundNotices';
 import { BluetoothNotice } from '../../components/triggers/BluetoothNotice';
 import { ButtonOverview } from '../../components/triggers/ButtonOverview';
@@ -13,7 +13,7 @@ import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import type { PairedButton } from '../../store/triggers/PairedButton';
 import { selectPairedButtons } from '../../store/triggers/triggersSlice';
 import { listButtonLimits } from '../../utils/triggers/guides';
@@ -77,14 +77,16 @@ export function BluetoothButtonScreen({
   navigation,
   route,
 }: ScreenProps<'BluetoothButton'>): ReactElement {
-  const button = useAppSelector(selectPairedButtons).find(({ id }) => id === route.params.deviceId);
+  const button = useStoreSelector(selectPairedButtons).find(
+    ({ id }) => id === route.params.deviceId,
+  );
 
   if (button) {
     return <ButtonDetails key={button.id} button={button} />;
   }
   return (
     <Screen title={TITLE}>
-      <EmptyState
+      <EmptyView
         icon="link-off"
         tone="neutral"
         title="This button was removed"

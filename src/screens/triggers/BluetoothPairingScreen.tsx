@@ -7,13 +7,13 @@ import { ScanStep, SearchingMessage } from '../../components/triggers/ScanStep';
 import { StatusMessage } from '../../components/triggers/StatusMessage';
 import { useBluetoothStatus } from '../../components/triggers/useBluetoothStatus';
 import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectPairedButtons } from '../../store/triggers/triggersSlice';
 
 export function BluetoothPairingScreen(): ReactElement {
   const { isReady, problem } = useBluetoothStatus();
   const [device, setDevice] = useState<DiscoveredDevice | null>(null);
-  const button = useAppSelector(selectPairedButtons).find(({ bleId }) => bleId === device?.bleId);
+  const button = useStoreSelector(selectPairedButtons).find(({ bleId }) => bleId === device?.bleId);
 
   // This comes first, so that the screen never asks for a press of a button that is already armed.
   if (button) {

@@ -11,7 +11,7 @@ import type { SosRequest } from '../../services/extensions/ExtensionService';
 import { triggerAlert } from '../../store/alerts/triggerAlert';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { playTriggerHaptic } from '../../store/triggers/playTriggerHaptic';
 import { spacing } from '../../theme';
 import { isContactReachable } from '../../utils/contacts/contactChannels';
@@ -23,10 +23,10 @@ const SEND_GUARD_MS = 700;
 const CANCEL_HINT = 'You’ll have 5 seconds to cancel.';
 
 function SosConfirmation({ reason, text }: SosRequest): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatch = useStoreDispatch();
   const closeScreen = useCloseScreen();
-  const plan = useAppSelector(selectPlan);
-  const recipients = useAppSelector(selectContacts).filter(contact =>
+  const plan = useStoreSelector(selectPlan);
+  const recipients = useStoreSelector(selectContacts).filter(contact =>
     isContactReachable(contact, plan),
   );
   const isGuarded = useIsJustMounted(SEND_GUARD_MS);

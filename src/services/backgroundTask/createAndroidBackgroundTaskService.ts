@@ -7,8 +7,8 @@ export type ServiceType = 'location' | 'connectedDevice' | 'shortService';
 
 export interface ForegroundService {
   /** Resolves with whether Android let the service start. Never rejects. */
-  startService: (types: ServiceType[]) => Promise<boolean>;
-  stopService: () => Promise<void>;
+  startForegroundTask: (types: ServiceType[]) => Promise<boolean>;
+  stopForegroundTask: () => Promise<void>;
 }
 
 export function createAndroidBackgroundTaskService(
@@ -52,7 +52,7 @@ export function createAndroidBackgroundTaskService(
 
   async function stopTask(): Promise<void> {
     runningTypes = [];
-    await foregroundService.stopService();
+    await foregroundService.stopForegroundTask();
   }
 
   async function startTask(options: BackgroundTaskOptions): Promise<boolean> {
@@ -62,7 +62,7 @@ export function createAndroidBackgroundTaskService(
     }
     await stopTask();
     // A service needs a type. This one needs no permission, and Android ends it after 3 minutes.
-    const isRunning = await foregroundService.startService(
+    const isRunning = await foregroundService.startForegroundTask(
       types.length > 0 ? types : ['shortService'],
     );
     runningTypes = isRunning ? types : [];

@@ -24,7 +24,7 @@ function waitIndefinitely(): Promise<void> {
 }
 
 /** `start` resolves before the service starts. Only a call of the task proves that it did. */
-function startService(foregroundServiceType: ServiceType[]): Promise<boolean> {
+function startForegroundTask(foregroundServiceType: ServiceType[]): Promise<boolean> {
   return new Promise(resolve => {
     function runTask(): Promise<void> {
       resolve(true);
@@ -38,7 +38,7 @@ function startService(foregroundServiceType: ServiceType[]): Promise<boolean> {
   });
 }
 
-function stopService(): Promise<void> {
+function stopForegroundTask(): Promise<void> {
   return BackgroundActions.stop();
 }
 
@@ -53,6 +53,10 @@ export function createNativeBackgroundTaskService(
   appState: AppStateService,
 ): BackgroundTaskService {
   return Platform.OS === 'android'
-    ? createAndroidBackgroundTaskService({ startService, stopService }, permissions, appState)
-    : { startTask: startIosTask, stopTask: stopService };
+    ? createAndroidBackgroundTaskService(
+        { startForegroundTask, stopForegroundTask },
+        permissions,
+        appState,
+      )
+    : { startTask: startIosTask, stopTask: stopForegroundTask };
 }

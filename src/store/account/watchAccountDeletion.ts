@@ -2,17 +2,17 @@ import { ignoreApiError } from '../../api/ApiError';
 import { selectIsTokenRevoked } from '../session/sessionSlice';
 import { clearSession } from '../session/sessionThunks';
 import { refreshUser } from '../session/userThunks';
-import type { AppStore, RootState } from '../types';
+import type { AppStore, StoreState } from '../types';
 import { repeatAtInterval, watchState } from '../watchState';
 import { selectHasAlertToEnd, selectIsDeletionPending } from './accountSelectors';
 
 const POLL_INTERVAL_MS = 5_000;
 
-function selectPollIntervalMs(state: RootState): number | null {
+function selectPollIntervalMs(state: StoreState): number | null {
   return selectIsDeletionPending(state) && !selectHasAlertToEnd(state) ? POLL_INTERVAL_MS : null;
 }
 
-function selectIsAccountDeleted(state: RootState): boolean {
+function selectIsAccountDeleted(state: StoreState): boolean {
   return selectIsDeletionPending(state) && selectIsTokenRevoked(state);
 }
 

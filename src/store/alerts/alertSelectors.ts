@@ -2,16 +2,17 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { AlertReason } from '../../api/types';
 import { isAlertVisible, selectRevealedAlertIds } from '../pin/pinSlice';
 import { selectIsDiscreetModeOn } from '../preferences/preferencesSlice';
-import { selectAreLiveUpdatesOn } from '../settings/settingsSlice';
-import type { RootState } from '../types';
+import { selectAreLiveUpdatesOn } from '../settings/alertSettingsSlice';
+import type { StoreState } from '../types';
 import { getAlertPhase, isAlertOpen, type AlertPhase, type TrackedAlert } from './TrackedAlert';
 
 const PHASES_BY_URGENCY: AlertPhase[] = ['countdown', 'offline_sms', 'active', 'ending', 'ended'];
 const PENDING_PHASES: AlertPhase[] = ['countdown', 'offline_sms', 'ending'];
 
 /** Newest first. Includes hidden duress alerts, so screens use `selectVisibleAlerts` instead. */
-export const selectTrackedAlerts = createSelector([(state: RootState) => state.alerts.byId], byId =>
-  Object.values(byId).sort((first, second) => second.triggeredAtMs - first.triggeredAtMs),
+export const selectTrackedAlerts = createSelector(
+  [(state: StoreState) => state.alerts.byId],
+  byId => Object.values(byId).sort((first, second) => second.triggeredAtMs - first.triggeredAtMs),
 );
 
 export const selectVisibleAlerts = createSelector(
@@ -49,16 +50,16 @@ export const selectCurrentAlert = createSelector(
   alerts => [...alerts].sort(compareByUrgency)[0] ?? null,
 );
 
-export function selectIsDiscreet(state: RootState, reason: AlertReason): boolean {
+export function selectIsDiscreet(state: StoreState, reason: AlertReason): boolean {
   return reason === 'earphone' || selectIsDiscreetModeOn(state);
 }
 
 /** One discreet alert keeps the screen discreet, whichever alert it shows. */
-export function selectHasDiscreetAlert(state: RootState): boolean {
+export function selectHasDiscreetAlert(state: StoreState): boolean {
   return selectVisibleAlerts(state).some(alert => selectIsDiscreet(state, alert.reason));
 }
 
-export function selectIsSharingLocation(state: RootState, alert: TrackedAlert): boolean {
+export function selectIsSharingLocation(state: StoreState, alert: TrackedAlert): boolean {
   return (
     selectAreLiveUpdatesOn(state) &&
     isAlertOpen(alert) &&
@@ -71,7 +72,7 @@ export function selectIsSharingLocation(state: RootState, alert: TrackedAlert): 
  * Even without live updates, an unsent alert goes out with the latest fix. Updates also continue
  * until an ending is confirmed, because without them iOS suspends the app and its retries.
  */
-export function selectDoesAlertNeedLocation(state: RootState): boolean {
+export function selectDoesAlertNeedLocation(state: StoreState): boolean {
   return selectTrackedAlerts(state).some(alert => {
     const isPending = PENDING_PHASES.includes(getAlertPhase(alert));
     return (isPending && !alert.isSharingPeriodOver) || selectIsSharingLocation(state, alert);

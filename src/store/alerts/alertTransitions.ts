@@ -11,7 +11,7 @@ import {
 /** An alert that the phone learns of later than this doesn't open the dialer. */
 const MAX_AUTODIAL_DELAY_MS = 60_000;
 
-export interface AlertsState {
+export interface TrackedAlertsState {
   byId: Record<string, TrackedAlert>;
 }
 
@@ -25,14 +25,14 @@ function isOutdated(alert: Alert, known: Alert | null): boolean {
   return isEnded === wasEnded ? alert.serverTime < known.serverTime : wasEnded;
 }
 
-function markEndedAlertsDismissed(state: AlertsState): void {
+function markEndedAlertsDismissed(state: TrackedAlertsState): void {
   for (const alert of Object.values(state.byId)) {
     alert.isDismissed = getAlertPhase(alert) === 'ended';
   }
 }
 
 /** A new alert supersedes earlier closing states. A duress alert must change nothing on screen. */
-function addAlert(state: AlertsState, alert: TrackedAlert): void {
+function addAlert(state: TrackedAlertsState, alert: TrackedAlert): void {
   if (alert.id in state.byId) {
     return;
   }
@@ -54,7 +54,7 @@ function trackServerAlert(
   };
 }
 
-export function applyResponse(state: AlertsState, alert: Alert, receivedAtMs: number): void {
+export function applyResponse(state: TrackedAlertsState, alert: Alert, receivedAtMs: number): void {
   if (alert.resolvedAt === null) {
     addAlert(state, trackServerAlert(alert, receivedAtMs));
   }
@@ -76,7 +76,7 @@ export function applyDeadlines(alert: TrackedAlert, nowMs: number): void {
   alert.isSharingPeriodOver = nowMs >= getSharingDeadlineMs(alert);
 }
 
-export function applyQueuedEntry(state: AlertsState, entry: OutboxEntry): void {
+export function applyQueuedEntry(state: TrackedAlertsState, entry: OutboxEntry): void {
   if (entry.type === 'alert') {
     addAlert(state, createTrackedAlert(entry));
   }
@@ -88,7 +88,11 @@ export function applyQueuedEntry(state: AlertsState, entry: OutboxEntry): void {
   }
 }
 
-export function applyRefusal(state: AlertsState, entry: OutboxEntry, refusal: Refusal): void {
+export function applyRefusal(
+  state: TrackedAlertsState,
+  entry: OutboxEntry,
+  refusal: Refusal,
+): void {
   const tracked = state.byId[entry.id];
   if (!tracked || (entry.type !== 'alert' && entry.type !== 'ending')) {
     return;
@@ -108,7 +112,7 @@ export function applyRefusal(state: AlertsState, entry: OutboxEntry, refusal: Re
  * The outbox and this slice are written separately, so a crash can leave them inconsistent. The
  * outbox decides what is unconfirmed, and the next refresh restores what the server has.
  */
-export function reconcileWithOutbox(state: AlertsState, entries: OutboxEntry[]): void {
+export function reconcileWithOutbox(state: TrackedAlertsState, entries: OutboxEntry[]): void {
   for (const tracked of Object.values(state.byId)) {
     if (
       tracked.confirmed === null &&

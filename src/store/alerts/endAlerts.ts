@@ -3,7 +3,7 @@ import { submitRequest } from '../outbox/outboxThunks';
 import { requirePin } from '../pin/requirePin';
 import type { AppThunk } from '../types';
 import { selectOpenAlerts, selectVisibleAlerts } from './alertSelectors';
-import { alertsDismissed } from './alertsSlice';
+import { alertsDismissed } from './trackedAlertsSlice';
 import { getAlertPhase, getCancelDeadlineMs } from './TrackedAlert';
 
 export function submitEnding(id: string, resolution: UserResolution): AppThunk {

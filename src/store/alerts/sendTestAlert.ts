@@ -4,7 +4,7 @@ import { locateDevice } from '../location/locationThunks';
 import { selectLocationInput } from '../location/selectLocationInput';
 import { refreshUser } from '../session/userThunks';
 import type { AppThunk } from '../types';
-import { alertReceived } from './alertsSlice';
+import { alertReceived } from './trackedAlertsSlice';
 import { postNewFix } from './syncAlerts';
 
 /** Bypasses the outbox and rejects on failure, because a test must not go out hours later. */

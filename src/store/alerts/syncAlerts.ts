@@ -1,21 +1,21 @@
 import * as alertsApi from '../../api/alertsApi';
 import { ignoreApiError, ignoreNotFoundError } from '../../api/ApiError';
-import { selectLastFix } from '../location/locationSlice';
+import { selectLastFix } from '../location/locationFixSlice';
 import { selectLocationInput } from '../location/selectLocationInput';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk, StoreState } from '../types';
 import { selectIsSharingLocation, selectTrackedAlerts } from './alertSelectors';
-import { alertReceived, alertRemoved } from './alertsSlice';
+import { alertReceived, alertRemoved } from './trackedAlertsSlice';
 import { convertToPhoneTimeMs, isAlertOpen, type TrackedAlert } from './TrackedAlert';
 
 /** Checked at each poll, this gives a live update about every 10 s. */
 const MIN_LIVE_FIX_SPACING_MS = 8_500;
 
 /** The alerts that were active in the server's last response. */
-export function selectPolledAlerts(state: RootState): TrackedAlert[] {
+export function selectPolledAlerts(state: StoreState): TrackedAlert[] {
   return selectTrackedAlerts(state).filter(alert => alert.confirmed?.resolvedAt === null);
 }
 
-function selectNeedsNewFix(state: RootState, alert: TrackedAlert): boolean {
+function selectNeedsNewFix(state: StoreState, alert: TrackedAlert): boolean {
   const fix = selectLastFix(state);
   const serverLocation = alert.confirmed?.location;
   if (!fix || !serverLocation) {

@@ -1,19 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { composeAllClearText, composeSosText } from '../../utils/alerts/smsText';
 import { selectContacts } from '../contacts/contactsSlice';
-import { selectLastFix } from '../location/locationSlice';
+import { selectLastFix } from '../location/locationFixSlice';
 import { selectEmergencyNumber } from '../region/selectEmergencyNumber';
 import { selectDisplayName } from '../session/sessionSlice';
-import { selectSettings } from '../settings/settingsSlice';
-import type { AppThunk, RootState } from '../types';
-import { composerOpened, dialerOpened } from './alertsSlice';
+import { selectSettings } from '../settings/alertSettingsSlice';
+import type { AppThunk, StoreState } from '../types';
+import { composerOpened, dialerOpened } from './trackedAlertsSlice';
 import type { TrackedAlert } from './TrackedAlert';
 
 const selectPhoneNumbers = createSelector([selectContacts], contacts => [
   ...new Set(contacts.flatMap(contact => contact.phone ?? [])),
 ]);
 
-export function selectSosText(state: RootState, alert: TrackedAlert): string {
+export function selectSosText(state: StoreState, alert: TrackedAlert): string {
   return composeSosText({
     userName: selectDisplayName(state),
     triggeredAtMs: alert.triggeredAtMs,

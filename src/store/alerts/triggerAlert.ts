@@ -7,8 +7,8 @@ import { selectIsForeground } from '../device/deviceSlice';
 import { screenRequested } from '../navigation/navigationSlice';
 import { selectEmergencyNumber } from '../region/selectEmergencyNumber';
 import { selectIsSignedIn } from '../session/sessionSlice';
-import { selectIsAutodialOn } from '../settings/settingsSlice';
-import type { AppThunk, RootState } from '../types';
+import { selectIsAutodialOn } from '../settings/alertSettingsSlice';
+import type { AppThunk, StoreState } from '../types';
 import { selectIsDiscreet, selectOpenAlerts } from './alertSelectors';
 import { raiseAlert, type TriggerOptions } from './raiseAlert';
 
@@ -21,7 +21,7 @@ export type TriggerResult = 'raised' | 'duplicate' | 'no_contacts' | 'signed_out
  * The phone ignores a repeated trigger only while the first is certain to go out. After dispatch
  * the server decides, because a contact may have ended the first alert in the meantime.
  */
-function selectIsDuplicateTrigger(state: RootState, reason: AlertReason): boolean {
+function selectIsDuplicateTrigger(state: StoreState, reason: AlertReason): boolean {
   return (
     !REASONS_WITHOUT_DUPLICATE_RULE.includes(reason) &&
     selectOpenAlerts(state).some(

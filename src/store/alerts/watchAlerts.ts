@@ -1,10 +1,10 @@
 import { selectIsForeground } from '../device/deviceSlice';
 import { screenRequested } from '../navigation/navigationSlice';
 import { selectHasValidSession } from '../session/sessionSlice';
-import type { AppStore, RootState } from '../types';
+import type { AppStore, StoreState } from '../types';
 import { repeatAtInterval, runAtDeadline, watchState } from '../watchState';
 import { selectCurrentAlert, selectTrackedAlerts } from './alertSelectors';
-import { alertDeadlineReached } from './alertsSlice';
+import { alertDeadlineReached } from './trackedAlertsSlice';
 import { pollAlerts, selectPolledAlerts } from './syncAlerts';
 import {
   getAlertPhase,
@@ -16,14 +16,14 @@ import {
 const FOREGROUND_POLL_INTERVAL_MS = 2_000;
 const BACKGROUND_POLL_INTERVAL_MS = 10_000;
 
-function selectPollIntervalMs(state: RootState): number | null {
+function selectPollIntervalMs(state: StoreState): number | null {
   if (!selectHasValidSession(state) || selectPolledAlerts(state).length === 0) {
     return null;
   }
   return selectIsForeground(state) ? FOREGROUND_POLL_INTERVAL_MS : BACKGROUND_POLL_INTERVAL_MS;
 }
 
-function selectNextDeadlineMs(state: RootState): number | null {
+function selectNextDeadlineMs(state: StoreState): number | null {
   const deadlinesMs = selectTrackedAlerts(state)
     .filter(alert => getAlertPhase(alert) !== 'ended' && !alert.isSharingPeriodOver)
     .map(alert =>
@@ -33,7 +33,7 @@ function selectNextDeadlineMs(state: RootState): number | null {
 }
 
 /** A contact can be mistaken or hostile, so the user must see that one has ended the alert. */
-function selectScreenTrigger(state: RootState): { alertId: string; isOpen: boolean } | null {
+function selectScreenTrigger(state: StoreState): { alertId: string; isOpen: boolean } | null {
   const alert = selectIsForeground(state) ? selectCurrentAlert(state) : null;
   if (alert && (isAlertOpen(alert) || alert.confirmed?.resolution === 'contact')) {
     return { alertId: alert.id, isOpen: isAlertOpen(alert) };

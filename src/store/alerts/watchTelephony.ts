@@ -2,8 +2,8 @@ import type { AlertReason } from '../../api/types';
 import type { LocalNotification } from '../../services/notifications/NotificationsService';
 import { selectIsForeground } from '../device/deviceSlice';
 import { selectEmergencyNumber } from '../region/selectEmergencyNumber';
-import { selectIsAutodialOn } from '../settings/settingsSlice';
-import type { AppStore, AppThunk, RootState, ThunkDependencies } from '../types';
+import { selectIsAutodialOn } from '../settings/alertSettingsSlice';
+import type { AppStore, AppThunk, StoreState, ThunkDependencies } from '../types';
 import { watchState } from '../watchState';
 import { selectIsDiscreet, selectOpenAlerts } from './alertSelectors';
 import { openEmergencyDialer, openSosComposer } from './telephonyThunks';
@@ -12,7 +12,7 @@ import { getAlertPhase, type TrackedAlert } from './TrackedAlert';
 const NOTIFICATION_ID = 'alert-telephony';
 const REASONS_WITHOUT_AUTODIAL: AlertReason[] = ['missed_checkin', 'test', 'duress'];
 
-function selectIsDialerDue(state: RootState, alert: TrackedAlert): boolean {
+function selectIsDialerDue(state: StoreState, alert: TrackedAlert): boolean {
   return (
     selectIsAutodialOn(state) &&
     !REASONS_WITHOUT_AUTODIAL.includes(alert.reason) &&
@@ -27,7 +27,7 @@ function isComposerDue(alert: TrackedAlert): boolean {
   );
 }
 
-function selectDueAlert(state: RootState): TrackedAlert | undefined {
+function selectDueAlert(state: StoreState): TrackedAlert | undefined {
   return selectOpenAlerts(state).find(
     alert => selectIsDialerDue(state, alert) || isComposerDue(alert),
   );
@@ -44,7 +44,7 @@ function openDueApp(alert: TrackedAlert): AppThunk {
   };
 }
 
-function createNotification(state: RootState, alert: TrackedAlert): LocalNotification {
+function buildTelephonyNotification(state: StoreState, alert: TrackedAlert): LocalNotification {
   const base = { id: NOTIFICATION_ID, target: 'alert' } as const;
   if (selectIsDiscreet(state, alert.reason)) {
     const body = isComposerDue(alert) ? 'Not confirmed. Tap to continue.' : 'Tap to continue.';
@@ -63,7 +63,9 @@ export function watchTelephony(store: AppStore, { services }: ThunkDependencies)
     ({ isForeground }) => {
       const alert = selectDueAlert(store.getState());
       if (alert && !isForeground) {
-        void services.notifications.showNotification(createNotification(store.getState(), alert));
+        void services.notifications.showNotification(
+          buildTelephonyNotification(store.getState(), alert),
+        );
         return;
       }
       void services.notifications.cancelNotification(NOTIFICATION_ID);

@@ -4,7 +4,7 @@ import { createDueTime, findNextDueTime } from '../../utils/checkIns/checkInDueT
 import { canReceiveCheckIns } from '../../utils/contacts/contactChannels';
 import { selectAreContactsLoaded, selectContacts } from '../contacts/contactsSlice';
 import { selectOutboxEntries } from '../outbox/outboxSlice';
-import type { RootState } from '../types';
+import type { StoreState } from '../types';
 import { selectClockOffsetMs, selectConfirmedCheckIn, selectSchedule } from './checkInsSlice';
 
 export interface LastCheckIn {
@@ -15,7 +15,7 @@ export interface LastCheckIn {
   isConfirmed: boolean;
 }
 
-function selectQueuedAtMs(state: RootState): number | undefined {
+function selectQueuedAtMs(state: StoreState): number | undefined {
   return selectOutboxEntries(state)
     .filter(entry => entry.type === 'checkIn')
     .at(-1)?.checkedInAtMs;
@@ -46,7 +46,7 @@ export const selectDueTimes = createSelector(
 );
 
 /** The server raises a missed check-in alert then, whether or not this phone hears of it. */
-export function selectHasGracePeriodEnded(state: RootState, nowMs: number): boolean {
+export function selectHasGracePeriodEnded(state: StoreState, nowMs: number): boolean {
   return nowMs >= (findNextDueTime(selectDueTimes(state), nowMs)?.alertsAtMs ?? Infinity);
 }
 
@@ -54,6 +54,6 @@ export const selectCheckInContacts = createSelector([selectContacts], contacts =
   contacts.filter(canReceiveCheckIns),
 );
 
-export function selectHasNoCheckInContacts(state: RootState): boolean {
+export function selectHasNoCheckInContacts(state: StoreState): boolean {
   return selectAreContactsLoaded(state) && selectCheckInContacts(state).length === 0;
 }

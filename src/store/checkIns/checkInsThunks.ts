@@ -2,12 +2,12 @@ import * as checkInsApi from '../../api/checkInsApi';
 import type { CheckInScheduleUpdate } from '../../api/types';
 import { waitWithTimeout } from '../../utils/waitWithTimeout';
 import { selectOpenAlerts } from '../alerts/alertSelectors';
-import { selectLastFix } from '../location/locationSlice';
+import { selectLastFix } from '../location/locationFixSlice';
 import { locateDevice } from '../location/locationThunks';
 import type { CheckInRequest, Refusal } from '../outbox/OutboxEntry';
 import { queueRequest, submitRequest } from '../outbox/outboxThunks';
 import { requirePin, requirePinWhileActive, selectIsAlertOrTimerActive } from '../pin/requirePin';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk, StoreState } from '../types';
 import { selectHasGracePeriodEnded, selectHasNoCheckInContacts } from './checkInSelectors';
 import { checkInRefused, scheduleReceived, selectSchedule } from './checkInsSlice';
 import { refreshLastCheckIn, refreshSchedule } from './syncCheckIns';
@@ -21,7 +21,7 @@ const NO_CONTACTS_REFUSAL: Refusal = {
 };
 
 /** A check-in that emails nobody still prevents or ends a missed check-in alert. */
-function selectCanCheckIn(state: RootState): boolean {
+function selectCanCheckIn(state: StoreState): boolean {
   return (
     !selectHasNoCheckInContacts(state) ||
     selectSchedule(state)?.missedAlertEnabled !== false ||

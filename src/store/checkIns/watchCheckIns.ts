@@ -2,7 +2,7 @@ import { ignoreApiError } from '../../api/ApiError';
 import { refreshContacts } from '../contacts/contactsThunks';
 import { selectIsForeground } from '../device/deviceSlice';
 import { selectHasValidSession, selectUser } from '../session/sessionSlice';
-import type { AppStore, RootState, ThunkDependencies } from '../types';
+import type { AppStore, StoreState, ThunkDependencies } from '../types';
 import { repeatAtInterval, watchState } from '../watchState';
 import { selectHasGracePeriodEnded } from './checkInSelectors';
 import { selectCheckInRefusal, selectConfirmedCheckIn, selectSchedule } from './checkInsSlice';
@@ -12,21 +12,21 @@ import { watchCheckInNotifications } from './watchCheckInNotifications';
 const EMAIL_POLL_INTERVAL_MS = 2_000;
 const DEADLINE_CHECK_INTERVAL_MS = 5_000;
 
-function selectCanPoll(state: RootState): boolean {
+function selectCanPoll(state: StoreState): boolean {
   return selectHasValidSession(state) && selectIsForeground(state);
 }
 
-function selectEmailPollIntervalMs(state: RootState): number | null {
+function selectEmailPollIntervalMs(state: StoreState): number | null {
   const isEmailQueued = selectConfirmedCheckIn(state)?.state === 'queued';
   return selectCanPoll(state) && isEmailQueued ? EMAIL_POLL_INTERVAL_MS : null;
 }
 
-function selectDeadlineCheckIntervalMs(state: RootState): number | null {
+function selectDeadlineCheckIntervalMs(state: StoreState): number | null {
   const hasDeadlines = selectSchedule(state)?.missedAlertEnabled;
   return selectCanPoll(state) && hasDeadlines ? DEADLINE_CHECK_INTERVAL_MS : null;
 }
 
-function selectIsTimeZoneOutdated(state: RootState): boolean {
+function selectIsTimeZoneOutdated(state: StoreState): boolean {
   const schedule = selectSchedule(state);
   return schedule !== null && schedule.timeZone !== selectUser(state)?.timeZone;
 }

@@ -1,6 +1,6 @@
 import { ignoreApiError } from '../../api/ApiError';
 import { selectHasValidSession } from '../session/sessionSlice';
-import type { AppStore, RootState } from '../types';
+import type { AppStore, StoreState } from '../types';
 import { repeatAtInterval } from '../watchState';
 import { selectIsPlanOutdated, selectUnsentReceipt } from './entitlementSlice';
 import { refreshEntitlement } from './entitlementThunks';
@@ -8,7 +8,7 @@ import { refreshEntitlement } from './entitlementThunks';
 /** An interval, because the delay of a timeout is limited to 24.8 days. */
 const CHECK_INTERVAL_MS = 30_000;
 
-function selectCheckIntervalMs(state: RootState): number | null {
+function selectCheckIntervalMs(state: StoreState): number | null {
   return selectHasValidSession(state) ? CHECK_INTERVAL_MS : null;
 }
 

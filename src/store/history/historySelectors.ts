@@ -7,13 +7,13 @@ import {
 } from '../alerts/AlertSummary';
 import { getAlertPhase, getResponseTimeMs } from '../alerts/TrackedAlert';
 import { isAlertVisible, selectRevealedAlertIds } from '../pin/pinSlice';
-import type { RootState } from '../types';
+import type { StoreState } from '../types';
 
 /** Includes hidden duress alerts, so screens use `selectHistory` instead. */
 export const selectPagedSummaries = createSelector(
   [
-    (state: RootState) => state.history.firstPage,
-    (state: RootState) => state.history.transient.laterPages,
+    (state: StoreState) => state.history.firstPage,
+    (state: StoreState) => state.history.transient.laterPages,
   ],
   (firstPage, laterPages) =>
     [firstPage, ...laterPages].flatMap(page => page?.alerts.map(summarizeServerAlert) ?? []),
@@ -21,7 +21,7 @@ export const selectPagedSummaries = createSelector(
 
 /** The tracked alerts that can differ from the pages: unfinished, or ended since the last request. */
 const selectTrackedSummaries = createSelector(
-  [selectTrackedAlerts, (state: RootState) => state.history.firstPageRequestedAtMs],
+  [selectTrackedAlerts, (state: StoreState) => state.history.firstPageRequestedAtMs],
   (alerts, requestedAtMs) =>
     alerts
       .filter(
@@ -40,10 +40,10 @@ export const selectHistory = createSelector(
       .sort((first, second) => second.triggeredAtMs - first.triggeredAtMs),
 );
 
-export function selectLastAlert(state: RootState): AlertSummary | null {
+export function selectLastAlert(state: StoreState): AlertSummary | null {
   return selectHistory(state)[0] ?? null;
 }
 
-export function selectAlertSummary(state: RootState, alertId: string): AlertSummary | null {
+export function selectAlertSummary(state: StoreState, alertId: string): AlertSummary | null {
   return selectHistory(state).find(alert => alert.id === alertId) ?? null;
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Alert, AlertPage } from '../../api/types';
-import { alertRemoved, endedAlertsRemoved } from '../alerts/alertsSlice';
+import { alertRemoved, endedAlertsRemoved } from '../alerts/trackedAlertsSlice';
 
 interface HistoryState {
   /** Null until the first response. */

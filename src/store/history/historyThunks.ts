@@ -1,6 +1,6 @@
 import * as alertsApi from '../../api/alertsApi';
 import { ignoreNotFoundError } from '../../api/ApiError';
-import { alertRemoved, endedAlertsRemoved } from '../alerts/alertsSlice';
+import { alertRemoved, endedAlertsRemoved } from '../alerts/trackedAlertsSlice';
 import { requirePinWhileActive } from '../pin/requirePin';
 import type { AppThunk } from '../types';
 import { firstPageReceived, laterPageReceived, selectNextCursor } from './historySlice';

@@ -1,7 +1,7 @@
 import type { LocationFix } from '../../services/location/LocationService';
 import { selectIsSignedIn } from '../session/sessionSlice';
 import type { AppThunk } from '../types';
-import { batteryMeasured, fixReceived, selectLastFix } from './locationSlice';
+import { batteryMeasured, fixReceived, selectLastFix } from './locationFixSlice';
 
 const FRESH_FIX_TIMEOUT_MS = 10_000;
 

@@ -1,10 +1,10 @@
 import type { LocationInput } from '../../api/types';
 import { createLocationInput } from '../../utils/location';
-import type { RootState } from '../types';
-import { selectBatteryPercent, selectLastFix } from './locationSlice';
+import type { StoreState } from '../types';
+import { selectBatteryPercent, selectLastFix } from './locationFixSlice';
 
 /** Returns the last fix and the battery level as a request reports them at `nowMs`. */
-export function selectLocationInput(state: RootState, nowMs: number): LocationInput | null {
+export function selectLocationInput(state: StoreState, nowMs: number): LocationInput | null {
   const fix = selectLastFix(state);
   return fix && { ...createLocationInput(fix, nowMs), batteryPercent: selectBatteryPercent(state) };
 }

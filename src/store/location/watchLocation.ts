@@ -3,19 +3,19 @@ import { selectDoesAlertNeedLocation } from '../alerts/alertSelectors';
 import { selectIsForeground, selectPermissions } from '../device/deviceSlice';
 import { selectIsSignedIn } from '../session/sessionSlice';
 import { selectDoesTimerNeedLocation } from '../timer/timerSelectors';
-import type { AppStore, RootState, ThunkDependencies } from '../types';
+import type { AppStore, StoreState, ThunkDependencies } from '../types';
 import { repeatAtInterval, watchState } from '../watchState';
-import { fixDiscarded } from './locationSlice';
+import { fixDiscarded } from './locationFixSlice';
 import { loadLastKnownFix, measureBattery, recordFix } from './locationThunks';
 
 const BATTERY_INTERVAL_MS = 30_000;
 const FIX_SAMPLING_INTERVAL_MS = 10_000;
 
-function selectCanLocate(state: RootState): boolean {
+function selectCanLocate(state: StoreState): boolean {
   return selectIsSignedIn(state) && selectPermissions(state).location === 'granted';
 }
 
-function selectIsTracking(state: RootState): boolean {
+function selectIsTracking(state: StoreState): boolean {
   return (
     selectCanLocate(state) &&
     (selectDoesAlertNeedLocation(state) || selectDoesTimerNeedLocation(state))

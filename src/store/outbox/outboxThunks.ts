@@ -1,5 +1,5 @@
 import { ApiError } from '../../api/ApiError';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk, StoreState } from '../types';
 import type { OutboxEntry, OutboxRequest } from './OutboxEntry';
 import { entryConfirmed, entryQueued, entryRefused, selectOutboxEntries } from './outboxSlice';
 import { saveOutbox } from './outboxStorage';
@@ -9,7 +9,7 @@ function isDuressAlert(entry: OutboxEntry): boolean {
   return entry.type === 'alert' && entry.reason === 'duress' && !entry.ending;
 }
 
-export function selectHasUnconfirmedDuressAlert(state: RootState): boolean {
+export function selectHasUnconfirmedDuressAlert(state: StoreState): boolean {
   return selectOutboxEntries(state).some(isDuressAlert);
 }
 
@@ -26,7 +26,7 @@ function canCauseAllClear(entry: OutboxEntry): boolean {
 }
 
 /** The server withholds an all-clear only once it has the duress alert. */
-function selectCanSend(state: RootState, entry: OutboxEntry): boolean {
+function selectCanSend(state: StoreState, entry: OutboxEntry): boolean {
   const isQueued = selectOutboxEntries(state).some(({ entryId }) => entryId === entry.entryId);
   return isQueued && !(canCauseAllClear(entry) && selectHasUnconfirmedDuressAlert(state));
 }

@@ -1,6 +1,6 @@
 import { formatList } from '../../utils/text';
 import { isAlertVisible, selectRevealedAlertIds } from '../pin/pinSlice';
-import type { RootState } from '../types';
+import type { StoreState } from '../types';
 import type { OutboxEntry } from './OutboxEntry';
 import { selectOutboxEntries } from './outboxSlice';
 
@@ -18,7 +18,7 @@ function getEntryNoun(entry: OutboxEntry): string {
 }
 
 /** Returns, for example, `Your SOS is waiting to be sent`, or null if nothing visible is waiting. */
-export function selectUnsentSummary(state: RootState): string | null {
+export function selectUnsentSummary(state: StoreState): string | null {
   const entries = selectOutboxEntries(state).filter(
     entry => entry.type !== 'alert' || isAlertVisible(entry, selectRevealedAlertIds(state)),
   );

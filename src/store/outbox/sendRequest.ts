@@ -1,5 +1,5 @@
 import * as alertsApi from '../../api/alertsApi';
-import { alertConfirmed, alertReceived } from '../alerts/alertsSlice';
+import { alertConfirmed, alertReceived } from '../alerts/trackedAlertsSlice';
 import { sendCheckInRequest } from '../checkIns/sendCheckInRequest';
 import { selectLocationInput } from '../location/selectLocationInput';
 import { sendTimerRequest } from '../timer/sendTimerRequest';

@@ -1,5 +1,5 @@
 import { selectHasValidSession } from '../session/sessionSlice';
-import type { AppStore, RootState } from '../types';
+import type { AppStore, StoreState } from '../types';
 import { repeatAtInterval } from '../watchState';
 import { selectHasOutboxReadFailed, selectOutboxEntries } from './outboxSlice';
 import { restoreOutbox } from './outboxStorage';
@@ -7,11 +7,11 @@ import { flushOutbox } from './outboxThunks';
 
 const RETRY_INTERVAL_MS = 4_000;
 
-export function selectIsOutboxRetrying(state: RootState): boolean {
+export function selectIsOutboxRetrying(state: StoreState): boolean {
   return selectHasValidSession(state) && selectOutboxEntries(state).length > 0;
 }
 
-function selectRetryIntervalMs(state: RootState): number | null {
+function selectRetryIntervalMs(state: StoreState): number | null {
   return selectIsOutboxRetrying(state) ? RETRY_INTERVAL_MS : null;
 }
 

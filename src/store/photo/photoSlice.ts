@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Photo } from '../../api/types';
-import { alertReceived } from '../alerts/alertsSlice';
+import { alertReceived } from '../alerts/trackedAlertsSlice';
 
 type UploadState =
   | { status: 'idle' }

@@ -1,11 +1,11 @@
 import { selectTrackedAlerts } from '../alerts/alertSelectors';
 import { isAlertOpen } from '../alerts/TrackedAlert';
 import { selectPagedSummaries } from '../history/historySelectors';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk, StoreState } from '../types';
 import { alertsRevealed, isAlertVisible, selectRevealedAlertIds } from './pinSlice';
 
 /** A duress alert is active, and the safety PIN hasn't been entered since it was raised. */
-export function selectIsUnderDuress(state: RootState): boolean {
+export function selectIsUnderDuress(state: StoreState): boolean {
   const revealedIds = selectRevealedAlertIds(state);
   return selectTrackedAlerts(state).some(
     alert => isAlertOpen(alert) && !isAlertVisible(alert, revealedIds),
@@ -13,7 +13,7 @@ export function selectIsUnderDuress(state: RootState): boolean {
 }
 
 /** False under duress, so that no screen shows that a duress PIN exists. */
-export function selectHasVisibleDuressPin(state: RootState): boolean {
+export function selectHasVisibleDuressPin(state: StoreState): boolean {
   return state.pin.transient.hasDuressPin && !selectIsUnderDuress(state);
 }
 

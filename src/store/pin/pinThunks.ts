@@ -86,7 +86,7 @@ export function removePins(): AppThunk {
 /** Removes both PINs. Resolves with false if an alert or a timer is active. */
 export function resetPins(password: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { apiClient }) => {
-    await accountApi.verifyPassword(apiClient, password);
+    await accountApi.submitPasswordCheck(apiClient, password);
     if (selectIsAlertOrTimerActive(getState())) {
       return false;
     }

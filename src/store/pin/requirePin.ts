@@ -3,12 +3,12 @@ import { createUnreachableError } from '../../api/ApiError';
 import { selectOpenAlerts } from '../alerts/alertSelectors';
 import { flushOutbox, selectHasUnconfirmedDuressAlert } from '../outbox/outboxThunks';
 import { selectIsTimerRunning } from '../timer/timerSlice';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk, StoreState } from '../types';
 import { PinCancelledError } from './PinCancelledError';
 import { pinPromptClosed, pinPromptOpened, selectIsPinEnabled, selectPinStatus } from './pinSlice';
 import { loadPinRecord } from './pinStorage';
 
-export function selectIsAlertOrTimerActive(state: RootState): boolean {
+export function selectIsAlertOrTimerActive(state: StoreState): boolean {
   return selectOpenAlerts(state).length > 0 || selectIsTimerRunning(state);
 }
 

@@ -1,13 +1,13 @@
 import { selectOpenAlerts } from '../alerts/alertSelectors';
 import { selectIsForeground } from '../device/deviceSlice';
 import { selectUser } from '../session/sessionSlice';
-import type { AppStore, RootState } from '../types';
+import type { AppStore, StoreState } from '../types';
 import { watchState } from '../watchState';
 import { pinPromptClosed, selectIsPinPromptOpen } from './pinSlice';
 import { loadPinRecord } from './pinStorage';
 
 /** The prompt must not cover a countdown's Cancel, or wait for whoever opens the app next. */
-function selectMustClosePrompt(state: RootState): boolean {
+function selectMustClosePrompt(state: StoreState): boolean {
   const isCountingDown = selectOpenAlerts(state).some(alert => alert.isCancelWindowOpen);
   return selectIsPinPromptOpen(state) && (isCountingDown || !selectIsForeground(state));
 }

@@ -1,8 +1,8 @@
 import { DEFAULT_EMERGENCY_NUMBER } from '../../utils/region/emergencyNumbers';
 import { selectUser } from '../session/sessionSlice';
-import type { RootState } from '../types';
+import type { StoreState } from '../types';
 
-export function selectEmergencyNumber(state: RootState): string {
+export function selectEmergencyNumber(state: StoreState): string {
   return (
     state.region.localEmergencyNumber ??
     selectUser(state)?.emergencyNumber ??

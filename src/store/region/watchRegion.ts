@@ -1,7 +1,7 @@
 import { ignoreApiError } from '../../api/ApiError';
 import { selectIsConnected, selectIsForeground } from '../device/deviceSlice';
 import { selectHasValidSession, selectIsSignedIn } from '../session/sessionSlice';
-import type { AppStore, RootState } from '../types';
+import type { AppStore, StoreState } from '../types';
 import { watchState } from '../watchState';
 import { selectUnsentEmergencyNumber, selectUnsentTimeZone } from './regionSelectors';
 import { localEmergencyNumberChanged } from './regionSlice';
@@ -13,7 +13,7 @@ const RETRY_INTERVAL_MS = 60_000;
 function watchProfileField(
   store: AppStore,
   fieldName: 'emergencyNumber' | 'timeZone',
-  selectUnsentValue: (state: RootState) => string | null,
+  selectUnsentValue: (state: StoreState) => string | null,
 ): void {
   function sendValue(value: string): void {
     store.dispatch(syncProfile({ [fieldName]: value })).catch(ignoreApiError);
@@ -35,7 +35,7 @@ function watchProfileField(
   );
 }
 
-function selectIsInUse(state: RootState): boolean {
+function selectIsInUse(state: StoreState): boolean {
   return selectIsSignedIn(state) && selectIsForeground(state);
 }
 

@@ -3,7 +3,7 @@ import { selectIsDeletionPending } from '../account/accountSelectors';
 import { selectHasDiscreetAlert } from '../alerts/alertSelectors';
 import { selectIsConnected, selectIsForeground } from '../device/deviceSlice';
 import { selectOutboxEntries } from '../outbox/outboxSlice';
-import type { AppStore, RootState, ThunkDependencies } from '../types';
+import type { AppStore, StoreState, ThunkDependencies } from '../types';
 import { watchState } from '../watchState';
 import { selectIsTokenRevoked, tokenRevoked } from './sessionSlice';
 import { resumeSession } from './sessionThunks';
@@ -11,7 +11,7 @@ import { resumeSession } from './sessionThunks';
 const SIGN_IN_NOTIFICATION_ID = 'sign-in';
 
 /** Each further request that has to wait for a sign-in repeats the notification. */
-function selectBlockedRequestCount(state: RootState): number | null {
+function selectBlockedRequestCount(state: StoreState): number | null {
   const needsSignIn = selectIsTokenRevoked(state) && !selectIsDeletionPending(state);
   return needsSignIn ? selectOutboxEntries(state).length : null;
 }

@@ -5,7 +5,7 @@ import type { AlertSettingsUpdate } from '../../api/types';
 import { createSerialQueue } from '../../services/createSerialQueue';
 import { requirePinWhileActive } from '../pin/requirePin';
 import { preferencesChanged } from '../preferences/preferencesSlice';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk, StoreState } from '../types';
 import {
   selectConfirmedSettings,
   selectPendingUpdates,
@@ -13,7 +13,7 @@ import {
   updateConfirmed,
   updateQueued,
   updatesRolledBack,
-} from './settingsSlice';
+} from './alertSettingsSlice';
 
 /** Concurrent updates could reach the server in the wrong order, so each client has a queue. */
 const updateQueues = new WeakMap<AxiosInstance, ReturnType<typeof createSerialQueue>>();
@@ -55,7 +55,7 @@ export function updateSettings(update: AlertSettingsUpdate): AppThunk {
   };
 }
 
-export function updatePreferences(update: Partial<RootState['preferences']>): AppThunk {
+export function updatePreferences(update: Partial<StoreState['preferences']>): AppThunk {
   return async dispatch => {
     await dispatch(requirePinWhileActive());
     dispatch(preferencesChanged(update));

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { TimerRequest } from '../outbox/OutboxEntry';
 import { selectOutboxEntries } from '../outbox/outboxSlice';
-import type { RootState } from '../types';
+import type { StoreState } from '../types';
 import type { ConfirmedTimer } from './timerTransitions';
 
 /** A timer with the user's unconfirmed request applied. */
@@ -31,11 +31,11 @@ function trackRequest(request: TimerRequest, confirmed: ConfirmedTimer | null): 
     : trackConfirmedTimer(confirmed);
 }
 
-export function selectConfirmedTimer(state: RootState): ConfirmedTimer | null {
+export function selectConfirmedTimer(state: StoreState): ConfirmedTimer | null {
   return state.timer.confirmed;
 }
 
-export function selectEndedTimerIds(state: RootState): string[] {
+export function selectEndedTimerIds(state: StoreState): string[] {
   return state.timer.endedIds;
 }
 
@@ -71,6 +71,6 @@ export const selectCancellingTimer = createSelector(
  * Only the phone that started or extended the timer posts its location. Updates continue until a
  * cancel is confirmed, because without them iOS suspends the app and its retries.
  */
-export function selectDoesTimerNeedLocation(state: RootState): boolean {
+export function selectDoesTimerNeedLocation(state: StoreState): boolean {
   return selectRunningTimer(state)?.isLocal === true || selectCancellingTimer(state) !== null;
 }

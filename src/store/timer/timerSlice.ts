@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { alertReceived } from '../alerts/alertsSlice';
+import { alertReceived } from '../alerts/trackedAlertsSlice';
 import { entryConfirmed, entryQueued, entryRefused, outboxRestored } from '../outbox/outboxSlice';
-import type { RootState } from '../types';
+import type { StoreState } from '../types';
 import {
   applyQueuedEntry,
   applyResponse,
@@ -59,7 +59,7 @@ export const { timerReceived, timerEnded, lateCancelConfirmed, timerNoticeDismis
 export const { selectTimerNotice } = timerSlice.selectors;
 
 /** True while a timer can still raise an alert, which includes an unconfirmed start or cancel. */
-export function selectIsTimerRunning({ timer, outbox }: RootState): boolean {
+export function selectIsTimerRunning({ timer, outbox }: StoreState): boolean {
   return (
     timer.confirmed !== null ||
     outbox.entries.some(({ type, id }) => type === 'timer' && !timer.endedIds.includes(id))

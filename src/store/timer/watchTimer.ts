@@ -2,7 +2,7 @@ import { ignoreApiError } from '../../api/ApiError';
 import { selectIsForeground } from '../device/deviceSlice';
 import { locateDevice } from '../location/locationThunks';
 import { selectHasValidSession } from '../session/sessionSlice';
-import type { AppStore, RootState, ThunkDependencies } from '../types';
+import type { AppStore, StoreState, ThunkDependencies } from '../types';
 import { repeatAtInterval, runAtDeadline, watchState } from '../watchState';
 import { expireTimer, syncTimer } from './syncTimer';
 import { getTimerEndMs, selectConfirmedTimer, selectRunningTimer } from './timerSelectors';
@@ -13,16 +13,16 @@ import { watchTimerNotifications } from './watchTimerNotifications';
 const SYNC_INTERVAL_MS = 60_000;
 const OVERDUE_SYNC_INTERVAL_MS = 2_000;
 
-function selectCanSync(state: RootState): boolean {
+function selectCanSync(state: StoreState): boolean {
   return selectHasValidSession(state) && selectRunningTimer(state)?.status === 'confirmed';
 }
 
-function selectDeadlineMs(state: RootState): number | null {
+function selectDeadlineMs(state: StoreState): number | null {
   const timer = selectRunningTimer(state);
   return timer && getTimerEndMs(timer);
 }
 
-function selectLocalTimerId(state: RootState): string | null {
+function selectLocalTimerId(state: StoreState): string | null {
   const timer = selectConfirmedTimer(state);
   return timer?.isLocal ? timer.id : null;
 }

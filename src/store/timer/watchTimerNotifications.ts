@@ -3,7 +3,7 @@ import { formatClockTime } from '../../utils/time';
 import { getWarningTimeMs } from '../../utils/timer/timerDuration';
 import { describeTimerNotice, describeUnconfirmedCancel } from '../../utils/timer/timerMessages';
 import { selectIsForeground, selectPermissions } from '../device/deviceSlice';
-import type { AppStore, RootState } from '../types';
+import type { AppStore, StoreState } from '../types';
 import { watchState } from '../watchState';
 import { selectCancellingTimer, selectRunningTimer, type TrackedTimer } from './timerSelectors';
 import { selectTimerNotice } from './timerSlice';
@@ -12,7 +12,7 @@ const NOTICE_NOTIFICATION_ID = 'timer-notice';
 
 interface Warning {
   id: string;
-  selectTimer: (state: RootState) => TrackedTimer | null;
+  selectTimer: (state: StoreState) => TrackedTimer | null;
   describeTimer: (timer: TrackedTimer) => { title: string; body: string };
 }
 

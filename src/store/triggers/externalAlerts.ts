@@ -14,7 +14,7 @@ import {
 } from '../alerts/alertSelectors';
 import { getAlertPhase, getCancelDeadlineMs, type TrackedAlert } from '../alerts/TrackedAlert';
 import { triggerAlert } from '../alerts/triggerAlert';
-import type { AppStore, AppThunk, RootState, ThunkDependencies } from '../types';
+import type { AppStore, AppThunk, StoreState, ThunkDependencies } from '../types';
 import { watchState } from '../watchState';
 import { externalAlertTriggered, selectExternalAlertIds } from './triggersSlice';
 
@@ -42,11 +42,11 @@ export function triggerExternalAlert(reason: AlertReason): AppThunk {
   };
 }
 
-export function selectLatestExternalAlert(state: RootState): TrackedAlert | undefined {
+export function selectLatestExternalAlert(state: StoreState): TrackedAlert | undefined {
   return selectVisibleAlerts(state).find(({ id }) => selectExternalAlertIds(state).includes(id));
 }
 
-function selectNotification(state: RootState): OutcomeNotification | null {
+function selectNotification(state: StoreState): OutcomeNotification | null {
   const alert = selectLatestExternalAlert(state);
   if (!alert) {
     return null;

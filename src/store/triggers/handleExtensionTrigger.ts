@@ -2,7 +2,7 @@ import type { ExtensionReason } from '../../services/extensions/ExtensionService
 import { waitForDuration } from '../../utils/waitForDuration';
 import { pollAlerts } from '../alerts/syncAlerts';
 import { getAlertPhase } from '../alerts/TrackedAlert';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk, StoreState } from '../types';
 import { selectLatestExternalAlert, triggerExternalAlert } from './externalAlerts';
 import { playTriggerHaptic } from './playTriggerHaptic';
 
@@ -11,7 +11,7 @@ const OUTCOME_POLL_INTERVAL_MS = 2_000;
 /** With a final request timeout, this stays within the 60 s that the native task allows. */
 const OUTCOME_TIMEOUT_MS = 30_000;
 
-function selectIsOutcomePending(state: RootState): boolean {
+function selectIsOutcomePending(state: StoreState): boolean {
   const alert = selectLatestExternalAlert(state);
   if (!alert) {
     return false;

@@ -1,10 +1,10 @@
 import type { AlertReason } from '../../api/types';
 import type { HapticPattern } from '../../services/haptics/HapticsService';
 import { selectIsDiscreetModeOn } from '../preferences/preferencesSlice';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk, StoreState } from '../types';
 import { selectSendBlocker } from './selectSendBlocker';
 
-function selectPattern(state: RootState, reason: AlertReason): HapticPattern {
+function selectPattern(state: StoreState, reason: AlertReason): HapticPattern {
   if (selectSendBlocker(state) !== null) {
     return 'error';
   }

@@ -2,7 +2,7 @@ import Toast from 'react-native-toast-message';
 import { selectIsForeground } from '../device/deviceSlice';
 import { requirePinWhileActive } from '../pin/requirePin';
 import { selectIsEarphoneOn } from '../preferences/preferencesSlice';
-import type { AppStore, AppThunk, RootState } from '../types';
+import type { AppStore, AppThunk, StoreState } from '../types';
 import { runAtDeadline } from '../watchState';
 import {
   selectTriggerTest,
@@ -14,7 +14,7 @@ import {
 
 export const TEST_DURATION_MS = 30_000;
 
-export function selectIsUnderTest(state: RootState, trigger: TestableTrigger): boolean {
+export function selectIsUnderTest(state: StoreState, trigger: TestableTrigger): boolean {
   return selectTriggerTest(state)?.trigger === trigger;
 }
 

@@ -1,9 +1,9 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TriggerDevice } from '../../api/types';
-import { alertConfirmed } from '../alerts/alertsSlice';
+import { alertConfirmed } from '../alerts/trackedAlertsSlice';
 import { foregroundChanged } from '../device/deviceSlice';
 import { selectPairedDeviceIds } from '../preferences/preferencesSlice';
-import type { RootState } from '../types';
+import type { StoreState } from '../types';
 import { createPairedButton, type ButtonConnection, type ButtonObservation } from './PairedButton';
 
 export type TestableTrigger = 'bluetooth' | 'earphone';
@@ -146,8 +146,8 @@ export const selectPairedButtons = createSelector(
   [
     selectTriggerDevices,
     selectPairedDeviceIds,
-    (state: RootState) => state.triggers.observationsById,
-    (state: RootState) => state.triggers.transient.connectionsById,
+    (state: StoreState) => state.triggers.observationsById,
+    (state: StoreState) => state.triggers.transient.connectionsById,
   ],
   (devices, pairedIds, observations, connections) =>
     devices
@@ -165,6 +165,6 @@ export const selectConnectedButtons = createSelector([selectPairedButtons], butt
   buttons.filter(button => button.connection === 'connected'),
 );
 
-export function selectHasPairedButton(state: RootState): boolean {
+export function selectHasPairedButton(state: StoreState): boolean {
   return selectPairedButtons(state).length > 0;
 }

@@ -3,7 +3,7 @@ import * as triggerDevicesApi from '../../api/triggerDevicesApi';
 import type { ButtonEvent } from '../../services/bluetooth/BluetoothService';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import { selectHasValidSession } from '../session/sessionSlice';
-import type { AppStore, AppThunk, RootState } from '../types';
+import type { AppStore, AppThunk, StoreState } from '../types';
 import { runAtDeadline, watchState } from '../watchState';
 import { handleButtonEvent, withdrawDisconnectionWarning } from './handleButtonEvent';
 import type { PairedButton } from './PairedButton';
@@ -76,7 +76,7 @@ function watchConnections(store: AppStore): void {
   });
 }
 
-function selectNextReportTimeMs(state: RootState): number | null {
+function selectNextReportTimeMs(state: StoreState): number | null {
   const buttons = selectConnectedButtons(state);
   if (buttons.length === 0 || !selectHasValidSession(state)) {
     return null;

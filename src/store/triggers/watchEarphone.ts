@@ -8,12 +8,12 @@ import { triggerAlert } from '../alerts/triggerAlert';
 import { selectIsForeground } from '../device/deviceSlice';
 import { selectIsEarphoneOn } from '../preferences/preferencesSlice';
 import { selectIsSignedIn } from '../session/sessionSlice';
-import type { AppStore, AppThunk, RootState } from '../types';
+import type { AppStore, AppThunk, StoreState } from '../types';
 import { watchState } from '../watchState';
 import { playTriggerHaptic } from './playTriggerHaptic';
 import { recordTestDetection, selectIsUnderTest } from './testMode';
 
-function selectEarphoneMode(state: RootState): 'off' | 'test' | 'armed' {
+function selectEarphoneMode(state: StoreState): 'off' | 'test' | 'armed' {
   if (selectIsUnderTest(state, 'earphone')) {
     return 'test';
   }

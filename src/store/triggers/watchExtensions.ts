@@ -1,18 +1,18 @@
 import Toast from 'react-native-toast-message';
 import type { SharedFix, SosRequest } from '../../services/extensions/ExtensionService';
 import { selectIsForeground } from '../device/deviceSlice';
-import { selectLastFix } from '../location/locationSlice';
+import { selectLastFix } from '../location/locationFixSlice';
 import { screenRequested } from '../navigation/navigationSlice';
 import { selectIsDiscreetModeOn } from '../preferences/preferencesSlice';
 import { selectIsSignedIn } from '../session/sessionSlice';
-import type { AppStore, AppThunk, RootState, ThunkDependencies } from '../types';
+import type { AppStore, AppThunk, StoreState, ThunkDependencies } from '../types';
 import { watchState } from '../watchState';
 import { importSavedAlerts } from './importSavedAlerts';
 
 /** Fixes arrive once a second during an alert or a timer, and sharing one writes a file. */
 const FIX_SHARING_INTERVAL_MS = 15_000;
 
-function selectSharedFix(state: RootState): SharedFix | null {
+function selectSharedFix(state: StoreState): SharedFix | null {
   const fix = selectLastFix(state);
   return (
     fix && { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, capturedAt: fix.timestampMs }
@@ -20,7 +20,7 @@ function selectSharedFix(state: RootState): SharedFix | null {
 }
 
 /** Changes with the first fix of each `FIX_SHARING_INTERVAL_MS`. */
-function selectFixIntervalIndex(state: RootState): number | null {
+function selectFixIntervalIndex(state: StoreState): number | null {
   const fix = selectLastFix(state);
   return fix && Math.floor(fix.timestampMs / FIX_SHARING_INTERVAL_MS);
 }

@@ -1,7 +1,7 @@
 import type { IconName } from '../../components/common';
-import type { RootStackParamList } from '../../navigation/types';
+import type { AppStackParamList } from '../../navigation/types';
 
-export type GuideName = RootStackParamList['TriggerGuide']['trigger'];
+export type GuideName = AppStackParamList['TriggerGuide']['trigger'];
 
 export type LockedSupport = 'yes' | 'usually' | 'no';
 

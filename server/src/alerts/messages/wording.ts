@@ -1,7 +1,7 @@
 /** The sentences that emails, texts, calls and the contact page share. */
 import type { AlertReason } from '../../db/schema.generated.js';
 import {
-  formatDate,
+  formatCalendarDate,
   formatDateTime,
   formatDuration,
   formatShortName,
@@ -83,7 +83,7 @@ export const WORDING_BY_REASON: Record<AlertReason, ReasonWording> = {
 
 /** Returns the time in the user's zone, with the date unless it is today there. */
 export function formatEventTime(date: Date, { user: { timeZone }, now }: AlertSnapshot): string {
-  const isToday = formatDate(date, timeZone) === formatDate(now, timeZone);
+  const isToday = formatCalendarDate(date, timeZone) === formatCalendarDate(now, timeZone);
   return isToday ? formatTime(date, timeZone) : formatDateTime(date, timeZone);
 }
 

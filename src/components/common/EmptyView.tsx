@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from './Button';
 import { HaloIcon } from './HaloIcon';
 import type { IconName } from './Icon';
 
-interface EmptyStateProps {
+interface EmptyViewProps {
   icon?: IconName;
   /** Takes the place of `icon`. */
   illustration?: ReactNode;
@@ -19,7 +19,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({
+export function EmptyView({
   icon,
   illustration,
   tone,
@@ -27,7 +27,7 @@ export function EmptyState({
   body,
   action,
   children,
-}: EmptyStateProps): ReactElement {
+}: EmptyViewProps): ReactElement {
   const isTallWindow = useIsTallWindow();
 
   return (

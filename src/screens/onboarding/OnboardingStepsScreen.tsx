@@ -2,15 +2,15 @@ import { useState, type ReactElement } from 'react';
 import type { OnboardingPermission } from '../../components/onboarding/permissionContent';
 import { PermissionStep } from '../../components/onboarding/PermissionStep';
 import { ProfileStep } from '../../components/onboarding/ProfileStep';
-import { useAppDispatch } from '../../store/hooks';
+import { useStoreDispatch } from '../../store/hooks';
 import { completeOnboarding } from '../../store/session/authThunks';
 
-type Step = 'profile' | OnboardingPermission;
+type StepName = 'profile' | OnboardingPermission;
 
-const ALL_STEPS: Step[] = ['profile', 'location', 'backgroundLocation', 'notifications'];
+const ALL_STEPS: StepName[] = ['profile', 'location', 'backgroundLocation', 'notifications'];
 
-export function OnboardingScreen(): ReactElement {
-  const dispatch = useAppDispatch();
+export function OnboardingStepsScreen(): ReactElement {
+  const dispatch = useStoreDispatch();
   const [steps, setSteps] = useState(ALL_STEPS);
   const [stepIndex, setStepIndex] = useState(0);
   const step = steps[stepIndex] ?? 'profile';

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { selectDisplayName, selectUser } from '../../store/session/sessionSlice';
 import { spacing } from '../../theme';
 import { formatPhone } from '../../utils/forms/phoneNumbers';
 import { Avatar, ListGroup, ListRow } from '../common';
 
-export function ProfileCard(): ReactElement {
+export function UserSummaryCard(): ReactElement {
   const navigation = useNavigation();
-  const user = useAppSelector(selectUser);
-  const displayName = useAppSelector(selectDisplayName);
+  const user = useStoreSelector(selectUser);
+  const displayName = useStoreSelector(selectDisplayName);
   const isNarrow = useIsNarrowWindow();
   const title = user?.name ?? 'Add your name';
   const subtitle = user?.phone ? formatPhone(user.phone) : 'No callback number';

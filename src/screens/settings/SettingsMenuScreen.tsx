@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListGroup, Screen, SectionHeader } from '../../components/common';
 import { AboutApp } from '../../components/settings/AboutApp';
-import { ProfileCard } from '../../components/settings/ProfileCard';
+import { UserSummaryCard } from '../../components/settings/UserSummaryCard';
 import {
   AccountRow,
   AlertSettingsRow,
@@ -16,12 +16,12 @@ import {
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { refreshPhoto } from '../../store/photo/photoThunks';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsMenuScreen(): ReactElement {
   useRefreshOnFocus(refreshPhoto);
 
   return (
     <Screen title="Settings">
-      <ProfileCard />
+      <UserSummaryCard />
       <SectionHeader title="Your SOS" />
       <ListGroup>
         <AlertSettingsRow />

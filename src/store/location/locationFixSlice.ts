@@ -1,14 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocationFix } from '../../services/location/LocationService';
 
-interface LocationState {
+interface LocationFixState {
   lastFix: LocationFix | null;
   transient: { batteryPercent: number | null };
 }
 
-const initialState: LocationState = { lastFix: null, transient: { batteryPercent: null } };
+const initialState: LocationFixState = { lastFix: null, transient: { batteryPercent: null } };
 
-export const locationSlice = createSlice({
+export const locationFixSlice = createSlice({
   name: 'location',
   initialState,
   reducers: {
@@ -28,5 +28,5 @@ export const locationSlice = createSlice({
   },
 });
 
-export const { fixReceived, fixDiscarded, batteryMeasured } = locationSlice.actions;
-export const { selectLastFix, selectBatteryPercent } = locationSlice.selectors;
+export const { fixReceived, fixDiscarded, batteryMeasured } = locationFixSlice.actions;
+export const { selectLastFix, selectBatteryPercent } = locationFixSlice.selectors;

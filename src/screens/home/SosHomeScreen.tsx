@@ -13,12 +13,12 @@ import { RegionPrompt } from '../../components/settings/RegionPrompt';
 import { TimerCard } from '../../components/timer/TimerCard';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { selectHasNoContacts } from '../../store/contacts/contactsSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useStoreSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 
-export function HomeScreen(): ReactElement {
+export function SosHomeScreen(): ReactElement {
   const navigation = useNavigation();
-  const hasNoContacts = useAppSelector(selectHasNoContacts);
+  const hasNoContacts = useStoreSelector(selectHasNoContacts);
   // With large text, the readiness banner could push the SOS button off a small screen.
   const hasLargeText = useHasLargeText();
 

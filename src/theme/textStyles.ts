@@ -13,7 +13,7 @@ export const fonts = {
 
 const DISPLAY_LINE_HEIGHT_RATIO = 1.2;
 
-export const typography = {
+export const textStyles = {
   display: { fontFamily: fonts.bold, fontSize: 56, lineHeight: 64, fontVariant: ['tabular-nums'] },
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   titleSmall: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
@@ -35,7 +35,7 @@ export const typography = {
   chip: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
-export type TextVariant = keyof typeof typography;
+export type TextVariant = keyof typeof textStyles;
 
 /** Returns the style that resizes `display` text. A phone clips text taller than its line. */
 export function createDisplaySizeStyle(fontSize: number): TextStyle {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
-import { radii, sizes, spacing, useTheme } from '../../theme';
+import { radii, sizes, spacing, useAppTheme } from '../../theme';
 import {
   AppText,
   Button,
@@ -19,7 +19,7 @@ export interface StepProgress {
 }
 
 function StepDots({ stepIndex, stepCount }: StepProgress): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <View aria-hidden style={styles.dots}>
@@ -37,7 +37,7 @@ function StepDots({ stepIndex, stepCount }: StepProgress): ReactElement {
   );
 }
 
-interface OnboardingPageProps {
+interface StepLayoutProps {
   progress: StepProgress;
   icon: IconName;
   title: string;
@@ -48,7 +48,7 @@ interface OnboardingPageProps {
   children: ReactNode;
 }
 
-export function OnboardingPage({
+export function StepLayout({
   progress,
   icon,
   title,
@@ -56,7 +56,7 @@ export function OnboardingPage({
   primaryButton,
   onSkip,
   children,
-}: OnboardingPageProps): ReactElement {
+}: StepLayoutProps): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isTall = useIsTallWindow() && !isKeyboardVisible;
   const stepLabel = `Step ${progress.stepIndex + 1} of ${progress.stepCount}`;

@@ -8,14 +8,14 @@ import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useProfileForm } from '../../hooks/useProfileForm';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectDisplayName } from '../../store/session/sessionSlice';
 import { updateUser } from '../../store/session/userThunks';
 import { spacing } from '../../theme';
 
-export function ProfileScreen(): ReactElement {
-  const dispatch = useAppDispatch();
-  const displayName = useAppSelector(selectDisplayName);
+export function ProfileFormScreen(): ReactElement {
+  const dispatch = useStoreDispatch();
+  const displayName = useStoreSelector(selectDisplayName);
   const isTallWindow = useIsTallWindow();
   const form = useProfileForm();
   const { discardPrompt, leaveScreen } = useDiscardPrompt(form.formState.isDirty);

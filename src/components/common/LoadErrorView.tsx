@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from './EmptyState';
+import { EmptyView } from './EmptyView';
 import type { IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
-interface ErrorStateProps {
+interface LoadErrorViewProps {
   title?: string;
   body: string;
   icon?: IconName;
   onRetry: () => void;
 }
 
-export function ErrorState({
+export function LoadErrorView({
   title = 'This didn’t load',
   body,
   icon = 'cloud-off',
   onRetry,
-}: ErrorStateProps): ReactElement {
+}: LoadErrorViewProps): ReactElement {
   useAnnouncement(title);
 
   return (
-    <EmptyState
+    <EmptyView
       icon={icon}
       tone="neutral"
       title={title}

@@ -1,14 +1,14 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AlertSettings, AlertSettingsUpdate } from '../../api/types';
 
-interface SettingsState {
+interface AlertSettingsState {
   /** The server's latest response, or null before the first. */
   confirmed: AlertSettings | null;
   /** Oldest first. */
   transient: { pendingUpdates: AlertSettingsUpdate[] };
 }
 
-const initialState: SettingsState = { confirmed: null, transient: { pendingUpdates: [] } };
+const initialState: AlertSettingsState = { confirmed: null, transient: { pendingUpdates: [] } };
 
 function applyUpdate(settings: AlertSettings, update: AlertSettingsUpdate): AlertSettings {
   return { ...settings, ...update };
@@ -16,13 +16,13 @@ function applyUpdate(settings: AlertSettings, update: AlertSettingsUpdate): Aler
 
 const selectWithPendingUpdates = createSelector(
   [
-    (state: SettingsState) => state.confirmed,
-    (state: SettingsState) => state.transient.pendingUpdates,
+    (state: AlertSettingsState) => state.confirmed,
+    (state: AlertSettingsState) => state.transient.pendingUpdates,
   ],
   (confirmed, pendingUpdates) => confirmed && pendingUpdates.reduce(applyUpdate, confirmed),
 );
 
-export const settingsSlice = createSlice({
+export const alertSettingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
@@ -51,7 +51,7 @@ export const settingsSlice = createSlice({
 });
 
 export const { settingsReceived, updateQueued, updateConfirmed, updatesRolledBack } =
-  settingsSlice.actions;
+  alertSettingsSlice.actions;
 export const {
   selectSettings,
   selectConfirmedSettings,
@@ -59,4 +59,4 @@ export const {
   selectIsAutodialOn,
   selectAreLiveUpdatesOn,
   selectIsPhotoIncluded,
-} = settingsSlice.selectors;
+} = alertSettingsSlice.selectors;

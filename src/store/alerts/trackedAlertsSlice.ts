@@ -7,29 +7,29 @@ import {
   applyRefusal,
   applyResponse,
   reconcileWithOutbox,
-  type AlertsState,
+  type TrackedAlertsState,
 } from './alertTransitions';
 import { getAlertPhase } from './TrackedAlert';
 
-interface AlertResponse {
+interface ReceivedAlert {
   alert: Alert;
   receivedAtMs: number;
 }
 
-const initialState: AlertsState = { byId: {} };
+const initialState: TrackedAlertsState = { byId: {} };
 
-export const alertsSlice = createSlice({
+export const trackedAlertsSlice = createSlice({
   name: 'alerts',
   initialState,
   reducers: {
     alertReceived: {
       prepare: (alert: Alert) => ({ payload: { alert, receivedAtMs: Date.now() } }),
-      reducer: (state, { payload }: PayloadAction<AlertResponse>) => {
+      reducer: (state, { payload }: PayloadAction<ReceivedAlert>) => {
         applyResponse(state, payload.alert, payload.receivedAtMs);
       },
     },
     /** The server answers a duplicate trigger with the active alert, which replaces the request's. */
-    alertConfirmed: (state, { payload }: PayloadAction<AlertResponse & { requestId: string }>) => {
+    alertConfirmed: (state, { payload }: PayloadAction<ReceivedAlert & { requestId: string }>) => {
       if (payload.requestId !== payload.alert.id) {
         delete state.byId[payload.requestId];
       }
@@ -88,4 +88,4 @@ export const {
   dialerOpened,
   composerOpened,
   alertsDismissed,
-} = alertsSlice.actions;
+} = trackedAlertsSlice.actions;

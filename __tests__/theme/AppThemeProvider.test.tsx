@@ -1,16 +1,16 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { AppText } from '../../src/components/common/AppText';
-import { ThemeProvider } from '../../src/theme';
+import { AppThemeProvider } from '../../src/theme';
 
 it('applies the preference of the nearest provider', () => {
   render(
-    <ThemeProvider preference="light">
+    <AppThemeProvider preference="light">
       <AppText>Outer</AppText>
-      <ThemeProvider preference="dark">
+      <AppThemeProvider preference="dark">
         <AppText>Inner</AppText>
-      </ThemeProvider>
-    </ThemeProvider>,
+      </AppThemeProvider>
+    </AppThemeProvider>,
   );
 
   expect(screen.getByText('Outer')).toHaveStyle({ color: '#0F172A' });

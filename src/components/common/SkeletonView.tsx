@@ -7,20 +7,20 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useAppTheme } from '../../theme';
 import { ListGroup } from './ListGroup';
 
 const PULSE_DURATION_MS = 800;
 
-interface LoadingStateProps {
+interface SkeletonViewProps {
   /** The accessible name. */
   label?: string;
   rowCount?: number;
 }
 
 /** A skeleton of list rows. */
-export function LoadingState({ label = 'Loading', rowCount = 3 }: LoadingStateProps): ReactElement {
-  const { colors } = useTheme();
+export function SkeletonView({ label = 'Loading', rowCount = 3 }: SkeletonViewProps): ReactElement {
+  const { colors } = useAppTheme();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const fillStyle = { backgroundColor: colors.border };
