@@ -93,7 +93,7 @@ describe('Info.plist', () => {
 });
 
 describe('Kotlin', () => {
-  it.each(['NativeSosRequests', 'NativeTelephonyAndroid'])(
+  it.each(['NativePhotoFiles', 'NativeSosRequests', 'NativeTelephonyAndroid'])(
     'implements the methods of %s',
     moduleName => {
       expect(findCaptures(kotlinSource, /override fun (\w+)/g)).toEqual(

@@ -20,7 +20,7 @@ const application = createApplication({
   ...phone.services,
   apiUrl: `${window.location.origin}/api`,
   billing: hasStore ? phone.services.billing : null,
-  photos: { compressPhoto },
+  photos: { ...phone.services.photos, compressPhoto },
   views: {
     CameraView: PreviewCamera,
     MapView: hasMap ? PreviewMap : null,

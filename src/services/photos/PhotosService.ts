@@ -10,4 +10,6 @@ export interface CompressedPhoto {
 export interface PhotosService {
   /** Encodes the image at `uri` as a JPEG smaller than `MAX_PHOTO_BYTES`, or rejects. */
   compressPhoto: (uri: string) => Promise<CompressedPhoto>;
+  /** Deletes every captured and compressed photo on the phone, a draft included. Never rejects. */
+  deletePhotoFiles: () => Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { Images } from 'react-native-nitro-image';
+import NativePhotoFiles from '../specs/NativePhotoFiles';
 import type { PhotosService } from './PhotosService';
 import { saveCompressedJpeg } from './saveCompressedJpeg';
 
@@ -15,5 +16,6 @@ export function createNativePhotosService(): PhotosService {
         },
       };
     },
+    deletePhotoFiles: () => NativePhotoFiles.deleteTemporaryJpegs(),
   };
 }
