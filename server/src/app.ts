@@ -27,6 +27,7 @@ export interface AppDependencies {
   context: Context;
   /** Null refuses every purchase. */
   purchaseVerifier: PurchaseVerifier | null;
+  isQueueStalled: () => boolean;
   /** The proxies whose `X-Forwarded-For` header gives the client's address. */
   trustedProxies?: string[];
   /** Without it, Kannel's callback routes do not exist. */
@@ -37,6 +38,7 @@ export function createApp(dependencies: AppDependencies): Express {
   const {
     context,
     purchaseVerifier,
+    isQueueStalled,
     kannelCallbackSecret,
     trustedProxies = ['loopback'],
   } = dependencies;
@@ -62,7 +64,7 @@ export function createApp(dependencies: AppDependencies): Express {
     createTriggerDeviceRouter(context),
     createEntitlementRouter(context, purchaseVerifier),
     createContactPageRouter(context),
-    createHealthRouter(context),
+    createHealthRouter(context, isQueueStalled),
   );
   if (kannelCallbackSecret !== undefined) {
     app.use(createKannelCallbackRouter(context, kannelCallbackSecret));

@@ -49,14 +49,6 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   const { config, logger, gateway, purchaseVerifier } = dependencies;
   const context = await createContext(config, logger);
 
-  const app = createApp({
-    context,
-    purchaseVerifier,
-    trustedProxies: config.TRUSTED_PROXIES,
-    kannelCallbackSecret: config.kannel?.callbackSecret,
-  });
-  const httpServer = await startHttpServer(app, config.HOST, config.PORT);
-
   const smtp = { smtpUrl: config.SMTP_URL, from: config.MAIL_FROM };
   const alertMailer = createMailer({ ...smtp, maxConnections: config.SMTP_MAX_CONNECTIONS });
   const routineMailer = createMailer({ ...smtp, maxConnections: ROUTINE_CONCURRENCY });
@@ -66,6 +58,15 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     { maxEmails: config.SMTP_MAX_CONNECTIONS, maxCalls: config.SIP_MAX_CALLS },
   );
   const queue = startQueue(config.DATABASE_URL, taskGroups, logger);
+
+  const app = createApp({
+    context,
+    purchaseVerifier,
+    isQueueStalled: queue.isStalled,
+    trustedProxies: config.TRUSTED_PROXIES,
+    kannelCallbackSecret: config.kannel?.callbackSecret,
+  });
+  const httpServer = await startHttpServer(app, config.HOST, config.PORT);
 
   return {
     port: httpServer.port,

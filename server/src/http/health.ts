@@ -1,7 +1,7 @@
 import { Router } from 'express';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context.js';
-import { isQueueStalled } from '../queue/queue-status.js';
 import { ApiError } from './api-error.js';
 import { describeRoute } from './openapi.js';
 
@@ -15,13 +15,13 @@ export const healthRoutes = [
   }),
 ];
 
-export function createHealthRouter({ db }: Context): Router {
+export function createHealthRouter({ db }: Context, isQueueStalled: () => boolean): Router {
   return Router().get('/health', async (request, response) => {
-    const isStalled = await isQueueStalled(db).catch((error: unknown) => {
+    await sql`select 1`.execute(db).catch((error: unknown) => {
       request.log.error({ err: error }, 'Health query failed');
       throw new ApiError(503, 'database_unreachable', 'The database can’t be reached.');
     });
-    if (isStalled) {
+    if (isQueueStalled()) {
       throw new ApiError(503, 'queue_stalled', 'Messages that are due aren’t being sent.');
     }
     response.json({ status: 'ok' });

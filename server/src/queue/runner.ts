@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { Logger as WorkerLogger, parseCronItems, run, type WorkerEvents } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { StallDetector } from './stall-detector.js';
 import { createTaskList, type TaskGroup } from './tasks.js';
 
 /** A prefetched job that no local worker has started by then is offered to the other instances. */
@@ -18,6 +19,7 @@ export interface RunnerOptions {
   logger: Logger;
   /** Holds the id under which the runner locks jobs, until its last job has finished. */
   workerPoolIds: Set<string>;
+  stallDetector: StallDetector;
 }
 
 export interface GroupRunner {
@@ -44,6 +46,7 @@ export async function startRunner(group: TaskGroup, options: RunnerOptions): Pro
   let runningJobCount = 0;
 
   const events: WorkerEvents = new EventEmitter();
+  options.stallDetector.observeRunner(events);
   events.on('pool:create', ({ workerPool }) => {
     workerPoolId = workerPool.id;
     options.workerPoolIds.add(workerPoolId);

@@ -3,6 +3,7 @@ import { createPool } from '../db/database.js';
 import { startHeartbeat } from './heartbeat.js';
 import { startRunner, type RunnerOptions } from './runner.js';
 import { sleepUnlessAborted } from './sleep.js';
+import { createStallDetector } from './stall-detector.js';
 import type { TaskGroup } from './tasks.js';
 
 const SUPERVISION_INTERVAL_MS = 1000;
@@ -55,6 +56,8 @@ function logRunnerRejection(reason: unknown, logger: Logger): void {
 }
 
 export interface Queue {
+  /** True if any task group of this instance has stopped taking jobs. */
+  isStalled: () => boolean;
   /** Stops taking jobs. Resolves when the jobs in progress have finished. */
   stop: () => Promise<void>;
 }
@@ -68,20 +71,24 @@ export function startQueue(databaseUrl: string, groups: TaskGroup[], logger: Log
   pool.on('connect', client => client.once('error', () => (lostConnectionCount += 1)));
 
   const stopController = new AbortController();
-  const supervisors = groups.map(group =>
-    superviseGroup(group, {
+  const supervisors = groups.map(group => {
+    const stallDetector = createStallDetector();
+    const stopped = superviseGroup(group, {
+      stallDetector,
       pool,
       logger,
       workerPoolIds: heartbeat.workerPoolIds,
       stopSignal: stopController.signal,
       getLostConnectionCount: () => lostConnectionCount,
-    }),
-  );
+    });
+    return { stallDetector, stopped };
+  });
 
   return {
+    isStalled: () => supervisors.some(({ stallDetector }) => stallDetector.isStalled()),
     stop: async () => {
       stopController.abort();
-      await Promise.all(supervisors);
+      await Promise.all(supervisors.map(({ stopped }) => stopped));
       // The heartbeat stops last, or another instance would repeat the jobs in progress.
       await heartbeat.stop();
       await pool.end();

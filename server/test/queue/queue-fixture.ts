@@ -6,6 +6,7 @@ import { getDatabaseUrl } from '../../dev/databases.js';
 import { createDatabase, createPool } from '../../src/db/database.js';
 import { enqueueJobs } from '../../src/queue/jobs.js';
 import { startRunner } from '../../src/queue/runner.js';
+import { createStallDetector } from '../../src/queue/stall-detector.js';
 import { startQueue } from '../../src/queue/start-queue.js';
 import { createTestDatabase } from '../support/test-database.js';
 
@@ -40,7 +41,7 @@ export async function createQueueFixture({ onTestFinished }: TestContext) {
     return enqueueJobs(createDatabase(pool), [{ task, rowId, userId: 'user' }]);
   }
 
-  /** Starts an instance with one worker for each of `tasks`, and returns its stop function. */
+  /** Starts an instance with one worker for each of `tasks`. */
   function startInstance(...tasks: TaskName[]) {
     const groups = tasks.map(task =>
       createGroup(task, async rowId => {
@@ -54,7 +55,7 @@ export async function createQueueFixture({ onTestFinished }: TestContext) {
     let stopped: Promise<void> | undefined;
     const stop = () => (stopped ??= queue.stop());
     stopFunctions.push(stop);
-    return stop;
+    return { stop, isStalled: queue.isStalled };
   }
 
   /** Leaves a `quick` job locked by a runner with no heartbeat, as a killed process does. */
@@ -66,7 +67,12 @@ export async function createQueueFixture({ onTestFinished }: TestContext) {
       startController.abort();
       await testFinished;
     });
-    const runner = await startRunner(group, { pool, logger, workerPoolIds: new Set() });
+    const runner = await startRunner(group, {
+      pool,
+      logger,
+      workerPoolIds: new Set(),
+      stallDetector: createStallDetector(),
+    });
     await jobStarted;
     const stopped = runner.stop();
     stopFunctions.push(() => stopped);

@@ -45,12 +45,12 @@ describe.concurrent('the queue', () => {
   it('does not repeat the job of an instance that is draining', async context => {
     const { startedRowIds, enqueueJob, startInstance, createOrphanedJob } =
       await createQueueFixture(context);
-    const stopInstance = startInstance('blocking');
+    const instance = startInstance('blocking');
     await enqueueJob('blocking', 'in progress');
     await waitForJob(startedRowIds, 'in progress');
     await createOrphanedJob('orphaned');
 
-    void stopInstance();
+    void instance.stop();
     startInstance('blocking', 'quick');
 
     await waitForJob(startedRowIds, 'orphaned');

@@ -36,10 +36,11 @@ export const taskGroups = createTaskGroups(context, {
   routineMailer: mailer,
   gateway,
 });
-export const httpServer = createApp({ context, purchaseVerifier: devPurchaseVerifier }).listen(
-  0,
-  '127.0.0.1',
-);
+export const httpServer = createApp({
+  context,
+  purchaseVerifier: devPurchaseVerifier,
+  isQueueStalled: () => false,
+}).listen(0, '127.0.0.1');
 await once(httpServer, 'listening');
 
 /** Returns every message sent since the last take, on all channels. */
