@@ -4,6 +4,7 @@ import { formatDayAndTime, formatShortDuration, formatStopwatch } from '../../sr
 it.each([
   [['Sam Okafor'], 'Sam'],
   [['Dr Rao', 'Dad'], 'Dr Rao and Dad'],
+  [['J. Smith', 'Prof Anita Rao'], 'J. Smith and Prof Anita Rao'],
   [['Sam Okafor', 'Priya Nair', 'Dad'], 'Sam, Priya and Dad'],
   [['Sam', 'Priya', 'Dad', 'Mum'], 'Sam, Priya and 2 others'],
 ])('lists the names %j as "%s"', (names, expected) => {

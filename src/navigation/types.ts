@@ -10,8 +10,8 @@ export type TabParamList = {
 };
 
 export type AppStackParamList = {
-  SignIn: undefined;
-  SignUp: undefined;
+  SignIn: { email: string } | undefined;
+  SignUp: { email: string };
   ResetPassword: { email: string };
   Reauthenticate: undefined;
   Onboarding: undefined;

@@ -1,5 +1,8 @@
 const MAX_LISTED_NAME_COUNT = 3;
 
+const TITLE_OR_INITIAL_PATTERN =
+  /^(aunt|auntie|dr|miss|mr|mrs|ms|mx|my|prof|rev|sir|the|uncle|.|.*\.)$/iu;
+
 /** Returns, for example, `1 contact` or `3 contacts`. */
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -10,9 +13,10 @@ export function formatList(items: string[]): string {
   return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
 }
 
-/** Keeps a title with the word after it, so that `Dr Rao` doesn't become `Dr`. */
+/** Returns the first word, or all of `name` if that is a title or an initial, as the server does. */
 export function getShortName(name: string): string {
-  return /^((dr|mr|mrs|ms|miss|aunt|auntie|uncle|my|the)\.? )?\S+/i.exec(name)?.[0] ?? name;
+  const [firstWord = name] = name.split(' ');
+  return TITLE_OR_INITIAL_PATTERN.test(firstWord) ? name : firstWord;
 }
 
 /** Returns, for example, `Sam, Priya and Dad` or `Sam, Priya and 18 others`. */

@@ -19,6 +19,14 @@ describe('TextField', () => {
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
   });
 
+  it('links its label to the input for TalkBack', () => {
+    render(<TextField label="Email" value="maya@example.com" />);
+
+    const label = screen.getByText('Email', { includeHiddenElements: true });
+
+    expect(screen.getByLabelText('Email')).toHaveProp('aria-labelledby', String(label.props.id));
+  });
+
   it('counts a surrogate pair as one character', () => {
     render(<TextField label="Message" value="Help 🆘" characterLimit={300} />);
 

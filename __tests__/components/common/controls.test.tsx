@@ -45,18 +45,27 @@ describe('SegmentedControl', () => {
 });
 
 describe('Stepper', () => {
-  it('clamps a step that would exceed max', () => {
+  const stepperProps = { label: 'Wait', options: [5, 10, 15], formatValue: String };
+
+  it.each([
+    ['Increase Wait', 5, 10],
+    ['Increase Wait', 7, 10],
+    ['Decrease Wait', 7, 5],
+  ])('%s moves from %i to %i', (name, value, expectedValue) => {
     const onChange = jest.fn();
-    render(<Stepper label="Wait" value={590} min={60} max={600} step={30} onChange={onChange} />);
+    render(<Stepper {...stepperProps} value={value} onChange={onChange} />);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Increase Wait' }));
+    fireEvent.press(screen.getByRole('button', { name }));
 
-    expect(onChange).toHaveBeenCalledWith(600);
+    expect(onChange).toHaveBeenCalledWith(expectedValue);
   });
 
-  it('disables Decrease at min', () => {
-    render(<Stepper label="Wait" value={60} min={60} max={600} onChange={jest.fn()} />);
+  it.each([
+    ['Decrease Wait', 5],
+    ['Increase Wait', 15],
+  ])('disables %s at %i', (name, value) => {
+    render(<Stepper {...stepperProps} value={value} onChange={jest.fn()} />);
 
-    expect(screen.getByRole('button', { name: 'Decrease Wait' })).toBeDisabled();
+    expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 });

@@ -96,6 +96,24 @@ describe('Sign up', () => {
     ]);
   });
 
+  it('starts with the address typed at Sign in', async () => {
+    await renderSignIn();
+    await fillField('Email', 'maya@example.com');
+
+    await pressButton('Create an account');
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com');
+  });
+
+  it('returns the typed address to Sign in', async () => {
+    await renderSignUp();
+    await fillField('Email', 'maya@example.com');
+
+    await pressButton('Sign in');
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com');
+  });
+
   it('leads to Onboarding', async () => {
     await renderSignUp();
 
@@ -160,6 +178,14 @@ describe('Reset password', () => {
     await submitResetCode('654321');
 
     expect(screen.getByLabelText('6-digit code')).toHaveProp('accessibilityHint', 'Wrong.');
+  });
+
+  it('returns to Sign in on Back, as the system’s back gesture does', async () => {
+    await renderCodeStep();
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Welcome back')).toBeOnTheScreen();
   });
 
   it('requests a new code', async () => {

@@ -3,12 +3,14 @@ import type { Contact } from '../../../src/api/types';
 import { DAD, mockContactRoutes, SAM } from '../../support/contacts';
 import { createContact, createUser } from '../../support/fixtures';
 import { listRequestBodies } from '../../support/mockApi';
+import { createPaidEntitlement } from '../../support/purchases';
+import { FRANCE, reopenAppIn } from '../../support/regions';
 import { fillField, pressButton, pressControl, renderApp } from '../../support/renderApp';
 import type { StartOptions } from '../../support/startApplication';
 
-async function renderAddForm() {
+async function renderAddForm(contacts: Contact[] = []) {
   const app = await renderApp({
-    contacts: [],
+    contacts,
     initialScreen: { name: 'Tabs', params: { screen: 'Contacts' } },
   });
   mockContactRoutes(app);
@@ -57,6 +59,14 @@ describe('adding', () => {
     expect(screen.getByText('Saved as +44 7700 900456')).toBeOnTheScreen();
   });
 
+  it('suggests the calling code for a national number typed abroad', async () => {
+    await reopenAppIn(await renderAddForm(), FRANCE);
+
+    await fillField('Phone', '06 12 34 56 78');
+
+    expect(screen.getByText(/For a number in France, start with \+33\./)).toBeOnTheScreen();
+  });
+
   it('warns on the free plan while there is no email address', async () => {
     await renderAddForm();
 
@@ -89,6 +99,35 @@ describe('adding', () => {
     await pressControl('switch', /Check-ins/);
 
     expect(screen.getByText('Enter their email address first')).toBeOnTheScreen();
+  });
+});
+
+describe('an address that another contact has', () => {
+  it.each([
+    ['Phone', '07700 900123', 'Sam has the same number'],
+    ['Email', ' Sam@Example.com', 'Sam has the same email'],
+  ])('is pointed out when %s is "%s"', async (label, text, expectedText) => {
+    await renderAddForm([SAM]);
+
+    await fillField(label, text);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('can still be saved', async () => {
+    const { server } = await renderAddForm([SAM]);
+    await fillField('Name', 'Alex');
+    await fillField('Email', 'sam@example.com');
+
+    await pressButton('Save contact');
+
+    expect(server.contacts).toHaveLength(2);
+  });
+
+  it('excludes the edited contact’s own', async () => {
+    await renderEditForm(SAM);
+
+    expect(screen.queryByText(/has the same/)).toBeNull();
   });
 });
 
@@ -161,6 +200,16 @@ describe('editing', () => {
     await fillField('Email', 'sam@example.org');
 
     expect(screen.queryByText('Sam opted out of emails')).toBeNull();
+  });
+
+  it('keeps the opt-out warning when the number is retyped in national form', async () => {
+    await renderEditForm(createContact({ optedOutChannels: ['sms'] }), {
+      entitlement: createPaidEntitlement('monthly', '2027-02-10T12:00:00.000Z'),
+    });
+
+    await fillField('Phone', '07700 900123');
+
+    expect(screen.getByText('Sam opted out of texts')).toBeOnTheScreen();
   });
 
   it('keeps the typed text when the request fails', async () => {

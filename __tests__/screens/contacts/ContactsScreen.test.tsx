@@ -92,6 +92,12 @@ describe('states', () => {
 });
 
 describe('send mode', () => {
+  it('is not offered for a single contact', async () => {
+    await renderContacts({ contacts: [SAM] });
+
+    expect(screen.queryByRole('radio', { name: 'One by one' })).toBeNull();
+  });
+
   it('saves the chosen mode', async () => {
     const { server } = await renderContacts();
 
@@ -127,13 +133,21 @@ describe('reordering', () => {
     expect(screen.getByText('2 · Dad')).toBeOnTheScreen();
   });
 
-  it('restores the order and says why when the request fails', async () => {
+  it('restores the order when the request fails', async () => {
     const { server } = await renderContacts();
     server.network = 'offline';
 
     await performRowAction(/Sam/, 'moveDown');
 
     expect(screen.getByText('1 · Sam Okafor')).toBeOnTheScreen();
+  });
+
+  it('says why the request failed', async () => {
+    const { server } = await renderContacts();
+    server.network = 'offline';
+
+    await performRowAction(/Sam/, 'moveDown');
+
     expect(screen.getByText(/Can’t reach Holdfast/)).toBeOnTheScreen();
   });
 });

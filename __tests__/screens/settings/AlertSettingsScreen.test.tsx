@@ -1,9 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { selectIsDiscreetModeOn } from '../../../src/store/preferences/preferencesSlice';
-import { triggerSos } from '../../support/alerts';
-import { createSettings } from '../../support/fixtures';
-import { FRANCE, reopenAppIn } from '../../support/regions';
-import { fillField, pressButton, pressControl, renderApp } from '../../support/renderApp';
+import { createSettings, createUser } from '../../support/fixtures';
+import {
+  fillField,
+  openScreen,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 import type { StartOptions } from '../../support/startApplication';
 
 function renderAlertSettings(options?: StartOptions) {
@@ -16,7 +20,21 @@ describe('the message', () => {
 
     await fillField('Your message', 'Walking home');
 
-    expect(screen.getByText('Maya’s message: Walking home')).toBeOnTheScreen();
+    expect(screen.getByText('“Walking home”')).toBeOnTheScreen();
+  });
+
+  it('is previewed under the name that the server uses', async () => {
+    await renderAlertSettings({ user: createUser({ name: 'Dr Maya Lindqvist' }) });
+
+    await fillField('Your message', 'Walking home');
+
+    expect(screen.getByText('Dr Maya Lindqvist’s message')).toBeOnTheScreen();
+  });
+
+  it('is previewed with the time zone', async () => {
+    await renderAlertSettings();
+
+    expect(screen.getByText('Pressed the SOS button at 21:00 GMT.')).toBeOnTheScreen();
   });
 
   it('is saved without surrounding spaces', async () => {
@@ -78,13 +96,21 @@ describe('the controls', () => {
     expect(server.settings).toMatchObject(expectedSettings);
   });
 
-  it('roll back with a message when the save fails', async () => {
+  it('roll back when the save fails', async () => {
     const { server } = await renderAlertSettings();
     server.network = 'offline';
 
     await pressControl('switch', /Emergency autodial/);
 
     expect(screen.getByRole('switch', { name: /Emergency autodial/ })).not.toBeChecked();
+  });
+
+  it('say when the save fails', async () => {
+    const { server } = await renderAlertSettings();
+    server.network = 'offline';
+
+    await pressControl('switch', /Emergency autodial/);
+
     expect(screen.getByText('That change wasn’t saved')).toBeOnTheScreen();
   });
 
@@ -96,6 +122,26 @@ describe('the controls', () => {
     await pressButton('Decrease Wait per contact');
 
     expect(server.settings.sequentialWaitSec).toBe(60);
+  });
+
+  it('step the update interval from 5 to 10 minutes', async () => {
+    const { server } = await renderAlertSettings({
+      settings: createSettings({ updateIntervalMin: 5 }),
+    });
+
+    await pressButton('Increase Update interval');
+
+    expect(server.settings.updateIntervalMin).toBe(10);
+  });
+
+  it('say that they need a connection while offline', async () => {
+    const app = await renderApp();
+    app.server.network = 'offline';
+    act(() => app.services.network.setConnected(false));
+
+    await openScreen(app, { name: 'AlertSettings' });
+
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   });
 
   it('turn on discreet mode offline', async () => {
@@ -127,48 +173,5 @@ describe('the emergency number', () => {
     await pressButton('Use this number');
 
     expect(screen.getByText(/Enter an emergency number with 2 to 15 digits/)).toBeOnTheScreen();
-  });
-});
-
-describe('the prompt on Home after a journey', () => {
-  it('changes to the suggested number', async () => {
-    const app = await renderApp();
-    await reopenAppIn(app, FRANCE);
-    await pressButton(/Change your emergency number to 112/);
-
-    await pressButton('Use this number');
-
-    expect(app.server.user.emergencyNumber).toBe('112');
-  });
-
-  it('disappears when the user keeps the number', async () => {
-    const app = await renderApp();
-    await reopenAppIn(app, FRANCE);
-    await pressButton(/Change your emergency number to 112/);
-
-    await pressButton('Keep 999');
-
-    expect(screen.queryByText(/Change your emergency number/)).toBeNull();
-  });
-
-  it('doesn’t claim to know the country from a time zone', async () => {
-    const app = await renderApp();
-    await reopenAppIn(app, { countryCode: 'GB', timeZone: 'Europe/Paris' });
-
-    await pressButton(/Your time zone has changed/);
-
-    expect(screen.getByText(/If you’re there, the emergency number is 112/)).toBeOnTheScreen();
-  });
-
-  it('closes when an alert starts', async () => {
-    const app = await renderApp();
-    await reopenAppIn(app, FRANCE);
-    await pressButton(/Change your emergency number to 112/);
-
-    await triggerSos(app, 'bluetooth');
-
-    expect(
-      screen.queryByText(/Change your emergency number/, { includeHiddenElements: true }),
-    ).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { describeTypedPhone } from '../../../src/utils/forms/phoneNumbers';
+import { describeTypedPhone, suggestCallingCode } from '../../../src/utils/forms/phoneNumbers';
 
 it.each([
   ['07700 900456', 'GB', 'Saved as +44 7700 900456'],
@@ -9,3 +9,16 @@ it.each([
 ])('describes "%s" typed in %s as %j', (text, countryCode, expectedDescription) => {
   expect(describeTypedPhone(text, countryCode)).toBe(expectedDescription);
 });
+
+it.each([
+  ['06 12 34 56 78', 'FR', 'For a number in France, start with +33.'],
+  ['+33 6 12 34 56 78', 'FR', null],
+  ['07700 900456', 'FR', null],
+  ['07700 900456', 'GB', null],
+  ['07700 900456', null, null],
+])(
+  'for "%s" typed by a British user in %s, suggests %j',
+  (text, visitedCountryCode, expectedSuggestion) => {
+    expect(suggestCallingCode(text, 'GB', visitedCountryCode)).toBe(expectedSuggestion);
+  },
+);

@@ -36,7 +36,7 @@ export function DeletionWarnings(): ReactElement {
           tone="neutral"
           icon="credit-card"
           title="This doesn’t cancel a subscription"
-          body="Cancel it in your app store, or it will keep renewing."
+          body="If you have one, cancel it in your app store, or it will keep renewing."
           action={{
             label: 'Manage subscription',
             onPress: () => billing.manageSubscription().catch(showError),

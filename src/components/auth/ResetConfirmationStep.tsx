@@ -17,12 +17,7 @@ import { PromptLink } from './PromptLink';
 
 const confirmationSchema = object({ code: resetCodeSchema, password: newPasswordSchema });
 
-interface ResetConfirmationStepProps {
-  email: string;
-  onBack: () => void;
-}
-
-export function ResetConfirmationStep({ email, onBack }: ResetConfirmationStepProps): ReactElement {
+export function ResetConfirmationStep({ email }: { email: string }): ReactElement {
   const dispatch = useStoreDispatch();
   const isSignedIn = useStoreSelector(selectIsSignedIn);
   const form = useForm({
@@ -50,7 +45,6 @@ export function ResetConfirmationStep({ email, onBack }: ResetConfirmationStepPr
   return (
     <Screen
       title="Reset password"
-      onBack={isDirty ? undefined : onBack}
       footer={<Button label="Save password" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <FormIntro

@@ -8,7 +8,7 @@ import { requestPasswordReset } from '../../store/session/authThunks';
 import { selectIsSignedIn } from '../../store/session/sessionSlice';
 import { emailSchema } from '../../utils/forms/fieldSchemas';
 import { Button, Screen } from '../common';
-import { EmailField } from './EmailField';
+import { EmailField } from '../forms/EmailField';
 import { FormIntro } from './FormIntro';
 import { PromptLink } from './PromptLink';
 

@@ -1,34 +1,25 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { object } from 'yup';
 import { ApiError } from '../../api/ApiError';
 import type { SignInInput } from '../../api/types';
 import { showFormError } from '../../hooks/showError';
 import { useStoreDispatch } from '../../store/hooks';
 import { signIn } from '../../store/session/authThunks';
 import { spacing } from '../../theme';
-import { currentPasswordSchema, emailSchema } from '../../utils/forms/fieldSchemas';
 import { Button } from '../common';
-import { EmailField } from './EmailField';
+import { EmailField } from '../forms/EmailField';
 import { PasswordField } from './PasswordField';
 
-const signInSchema = object({ email: emailSchema, password: currentPasswordSchema });
-
 interface SignInFormProps {
-  /** Restricts the form to this account. */
-  accountEmail?: string;
+  form: UseFormReturn<SignInInput>;
+  isEmailEditable?: boolean;
 }
 
-export function SignInForm({ accountEmail }: SignInFormProps): ReactElement {
+export function SignInForm({ form, isEmailEditable = true }: SignInFormProps): ReactElement {
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
-  const form = useForm<SignInInput>({
-    resolver: yupResolver(signInSchema),
-    defaultValues: { email: accountEmail ?? '', password: '' },
-  });
 
   function showSignInError(error: unknown): void {
     if (error instanceof ApiError && error.code === 'invalid_credentials') {
@@ -45,7 +36,7 @@ export function SignInForm({ accountEmail }: SignInFormProps): ReactElement {
       <EmailField
         control={form.control}
         name="email"
-        editable={accountEmail === undefined}
+        editable={isEmailEditable}
         autoComplete="email"
         textContentType="username"
         enterKeyHint="next"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -15,6 +16,7 @@ interface FieldMessageProps {
 
 /** The line below an input: its hint or error, and a character counter. */
 export function FieldMessage({ hint, error, counter }: FieldMessageProps): ReactElement | null {
+  const hasLargeText = useHasLargeText();
   useAnnouncement(error);
 
   if (!error && !hint && !counter) {
@@ -22,7 +24,7 @@ export function FieldMessage({ hint, error, counter }: FieldMessageProps): React
   }
   return (
     <View style={styles.row}>
-      {error ? <Icon name="error" size={18} color="danger" /> : null}
+      {error && !hasLargeText ? <Icon name="error" size={18} color="danger" /> : null}
       <AppText
         role={error ? 'alert' : undefined}
         variant="caption"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -11,9 +12,11 @@ interface FootnoteProps {
 
 /** A line of explanation below a card. */
 export function Footnote({ icon, text }: FootnoteProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View style={styles.row}>
-      {icon && <Icon name={icon} size={18} />}
+      {icon && !hasLargeText && <Icon name={icon} size={18} />}
       <AppText variant="caption" color="textSecondary" style={styles.text}>
         {text}
       </AppText>

@@ -10,26 +10,25 @@ interface StepperProps {
   label: string;
   subtitle?: string;
   value: number;
-  min: number;
-  max: number;
-  step?: number;
-  formatValue?: (value: number) => string;
+  /** In ascending order. `value` may lie between two of them. */
+  options: number[];
+  formatValue: (value: number) => string;
   onChange: (value: number) => void;
 }
 
-/** A list row that changes `value` by `step`, between `min` and `max`. */
+/** A list row that moves `value` to the previous or next of `options`. */
 export function Stepper({
   label,
   subtitle,
   value,
-  min,
-  max,
-  step = 1,
-  formatValue = String,
+  options,
+  formatValue,
   onChange,
 }: StepperProps): ReactElement {
-  function changeValue(delta: number): void {
-    const nextValue = Math.min(max, Math.max(min, value + delta));
+  const lowerValue = options.filter(option => option < value).at(-1) ?? value;
+  const higherValue = options.find(option => option > value) ?? value;
+
+  function changeValue(nextValue: number): void {
     onChange(nextValue);
     AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
   }
@@ -44,8 +43,8 @@ export function Stepper({
             icon="remove"
             label={`Decrease ${label}`}
             variant="tinted"
-            isDisabled={value <= min}
-            onPress={() => changeValue(-step)}
+            isDisabled={lowerValue === value}
+            onPress={() => changeValue(lowerValue)}
           />
           <AppText variant="rowTitle" align="center" style={styles.value}>
             {formatValue(value)}
@@ -54,8 +53,8 @@ export function Stepper({
             icon="add"
             label={`Increase ${label}`}
             variant="tinted"
-            isDisabled={value >= max}
-            onPress={() => changeValue(step)}
+            isDisabled={higherValue === value}
+            onPress={() => changeValue(higherValue)}
           />
         </View>
       }

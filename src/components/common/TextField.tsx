@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useId, useState, type ReactElement, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { fonts, radii, sizes, spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { FieldMessage } from './FieldMessage';
@@ -41,6 +42,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useAppTheme();
+  const isNarrowWindow = useIsNarrowWindow();
+  const labelId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -54,7 +57,8 @@ export function TextField({
 
   return (
     <View style={[styles.container, containerStyle]}>
-      <AppText aria-hidden variant="label" color="textSecondary">
+      {/* VoiceOver reads `aria-label`. TalkBack skips it in a filled field, and needs this text. */}
+      <AppText id={labelId} accessibilityElementsHidden variant="label" color="textSecondary">
         {label}
       </AppText>
       <View
@@ -64,9 +68,12 @@ export function TextField({
           isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
         ]}
       >
-        {icon && <Icon name={icon} size={20} color={error ? 'danger' : validIconColor} />}
+        {icon && !isNarrowWindow && (
+          <Icon name={icon} size={20} color={error ? 'danger' : validIconColor} />
+        )}
         <TextInput
           aria-label={label}
+          aria-labelledby={labelId}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={isDark ? 'dark' : 'light'}

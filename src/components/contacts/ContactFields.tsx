@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import type { ContactFormValues } from '../../utils/contacts/contactForm';
-import { EmailField } from '../auth/EmailField';
 import { FormTextField } from '../common';
-import { PhoneField } from './PhoneField';
+import { EmailField } from '../forms/EmailField';
+import { PhoneField } from '../forms/PhoneField';
 
 interface ContactFieldsProps {
   form: UseFormReturn<ContactFormValues>;

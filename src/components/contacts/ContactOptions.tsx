@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
 import type { Channel, Contact } from '../../api/types';
+import { useCountryCode } from '../../hooks/useCountryCode';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useStoreSelector } from '../../store/hooks';
 import { isChannelInPlan } from '../../utils/contacts/contactChannels';
@@ -10,7 +12,7 @@ import {
   isNewEmail,
   type ContactFormValues,
 } from '../../utils/contacts/contactForm';
-import { listContactProblems } from '../../utils/contacts/contactProblems';
+import { findDuplicateProblem, listContactProblems } from '../../utils/contacts/contactProblems';
 import { CHANNEL_LABELS, type IconLabel } from '../../utils/labels';
 import { Banner, Chip, Icon, ListGroup, SwitchRow } from '../common';
 
@@ -34,15 +36,23 @@ const MISSING_ADDRESS_MESSAGES = {
 interface ContactOptionsProps {
   form: UseFormReturn<ContactFormValues>;
   savedContact?: Contact;
+  otherContacts: Contact[];
 }
 
 /** The form's switches, below any warning that the values typed so far give rise to. */
-export function ContactOptions({ form, savedContact }: ContactOptionsProps): ReactElement {
+export function ContactOptions({
+  form,
+  savedContact,
+  otherContacts,
+}: ContactOptionsProps): ReactElement {
   const plan = useStoreSelector(selectPlan);
+  const countryCode = useCountryCode();
+  const isNarrow = useIsNarrowWindow();
   const values = useWatch({ control: form.control, compute: allValues => allValues });
-  const draft = createContactDraft(values, savedContact);
+  const draft = createContactDraft(values, countryCode, savedContact);
   const isBlank = !draft.name && !draft.phone && !draft.email;
   const problems = isBlank ? [] : listContactProblems(draft, plan);
+  const duplicateProblem = findDuplicateProblem(draft, otherContacts);
 
   function setSwitch({ name, channel }: ChannelSwitch, isOn: boolean): void {
     const addressField = channel === 'email' ? 'email' : 'phone';
@@ -55,6 +65,7 @@ export function ContactOptions({ form, savedContact }: ContactOptionsProps): Rea
 
   return (
     <>
+      {duplicateProblem && <Banner isAnnounced {...duplicateProblem} />}
       {problems.map(problem => (
         <Banner key={problem.title} {...problem} />
       ))}
@@ -63,8 +74,10 @@ export function ContactOptions({ form, savedContact }: ContactOptionsProps): Rea
           <SwitchRow
             key={channelSwitch.name}
             title={channelSwitch.label}
-            leading={<Icon name={channelSwitch.icon} />}
-            trailing={!isChannelInPlan(channelSwitch.channel, plan) && <Chip label="Paid plans" />}
+            leading={!isNarrow && <Icon name={channelSwitch.icon} />}
+            titleBadge={
+              !isChannelInPlan(channelSwitch.channel, plan) && <Chip label="Paid plans" />
+            }
             value={draft[channelSwitch.name]}
             onValueChange={isOn => setSwitch(channelSwitch, isOn)}
           />
@@ -75,7 +88,7 @@ export function ContactOptions({ form, savedContact }: ContactOptionsProps): Rea
           <SwitchRow
             title="Let them know"
             subtitle="Emails them what an alert looks like and what to do"
-            leading={<Icon name="waving-hand" />}
+            leading={!isNarrow && <Icon name="waving-hand" />}
             value={values.sendIntroduction}
             onValueChange={isOn => form.setValue('sendIntroduction', isOn, { shouldDirty: true })}
           />

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
-import { useProfileForm } from '../../hooks/useProfileForm';
 import { useStoreDispatch } from '../../store/hooks';
 import { updateUser } from '../../store/session/userThunks';
 import { Button } from '../common';
+import { ProfileFields } from '../forms/ProfileFields';
+import { useProfileForm } from '../forms/useProfileForm';
 import { StepLayout, type StepProgress } from './StepLayout';
-import { ProfileFields } from './ProfileFields';
 
 interface ProfileStepProps {
   progress: StepProgress;

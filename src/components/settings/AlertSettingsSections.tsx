@@ -6,12 +6,12 @@ import { selectIsDiscreetModeOn } from '../../store/preferences/preferencesSlice
 import { updatePreferences } from '../../store/settings/settingsThunks';
 import { formatShortDuration } from '../../utils/time';
 import { Footnote, ListGroup, SectionHeader, Stepper, SwitchRow } from '../common';
-import { SendModeControl } from '../contacts/SendModeControl';
 import { EmergencyNumberRow } from './EmergencyNumberRow';
+import { SendModeControl } from './SendModeControl';
 import { useSaveSettings } from './useSaveSettings';
 
-const WAIT_RANGE_SEC = { min: 60, max: 600, step: 60 };
-const UPDATE_INTERVAL_RANGE_MIN = { min: 1, max: 60 };
+const WAIT_OPTIONS_SEC = [60, 120, 180, 240, 300, 420, 600];
+const UPDATE_INTERVAL_OPTIONS_MIN = [1, 2, 5, 10, 15, 30, 60];
 
 interface SectionProps {
   settings: AlertSettings;
@@ -29,7 +29,7 @@ export function SendModeSection({ settings }: SectionProps): ReactElement {
           <Stepper
             label="Wait per contact"
             value={settings.sequentialWaitSec}
-            {...WAIT_RANGE_SEC}
+            options={WAIT_OPTIONS_SEC}
             formatValue={formatShortDuration}
             onChange={sequentialWaitSec => saveSettings({ sequentialWaitSec })}
           />
@@ -85,8 +85,8 @@ export function SharingSection({ settings }: SectionProps): ReactElement {
             label="Update interval"
             subtitle="Between emails"
             value={settings.updateIntervalMin}
-            {...UPDATE_INTERVAL_RANGE_MIN}
-            formatValue={intervalMin => `${intervalMin} min`}
+            options={UPDATE_INTERVAL_OPTIONS_MIN}
+            formatValue={intervalMin => formatShortDuration(intervalMin * 60)}
             onChange={updateIntervalMin => saveSettings({ updateIntervalMin })}
           />
         )}

@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import { getCountryName, searchCountries } from '../../utils/region/countries';
-import { AppText, BottomSheet, RadioRow, TextField } from '../common';
+import { AppText, BottomSheet, RadioRow, TextField, useAnnouncement } from '../common';
 
 const MAX_RESULT_COUNT = 4;
+const NO_MATCH_MESSAGE = 'No country matches. Try its name in English.';
 
 interface CountrySheetProps {
   selectedCode: string | null;
@@ -19,6 +20,8 @@ export function CountrySheet({ selectedCode, onSelect, onClose }: CountrySheetPr
   const selectedCountries =
     selectedCode === null ? [] : [{ code: selectedCode, name: getCountryName(selectedCode) }];
   const countries = isBlank ? selectedCountries : searchCountries(query).slice(0, MAX_RESULT_COUNT);
+  const hasNoMatch = countries.length === 0 && !isBlank;
+  useAnnouncement(hasNoMatch ? NO_MATCH_MESSAGE : null);
 
   return (
     <BottomSheet isVisible title="Home country" onClose={onClose}>
@@ -42,9 +45,9 @@ export function CountrySheet({ selectedCode, onSelect, onClose }: CountrySheetPr
             style={styles.row}
           />
         ))}
-        {countries.length === 0 && !isBlank && (
+        {hasNoMatch && (
           <AppText color="textSecondary" align="center" style={styles.emptyText}>
-            No country matches. Try its name in English.
+            {NO_MATCH_MESSAGE}
           </AppText>
         )}
       </View>

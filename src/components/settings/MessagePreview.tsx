@@ -5,14 +5,23 @@ import { useStoreSelector } from '../../store/hooks';
 import { selectPhoto } from '../../store/photo/photoSlice';
 import { selectDisplayName, selectUser } from '../../store/session/sessionSlice';
 import { selectIsPhotoIncluded } from '../../store/settings/alertSettingsSlice';
-import { spacing } from '../../theme';
+import { radii, spacing, useAppTheme } from '../../theme';
 import { formatPhone } from '../../utils/forms/phoneNumbers';
 import { getShortName } from '../../utils/text';
-import { formatClockTime } from '../../utils/time';
 import { AppText, Card, Chip, ChipRow, Icon } from '../common';
 
-/** The opening that the server gives every SOS, with chips in place of its links. */
+/** Returns, for example, `21:41 GMT`. Messages name the zone, since a reader may be in another. */
+function formatZonedTime(timeMs: number): string {
+  return new Date(timeMs).toLocaleTimeString('en-GB', {
+    hour: '2-digit',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  });
+}
+
+/** The SOS email of `server/src/alerts/messages`, with chips in place of its links. */
 export function MessagePreview({ message }: { message: string }): ReactElement {
+  const { colors } = useAppTheme();
   const name = useStoreSelector(selectDisplayName);
   const phone = useStoreSelector(selectUser)?.phone;
   const hasPhoto = useStoreSelector(
@@ -30,16 +39,22 @@ export function MessagePreview({ message }: { message: string }): ReactElement {
       </View>
       <Card accessible style={styles.bubble}>
         <View>
-          <AppText variant="bodyStrong">{`${name} needs help (SOS)`}</AppText>
+          <AppText variant="bodyStrong">{`${name} needs help`}</AppText>
           <AppText color="textSecondary">
-            {`Pressed the SOS button at ${formatClockTime(nowMs)}.`}
+            {`Pressed the SOS button at ${formatZonedTime(nowMs)}.`}
           </AppText>
         </View>
-        {message !== '' && <AppText>{`${getShortName(name)}’s message: ${message}`}</AppText>}
+        {message !== '' && (
+          <View style={[styles.quote, { backgroundColor: colors.neutral.fill }]}>
+            <AppText variant="caption" color="neutral">{`${getShortName(name)}’s message`}</AppText>
+            <AppText>{`“${message}”`}</AppText>
+          </View>
+        )}
         <ChipRow>
-          <Chip icon="place" label="Map" tone="info" />
-          {hasPhoto && <Chip icon="photo-camera" label="Photo" tone="info" />}
+          <Chip label="See alert and respond" tone="info" />
+          <Chip icon="place" label="Open in Maps" tone="info" />
           {phone ? <Chip icon="call" label={formatPhone(phone)} tone="info" /> : null}
+          {hasPhoto && <Chip icon="photo-camera" label="See the photo" tone="info" />}
         </ChipRow>
       </Card>
     </Card>
@@ -50,5 +65,10 @@ const styles = StyleSheet.create({
   preview: { gap: spacing.sm, padding: spacing.md },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: spacing.xs },
   captionText: { flex: 1 },
+  quote: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
   bubble: { gap: spacing.sm, padding: spacing.md, borderBottomLeftRadius: spacing.xs },
 });

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { FormIntro } from '../../components/auth/FormIntro';
 import { PromptLink } from '../../components/auth/PromptLink';
 import { SignInForm } from '../../components/auth/SignInForm';
+import { useSignInForm } from '../../components/auth/useSignInForm';
 import { useSignOut } from '../../components/auth/useSignOut';
 import { Banner, Screen } from '../../components/common';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -10,7 +11,7 @@ import { selectUnsentSummary } from '../../store/outbox/selectUnsentSummary';
 import { selectHasValidSession, selectUser } from '../../store/session/sessionSlice';
 
 export function ReauthenticateScreen(): ReactElement {
-  const email = useStoreSelector(selectUser)?.email;
+  const form = useSignInForm(useStoreSelector(selectUser)?.email);
   const hasValidSession = useStoreSelector(selectHasValidSession);
   const unsentSummary = useStoreSelector(selectUnsentSummary);
   const signOut = useSignOut();
@@ -39,7 +40,7 @@ export function ReauthenticateScreen(): ReactElement {
           isAnnounced
         />
       )}
-      <SignInForm accountEmail={email} />
+      <SignInForm form={form} isEmailEditable={false} />
       <PromptLink
         prompt="Not your account?"
         label="Sign out"

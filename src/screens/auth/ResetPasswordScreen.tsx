@@ -4,17 +4,11 @@ import { ResetRequestStep } from '../../components/auth/ResetRequestStep';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
-  const [email, setEmail] = useState(route.params.email);
-  const [step, setStep] = useState<'request' | 'confirmation'>('request');
+  const [submittedEmail, setSubmittedEmail] = useState<string | null>(null);
 
-  function showConfirmationStep(submittedEmail: string): void {
-    setEmail(submittedEmail);
-    setStep('confirmation');
-  }
-
-  return step === 'request' ? (
-    <ResetRequestStep initialEmail={email} onContinue={showConfirmationStep} />
+  return submittedEmail === null ? (
+    <ResetRequestStep initialEmail={route.params.email} onContinue={setSubmittedEmail} />
   ) : (
-    <ResetConfirmationStep email={email} onBack={() => setStep('request')} />
+    <ResetConfirmationStep email={submittedEmail} />
   );
 }

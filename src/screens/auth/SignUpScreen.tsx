@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { EmailField } from '../../components/auth/EmailField';
 import { PasswordField } from '../../components/auth/PasswordField';
 import { PromptLink } from '../../components/auth/PromptLink';
 import { AppText, Button } from '../../components/common';
+import { EmailField } from '../../components/forms/EmailField';
 import { createSubmitHandler } from '../../hooks/createSubmitHandler';
 import type { ScreenProps } from '../../navigation/types';
 import { useStoreDispatch } from '../../store/hooks';
@@ -15,11 +15,11 @@ import { emailSchema, newPasswordSchema } from '../../utils/forms/fieldSchemas';
 
 const signUpSchema = object({ email: emailSchema, password: newPasswordSchema });
 
-export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
+export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): ReactElement {
   const dispatch = useStoreDispatch();
   const form = useForm({
     resolver: yupResolver(signUpSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: route.params.email, password: '' },
   });
 
   const submitForm = createSubmitHandler(form, values => dispatch(signUp(values)));
@@ -46,7 +46,11 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       <AppText variant="caption" color="textSecondary" align="center">
         Holdfast alerts the people you choose.{'\n'}It doesn’t contact emergency services.
       </AppText>
-      <PromptLink prompt="Have an account?" label="Sign in" onPress={() => navigation.goBack()} />
+      <PromptLink
+        prompt="Have an account?"
+        label="Sign in"
+        onPress={() => navigation.popTo('SignIn', { email: form.getValues('email') })}
+      />
     </AuthLayout>
   );
 }

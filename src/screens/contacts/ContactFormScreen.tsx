@@ -22,9 +22,9 @@ import {
 export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>): ReactElement {
   const dispatch = useStoreDispatch();
   const countryCode = useCountryCode();
-  const contacts = useStoreSelector(selectContacts);
-  // A snapshot, so that the screen doesn't turn into "Add contact" as it closes after a deletion.
-  const [contact] = useState(contacts.find(({ id }) => id === route.params?.contactId));
+  // A snapshot, so that the screen doesn't change while it closes after a save or a deletion.
+  const [contacts] = useState(useStoreSelector(selectContacts));
+  const contact = contacts.find(({ id }) => id === route.params?.contactId);
   const form = useForm<ContactFormValues>({
     resolver: yupResolver(createContactSchema(countryCode)),
     defaultValues: createContactFormValues(contact),
@@ -63,7 +63,11 @@ export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>): ReactE
       }
     >
       <ContactFields form={form} />
-      <ContactOptions form={form} savedContact={contact} />
+      <ContactOptions
+        form={form}
+        savedContact={contact}
+        otherContacts={contacts.filter(other => other !== contact)}
+      />
       {discardPrompt}
       {deletionPrompt}
     </Screen>

@@ -9,9 +9,9 @@ import {
   Screen,
 } from '../../components/common';
 import { ContactList } from '../../components/contacts/ContactList';
-import { SendModeControl } from '../../components/contacts/SendModeControl';
-import { StaleContactsBanner } from '../../components/contacts/StaleContactsBanner';
 import { TestAlertRow } from '../../components/contacts/TestAlertRow';
+import { SendModeControl } from '../../components/settings/SendModeControl';
+import { StaleDataBanner } from '../../components/settings/StaleDataBanner';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import {
   MAX_CONTACT_COUNT,
@@ -71,8 +71,8 @@ export function ContactsScreen(): ReactElement {
 
   const header = (
     <>
-      {errorMessage !== null && <StaleContactsBanner onRetry={retryRefresh} />}
-      <SendModeControl />
+      {errorMessage !== null && <StaleDataBanner onRetry={retryRefresh} />}
+      {contactCount > 1 && <SendModeControl />}
     </>
   );
   return (

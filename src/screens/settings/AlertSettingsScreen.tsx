@@ -13,6 +13,7 @@ import {
   SharingSection,
 } from '../../components/settings/AlertSettingsSections';
 import { MessagePreview } from '../../components/settings/MessagePreview';
+import { StaleDataBanner } from '../../components/settings/StaleDataBanner';
 import { useMessageForm } from '../../components/settings/useMessageForm';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
@@ -49,6 +50,7 @@ export function AlertSettingsScreen(): ReactElement {
         hasChanges && <Button label="Save message" isLoading={isSaving} onPress={saveMessage} />
       }
     >
+      {errorMessage !== null && <StaleDataBanner onRetry={retryRefresh} />}
       <FormTextField
         control={control}
         name="message"

@@ -2,7 +2,7 @@ import { boolean, object, type ObjectSchema } from 'yup';
 import type { Channel, Contact, ContactInput } from '../../api/types';
 import type { ContactDetails } from './contactChannels';
 import { createPhoneSchema, nameSchema, optionalEmailSchema } from '../forms/fieldSchemas';
-import { formatPhone } from '../forms/phoneNumbers';
+import { formatPhone, parsePhone } from '../forms/phoneNumbers';
 import { normalizeTypedEmail, normalizeTypedNumber } from '../forms/typedText';
 
 /** A switch's value takes effect only while its address is filled in. */
@@ -72,9 +72,11 @@ export function isNewEmail(email: string | null, savedContact?: Contact): boolea
 /** Returns the contact as it would be saved. Opt-outs and failures belong to an address. */
 export function createContactDraft(
   values: ContactFormValues,
+  countryCode: string | null,
   savedContact?: Contact,
 ): ContactDetails {
-  const input = createContactInput(values, savedContact);
+  const phone = parsePhone(values.phone, countryCode).phone ?? values.phone;
+  const input = createContactInput({ ...values, phone }, savedContact);
 
   function isAddressUnchanged(channel: Channel): boolean {
     const addressField = channel === 'email' ? 'email' : 'phone';

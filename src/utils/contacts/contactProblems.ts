@@ -1,7 +1,7 @@
-import type { Channel, Plan } from '../../api/types';
+import type { Channel, Contact, Plan } from '../../api/types';
 import { getChannelStatus, isContactReachable, type ContactDetails } from './contactChannels';
 import { CHANNEL_LABELS, CHANNELS } from '../labels';
-import { getShortName } from '../text';
+import { formatList, getShortName } from '../text';
 
 interface ContactProblem {
   tone: 'warning' | 'danger';
@@ -56,4 +56,26 @@ export function listContactProblems(contact: ContactDetails, plan: Plan): Contac
     return [describeNoChannel(name, plan)];
   }
   return channelProblems;
+}
+
+/** Returns a warning if one of `otherContacts` has the phone number or email address of `contact`. */
+export function findDuplicateProblem(
+  { phone, email }: ContactDetails,
+  otherContacts: Contact[],
+): ContactProblem | null {
+  const hasSamePhone = (other: Contact): boolean => phone !== null && other.phone === phone;
+  const hasSameEmail = (other: Contact): boolean => email !== null && other.email === email;
+  const duplicate = otherContacts.find(other => hasSamePhone(other) || hasSameEmail(other));
+  if (duplicate === undefined) {
+    return null;
+  }
+  const sharedAddresses = [
+    ...(hasSamePhone(duplicate) ? ['number'] : []),
+    ...(hasSameEmail(duplicate) ? ['email'] : []),
+  ];
+  return {
+    tone: 'warning',
+    title: `${getShortName(duplicate.name)} has the same ${formatList(sharedAddresses)}`,
+    body: 'If you keep both contacts, each alert arrives there twice.',
+  };
 }

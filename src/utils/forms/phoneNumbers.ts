@@ -1,8 +1,10 @@
 import {
+  getCountryCallingCode,
   isPossiblePhoneNumber,
   isSupportedCountry,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js';
+import { getCountryName } from '../region/countries';
 import { normalizeTypedNumber } from './typedText';
 
 const E164_PATTERN = /^\+[1-9]\d{7,14}$/;
@@ -57,4 +59,23 @@ export function describeTypedPhone(text: string, countryCode: string | null): st
   }
   const formattedPhone = formatPhone(phone);
   return formattedPhone === text ? null : `Saved as ${formattedPhone}`;
+}
+
+/** Returns null unless `text` is a national number that could also belong to `visitedCountryCode`. */
+export function suggestCallingCode(
+  text: string,
+  homeCountryCode: string | null,
+  visitedCountryCode: string | null,
+): string | null {
+  if (visitedCountryCode === null || !isSupportedCountry(visitedCountryCode)) {
+    return null;
+  }
+  const { phone } = parsePhone(text, visitedCountryCode);
+  const isAmbiguous =
+    phone !== null &&
+    isPossiblePhoneNumber(phone) &&
+    phone !== parsePhone(text, homeCountryCode).phone;
+  return isAmbiguous
+    ? `For a number in ${getCountryName(visitedCountryCode)}, start with +${getCountryCallingCode(visitedCountryCode)}.`
+    : null;
 }

@@ -6,7 +6,7 @@ import { selectSettings } from '../../store/settings/alertSettingsSlice';
 import { SEND_MODE_LABELS } from '../../utils/labels';
 import { formatCount } from '../../utils/text';
 import { Footnote, SegmentedControl } from '../common';
-import { useSaveSettings } from '../settings/useSaveSettings';
+import { useSaveSettings } from './useSaveSettings';
 
 const SEND_MODES: SendMode[] = ['simultaneous', 'sequential'];
 const OPTIONS = SEND_MODES.map(value => ({ value, label: SEND_MODE_LABELS[value].label }));

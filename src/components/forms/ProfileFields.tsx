@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import type { ProfileValues } from '../../hooks/useProfileForm';
 import { FormTextField } from '../common';
-import { PhoneField } from '../contacts/PhoneField';
+import { PhoneField } from './PhoneField';
+import type { ProfileValues } from './useProfileForm';
 
 interface ProfileFieldsProps {
   form: UseFormReturn<ProfileValues>;

@@ -5,12 +5,12 @@ import { selectIsTokenRevoked } from '../../store/session/sessionSlice';
 import { SignInAgainBanner } from '../auth/SignInAgainBanner';
 import { Banner } from '../common';
 
-interface StaleContactsBannerProps {
+interface StaleDataBannerProps {
   onRetry: () => void;
 }
 
-/** Says why the cached contacts could not be refreshed, and offers the fix. */
-export function StaleContactsBanner({ onRetry }: StaleContactsBannerProps): ReactElement {
+/** Says why cached contacts or settings could not be refreshed, and offers the fix. */
+export function StaleDataBanner({ onRetry }: StaleDataBannerProps): ReactElement {
   const isConnected = useStoreSelector(selectIsConnected);
   const isTokenRevoked = useStoreSelector(selectIsTokenRevoked);
 
@@ -31,7 +31,7 @@ export function StaleContactsBanner({ onRetry }: StaleContactsBannerProps): Reac
     <Banner
       tone="neutral"
       icon="cloud-off"
-      title="This list may be out of date"
+      title="This may be out of date"
       action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
     />
   );

@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { object } from 'yup';
-import { useStoreSelector } from '../store/hooks';
-import { selectUser } from '../store/session/sessionSlice';
-import { createPhoneSchema, nameSchema } from '../utils/forms/fieldSchemas';
-import { formatPhone } from '../utils/forms/phoneNumbers';
-import { useCountryCode } from './useCountryCode';
+import { useCountryCode } from '../../hooks/useCountryCode';
+import { useStoreSelector } from '../../store/hooks';
+import { selectUser } from '../../store/session/sessionSlice';
+import { createPhoneSchema, nameSchema } from '../../utils/forms/fieldSchemas';
+import { formatPhone } from '../../utils/forms/phoneNumbers';
 
 export interface ProfileValues {
   name: string;
