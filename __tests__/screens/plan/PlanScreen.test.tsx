@@ -9,7 +9,7 @@ import { createPaidEntitlement, mockPurchaseRoute } from '../../support/purchase
 import { pressButton, pressControl, renderApp } from '../../support/renderApp';
 import { advanceTime, type StartOptions } from '../../support/startApplication';
 
-const ENDING_PASS = createPaidEntitlement('pass', '2027-01-12T12:00:00.000Z');
+const ENDING_PASS = createPaidEntitlement('pass', '2027-01-17T12:00:00.000Z');
 const ANNUAL_PLAN = createPaidEntitlement('annual', '2028-01-10T12:00:00.000Z');
 
 async function renderPlanScreen(options?: StartOptions) {
@@ -40,6 +40,14 @@ describe('the current plan', () => {
     await renderPlanScreen({ entitlement, contacts: [SAM, DAD] });
 
     expect(screen.getByText(/by email only, so they won’t reach Dad\.$/)).toBeOnTheScreen();
+  });
+
+  it('opens the form of a contact that the end of a pass cuts off', async () => {
+    await renderPlanScreen({ entitlement: ENDING_PASS, contacts: [SAM, DAD] });
+
+    await pressButton('Set up email for Dad');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dad');
   });
 
   it('preselects another pass when a pass is about to end', async () => {
@@ -108,6 +116,45 @@ describe('a purchase', () => {
     await pressButton('Continue with Annual');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+});
+
+describe('a purchase during a paid plan', () => {
+  it('says before the payment that the remaining days are lost', async () => {
+    await renderPlanScreen({ entitlement: ENDING_PASS });
+
+    await pressButton('Continue with One-month pass');
+
+    expect(screen.getByText(/You lose the 2 days left on your current pass/)).toBeOnTheScreen();
+  });
+
+  it('buys nothing on Cancel', async () => {
+    const { server } = await renderPlanScreen({ entitlement: ENDING_PASS });
+    await pressButton('Continue with One-month pass');
+
+    await pressButton('Cancel');
+
+    expect(server.entitlement).toEqual(ENDING_PASS);
+  });
+
+  it('replaces the plan after a confirmation', async () => {
+    const { server } = await renderPlanScreen({ entitlement: ENDING_PASS });
+    await pressButton('Continue with One-month pass');
+
+    await pressButton('Continue to payment');
+
+    expect(server.entitlement.expiresAt).toBe('2027-02-15T21:00:00.000Z');
+  });
+
+  it('warns a subscriber that a pass doesn’t cancel the subscription', async () => {
+    await renderPlanScreen({
+      entitlement: createPaidEntitlement('monthly', '2027-01-17T12:00:00.000Z'),
+    });
+    await pressControl('radio', /One-month pass/);
+
+    await pressButton('Continue with One-month pass');
+
+    expect(screen.getByText('A pass doesn’t cancel your subscription')).toBeOnTheScreen();
   });
 });
 

@@ -7,11 +7,12 @@ import { PLAN_LABELS } from '../../utils/labels';
 import { describeExpiry } from '../../utils/plans';
 import { AppText, Gradient, Icon } from '../common';
 
-const BENEFITS = [
+const OFFERED_BENEFITS = [
   'Unlimited text alerts',
   'Unlimited automated calls',
   'See when each one arrives',
 ];
+const ACTIVE_BENEFITS = ['Unlimited texts and calls'];
 
 export function PlanHero({ entitlement }: { entitlement: Entitlement }): ReactElement {
   const nowMs = useNow(60_000);
@@ -29,7 +30,7 @@ export function PlanHero({ entitlement }: { entitlement: Entitlement }): ReactEl
         </AppText>
         {expiry !== null && <AppText color="onSolid">{expiry}</AppText>}
       </View>
-      {BENEFITS.map(benefit => (
+      {(isFree ? OFFERED_BENEFITS : ACTIVE_BENEFITS).map(benefit => (
         <View key={benefit} style={styles.benefit}>
           <Icon name="check-circle" size={20} color="onSolid" />
           <AppText color="onSolid" style={styles.benefitText}>

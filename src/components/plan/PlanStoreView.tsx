@@ -7,12 +7,12 @@ import type { BillingService, ProductId } from '../../services/billing/BillingSe
 import { selectUnsentReceipt } from '../../store/entitlement/entitlementSlice';
 import { useStoreSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { PLAN_LABELS } from '../../utils/labels';
 import { getProductAvailability, type ProductAvailability } from '../../utils/plans';
 import { Button, Screen } from '../common';
 import { PlanExpiryBanner } from './PlanExpiryBanner';
 import { PlanHero } from './PlanHero';
 import { ProductList } from './ProductList';
+import { PurchaseButton } from './PurchaseButton';
 import { QueuedPurchaseBanner } from './QueuedPurchaseBanner';
 import { useBillingActions } from './useBillingActions';
 import { useProducts } from './useProducts';
@@ -44,11 +44,12 @@ export function PlanStoreView({ billing, entitlement }: PlanStoreViewProps): Rea
   const selectedId = availableIds.includes(preferredId) ? preferredId : availableIds[0];
 
   const purchaseButton = selectedId && !isPurchaseQueued && (
-    <Button
-      label={`Continue with ${PLAN_LABELS[selectedId]}`}
+    <PurchaseButton
+      productId={selectedId}
+      entitlement={entitlement}
       isLoading={isPurchasing}
       isDisabled={isRestoring}
-      onPress={() => purchaseProduct(selectedId)}
+      onPurchase={() => purchaseProduct(selectedId)}
     />
   );
   const links = (
@@ -76,8 +77,8 @@ export function PlanStoreView({ billing, entitlement }: PlanStoreViewProps): Rea
   return (
     <Screen title="Plan" footer={footer}>
       {isPurchaseQueued && <QueuedPurchaseBanner />}
-      <PlanExpiryBanner entitlement={entitlement} />
       <PlanHero entitlement={entitlement} />
+      <PlanExpiryBanner entitlement={entitlement} />
       {!isPurchaseQueued && (
         <ProductList
           query={productQuery}

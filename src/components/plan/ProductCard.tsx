@@ -7,7 +7,7 @@ import { AppText, Chip, Icon, ListGroup, ListRow, RadioRow } from '../common';
 const DESCRIPTIONS: Record<ProductId, string> = {
   annual: 'Renews every year',
   monthly: 'Renews every month',
-  pass: 'Starts today. Doesn’t renew.',
+  pass: 'For a trip. Doesn’t renew.',
 };
 
 interface ProductCardProps {
@@ -37,6 +37,7 @@ export function ProductCard({
       <ListGroup>
         <ListRow
           {...rowProps}
+          accessible
           leading={<Icon name="check-circle" color="success" />}
           titleBadge={<Chip label="Current" tone="success" />}
         />

@@ -28,8 +28,8 @@ export function PlanScreen(): ReactElement {
   if (billing === null) {
     return (
       <Screen title="Plan">
-        <PlanExpiryBanner entitlement={entitlement} />
         <PlanHero entitlement={entitlement} />
+        <PlanExpiryBanner entitlement={entitlement} />
         <Banner
           tone="neutral"
           icon="storefront"
