@@ -2,11 +2,8 @@ import Geolocation from '@react-native-community/geolocation';
 import { checkMultiple, PERMISSIONS } from 'react-native-permissions';
 import type { PermissionsService } from '../permissions/PermissionsService';
 import NativeLocationIOS from '../specs/NativeLocationIOS';
-import {
-  createAndroidLocationProvider,
-  type LocationAccess,
-} from './createAndroidLocationProvider';
-import { createIosLocationProvider } from './createIosLocationProvider';
+import { createGeolocationProvider, type LocationAccess } from './createGeolocationProvider';
+import { createIosLocationService } from './createIosLocationService';
 import { createLocationService } from './createLocationService';
 import type { LocationService } from './LocationService';
 
@@ -20,14 +17,16 @@ async function checkAndroidAccess(): Promise<LocationAccess> {
 }
 
 export function createNativeLocationService(permissions: PermissionsService): LocationService {
-  if (NativeLocationIOS) {
-    return createLocationService(createIosLocationProvider(NativeLocationIOS), permissions);
-  }
-  // Play services also locates indoors. Where it is missing, the library uses the system provider.
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
+    // Play services also locates indoors. Where it is missing, the library uses the system provider.
     locationProvider: 'playServices',
   });
-  const provider = createAndroidLocationProvider(Geolocation, checkAndroidAccess);
+  if (NativeLocationIOS) {
+    // With approximate access, iOS answers a request for high accuracy with a coarser fix.
+    const provider = createGeolocationProvider(Geolocation, () => Promise.resolve('precise'));
+    return createIosLocationService(provider, NativeLocationIOS, permissions);
+  }
+  const provider = createGeolocationProvider(Geolocation, checkAndroidAccess);
   return createLocationService(provider, permissions);
 }

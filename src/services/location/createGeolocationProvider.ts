@@ -12,9 +12,10 @@ export type LocationAccess = 'precise' | 'approximate' | 'none';
 
 /**
  * Avoids `getCurrentPosition`: with Play services it ignores its timeout, and two calls that
- * overlap share one native callback field, which the first to finish sets to null.
+ * overlap share one native callback field, which the first to finish sets to null. On iOS it can
+ * answer with an old fix.
  */
-export function createAndroidLocationProvider(
+export function createGeolocationProvider(
   geolocation: Pick<typeof Geolocation, 'watchPosition' | 'clearWatch'>,
   checkAccess: () => Promise<LocationAccess>,
 ): LocationProvider {
@@ -44,11 +45,15 @@ export function createAndroidLocationProvider(
 
   function handlePosition({ coords, timestamp }: GeolocationResponse): void {
     settleWatch('running');
+    // iOS marks an invalid position with a negative accuracy.
+    if (coords.accuracy < 0) {
+      return;
+    }
     fixes.emit({
       lat: coords.latitude,
       lng: coords.longitude,
       accuracyM: coords.accuracy,
-      timestampMs: timestamp,
+      timestampMs: Math.round(timestamp),
     });
   }
 
@@ -65,7 +70,7 @@ export function createAndroidLocationProvider(
     if (isStarted && watchState === 'idle' && access !== 'none') {
       setWatchState('registering');
       watchId = geolocation.watchPosition(handlePosition, () => settleWatch('failed'), {
-        // High accuracy fails with approximate-only permission.
+        // On Android, high accuracy fails with approximate-only permission.
         enableHighAccuracy: access === 'precise',
         distanceFilter: 0,
         interval: UPDATE_INTERVAL_MS,
