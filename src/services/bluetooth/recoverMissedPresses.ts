@@ -1,33 +1,34 @@
 import type { Spec as ButtonPressesModule } from '../specs/NativeButtonPressesIOS';
-import type { BleClient } from './BleClient';
-import { findButtonCharacteristic } from './buttonProfiles';
+import type { BluetoothService } from './BluetoothService';
+import { isPress } from './buttonProfiles';
 
 /** A relaunch takes seconds. An older press is from a time when the button was not in use. */
 const MAX_MISSED_VALUE_AGE_MS = 5 * 60_000;
 
-/** Returns a client whose button subscriptions also report the press that relaunched the iOS app. */
+/** Returns a service that also reports the presses that preceded its subscription on iOS. */
 export function recoverMissedPresses(
-  client: BleClient,
+  bluetooth: BluetoothService,
   buttonPresses: ButtonPressesModule,
-): BleClient {
+): BluetoothService {
   return {
-    ...client,
-    subscribeToCharacteristic: (bleId, characteristic, onValue, onError) => {
-      const unsubscribe = client.subscribeToCharacteristic(bleId, characteristic, onValue, onError);
-      if (!findButtonCharacteristic([characteristic])) {
-        return unsubscribe;
+    ...bluetooth,
+    connectButton: (bleId, listener) => {
+      async function reportMissedPresses(): Promise<void> {
+        for (const { bytes, receivedAt } of await buttonPresses.takeMissedValues(bleId)) {
+          if (isPress(bytes) && Date.now() - receivedAt <= MAX_MISSED_VALUE_AGE_MS) {
+            listener({ type: 'press' });
+          }
+        }
       }
-      void buttonPresses
-        .startMirroring(bleId, characteristic.serviceUuid, characteristic.uuid)
-        .then(missedValues =>
-          missedValues
-            .filter(({ receivedAt }) => Date.now() - receivedAt <= MAX_MISSED_VALUE_AGE_MS)
-            .forEach(({ bytes }) => onValue(bytes)),
-        );
-      return () => {
-        buttonPresses.stopMirroring(bleId);
-        unsubscribe();
-      };
+
+      // The press that relaunched the app waits for no connection: the button may be gone by now.
+      void reportMissedPresses();
+      return bluetooth.connectButton(bleId, event => {
+        listener(event);
+        if (event.type === 'connected') {
+          void reportMissedPresses();
+        }
+      });
     },
   };
 }

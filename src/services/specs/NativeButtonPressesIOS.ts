@@ -8,9 +8,10 @@ export type MissedValue = {
 
 /** A native copy of each button subscription, which listens before JavaScript has started. */
 export interface Spec extends TurboModule {
-  /** Resolves with the values that the device sent between the app's launch and this call, once. */
-  startMirroring(bleId: string, serviceUuid: string, uuid: string): Promise<MissedValue[]>;
+  startMirroring(bleId: string, serviceUuid: string, uuid: string): void;
   stopMirroring(bleId: string): void;
+  /** Returns, once, the values that the device sent between launch and `startMirroring`. */
+  takeMissedValues(bleId: string): Promise<MissedValue[]>;
 }
 
 /** Null on Android. */
