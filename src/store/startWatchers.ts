@@ -1,11 +1,13 @@
 import { watchAccountDeletion } from './account/watchAccountDeletion';
 import { watchAlerts } from './alerts/watchAlerts';
 import { watchTelephony } from './alerts/watchTelephony';
+import { watchCheckInRetries } from './checkIns/watchCheckInRetries';
 import { watchCheckIns } from './checkIns/watchCheckIns';
 import { watchDevice } from './device/watchDevice';
 import { watchEntitlement } from './entitlement/watchEntitlement';
 import { watchLocation } from './location/watchLocation';
 import { watchOutbox } from './outbox/watchOutbox';
+import { watchPhotoFiles } from './photo/watchPhotoFiles';
 import { watchPin } from './pin/watchPin';
 import { watchRegion } from './region/watchRegion';
 import { watchSession } from './session/watchSession';
@@ -28,7 +30,9 @@ export function startWatchers(store: AppStore, dependencies: ThunkDependencies):
   watchTelephony(store, dependencies);
   watchTimer(store, dependencies);
   watchCheckIns(store, dependencies);
+  watchCheckInRetries(store, dependencies);
   watchTriggers(store, dependencies);
+  watchPhotoFiles(store, dependencies);
   watchRegion(store);
   watchEntitlement(store);
   watchAccountDeletion(store);

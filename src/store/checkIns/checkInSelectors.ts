@@ -15,7 +15,8 @@ export interface LastCheckIn {
   isConfirmed: boolean;
 }
 
-function selectQueuedAtMs(state: StoreState): number | undefined {
+/** The time of the latest check-in in the outbox. */
+export function selectQueuedAtMs(state: StoreState): number | undefined {
   return selectOutboxEntries(state)
     .filter(entry => entry.type === 'checkIn')
     .at(-1)?.checkedInAtMs;
