@@ -68,6 +68,17 @@ it('does not sign out while the duress alert is unconfirmed', async () => {
   await expect(app.store.dispatch(signOut())).rejects.toMatchObject({ code: 'unreachable' });
 });
 
+it('raises the duress alert when the count of wrong attempts cannot be reset', async () => {
+  const app = await startWithPins();
+  await startThunk(app, submitPin('0000'));
+  app.services.keychain.setWriteError(new Error('Keychain unavailable'));
+
+  await Promise.allSettled([app.store.dispatch(submitPin(DURESS_PIN))]);
+  await advanceTime();
+
+  expect(app.server.alerts).toMatchObject([{ reason: 'duress' }]);
+});
+
 it('opens no dialer and no composer', async () => {
   const app = await startWithPins({ settings: createSettings({ autodial: true }) });
   app.server.network = 'offline';

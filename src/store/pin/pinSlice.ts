@@ -1,15 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AlertReason } from '../../api/types';
+import { getRemainingLockoutMs } from './pinLockout';
 import type { PinRecord } from './pinRecord';
 
 /** Holds no PIN, because this slice is stored outside the keychain. */
 interface PinState {
   /** `disabled` looks like `none`, but keeps a duress alert hidden. */
   status: 'unknown' | 'none' | 'enabled' | 'disabled';
+  /** On the phone's clock, for display only: `submitPin` enforces the lockout by uptime. */
   lockedUntilMs: number;
   revealedAlertIds: string[];
   transient: { isPromptOpen: boolean; hasDuressPin: boolean };
 }
+
+type PinSummary = Pick<PinState, 'status' | 'lockedUntilMs'> & { hasDuressPin: boolean };
 
 type RevealedAlertIds = string[] | 'all';
 
@@ -20,21 +24,29 @@ const initialState: PinState = {
   transient: { isPromptOpen: false, hasDuressPin: false },
 };
 
-function getPinStatus(record: PinRecord | null): PinState['status'] {
+function summarizeRecord(record: PinRecord | null): PinSummary {
   if (record === null) {
-    return 'none';
+    return { status: 'none', lockedUntilMs: 0, hasDuressPin: false };
   }
-  return record.isEnabled ? 'enabled' : 'disabled';
+  const lockoutMs = getRemainingLockoutMs(record);
+  return {
+    status: record.isEnabled ? 'enabled' : 'disabled',
+    lockedUntilMs: lockoutMs > 0 ? Date.now() + lockoutMs : 0,
+    hasDuressPin: record.duressPins.length > 0,
+  };
 }
 
 export const pinSlice = createSlice({
   name: 'pin',
   initialState,
   reducers: {
-    pinRecordChanged: (state, { payload: record }: PayloadAction<PinRecord | null>) => {
-      state.status = getPinStatus(record);
-      state.lockedUntilMs = record?.lockedUntilMs ?? 0;
-      state.transient.hasDuressPin = record !== null && record.duressPins.length > 0;
+    pinRecordChanged: {
+      prepare: (record: PinRecord | null) => ({ payload: summarizeRecord(record) }),
+      reducer: (state, { payload }: PayloadAction<PinSummary>) => {
+        state.status = payload.status;
+        state.lockedUntilMs = payload.lockedUntilMs;
+        state.transient.hasDuressPin = payload.hasDuressPin;
+      },
     },
     alertsRevealed: (state, action: PayloadAction<string[]>) => {
       state.revealedAlertIds = [...new Set([...state.revealedAlertIds, ...action.payload])];

@@ -1,13 +1,13 @@
 import { selectUser } from '../session/sessionSlice';
 import type { AppThunk } from '../types';
-import type { PinRecord } from './pinRecord';
+import { parsePinRecord, type PinRecord } from './pinRecord';
 import { pinRecordChanged } from './pinSlice';
 
 /** Returns the signed-in user's record. The keychain can outlive a sign-out or a reinstall. */
 export function loadPinRecord(): AppThunk<Promise<PinRecord | null>> {
   return async (dispatch, getState, { services }) => {
     const json = await services.keychain.readSecret('pins');
-    const storedRecord = JSON.parse(json ?? 'null') as PinRecord | null;
+    const storedRecord = json === null ? null : parsePinRecord(json);
     const record = storedRecord?.userId === selectUser(getState())?.id ? storedRecord : null;
     dispatch(pinRecordChanged(record));
     return record;

@@ -3,7 +3,8 @@ import { triggerAlert } from '../alerts/triggerAlert';
 import { selectUser } from '../session/sessionSlice';
 import type { AppThunk } from '../types';
 import { revealDuressAlerts, selectIsUnderDuress } from './duress';
-import { createPinRecord, identifyPin, recordFailedAttempt, type PinKind } from './pinRecord';
+import { getRemainingLockoutMs, recordFailedAttempt } from './pinLockout';
+import { createPinRecord, identifyPin, type PinKind } from './pinRecord';
 import { pinPromptClosed } from './pinSlice';
 import { loadPinRecord, savePinRecord } from './pinStorage';
 import { selectIsAlertOrTimerActive } from './requirePin';
@@ -12,21 +13,21 @@ import { selectIsAlertOrTimerActive } from './requirePin';
 export function submitPin(pin: string): AppThunk<Promise<boolean>> {
   return async dispatch => {
     const record = await dispatch(loadPinRecord());
-    if (record === null || Date.now() < record.lockedUntilMs) {
+    if (record === null || getRemainingLockoutMs(record) > 0) {
       return false;
     }
     const kind = identifyPin(record, pin);
     if (kind === null) {
-      await dispatch(savePinRecord(recordFailedAttempt(record, Date.now())));
+      await dispatch(savePinRecord(recordFailedAttempt(record)));
       return false;
-    }
-    if (record.failedAttemptCount > 0) {
-      await dispatch(savePinRecord({ ...record, failedAttemptCount: 0 }));
     }
     if (kind === 'duress') {
       void dispatch(triggerAlert('duress'));
     } else {
       dispatch(revealDuressAlerts());
+    }
+    if (record.failedAttemptCount > 0) {
+      await dispatch(savePinRecord({ ...record, failedAttemptCount: 0 }));
     }
     dispatch(pinPromptClosed({ isAccepted: true }));
     return true;

@@ -15,8 +15,9 @@ function selectMustClosePrompt(state: StoreState): boolean {
 export function watchPin(store: AppStore): void {
   watchState(
     store,
-    state => selectUser(state)?.id,
-    userId => {
+    // The clock may have been changed in the background, which moves the displayed end of a lockout.
+    state => [selectUser(state)?.id, selectIsForeground(state)],
+    ([userId]) => {
       if (userId !== undefined) {
         // After a read error, the next guarded action reads the keychain again.
         store.dispatch(loadPinRecord()).catch(() => undefined);

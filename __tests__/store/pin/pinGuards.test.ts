@@ -6,12 +6,17 @@ import {
 import { removePhoto, uploadPhoto } from '../../../src/store/photo/photoThunks';
 import { selectIsPinPromptOpen } from '../../../src/store/pin/pinSlice';
 import { changeEmergencyNumber } from '../../../src/store/region/regionThunks';
-import { updatePreferences } from '../../../src/store/settings/settingsThunks';
+import { signOut } from '../../../src/store/session/sessionThunks';
+import { updateUser } from '../../../src/store/session/userThunks';
+import { updatePreferences, updateSettings } from '../../../src/store/settings/settingsThunks';
 import { startThunk } from '../../support/alerts';
 import { createAlert } from '../../support/fixtures';
 import { startWithPins } from '../../support/pins';
 
 it.each([
+  ['changing a setting', updateSettings({ liveUpdates: false })],
+  ['changing the profile', updateUser({ name: 'Someone' })],
+  ['signing out', signOut()],
   ['changing a preference', updatePreferences({ isDiscreetModeOn: true })],
   ['changing the emergency number', changeEmergencyNumber('112')],
   ['uploading a photo', uploadPhoto({ uri: 'file:///photo.jpg', takenAtMs: 0 })],
