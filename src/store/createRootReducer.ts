@@ -19,6 +19,34 @@ import { alertSettingsSlice } from './settings/alertSettingsSlice';
 import { timerSlice } from './timer/timerSlice';
 import { triggersSlice } from './triggers/triggersSlice';
 
+type SliceState<Slice extends { getInitialState: () => unknown }> = ReturnType<
+  Slice['getInitialState']
+>;
+
+type PersistedState<Slice extends { getInitialState: () => unknown }> = SliceState<Slice> & {
+  _persist: PersistState;
+};
+
+export interface StoreState {
+  device: SliceState<typeof deviceSlice>;
+  preferences: PersistedState<typeof preferencesSlice>;
+  navigation: SliceState<typeof navigationSlice>;
+  outbox: SliceState<typeof outboxSlice>;
+  alerts: PersistedState<typeof trackedAlertsSlice>;
+  checkIns: PersistedState<typeof checkInsSlice>;
+  contacts: PersistedState<typeof contactsSlice>;
+  entitlement: PersistedState<typeof entitlementSlice>;
+  history: PersistedState<typeof historySlice>;
+  location: PersistedState<typeof locationFixSlice>;
+  photo: PersistedState<typeof photoSlice>;
+  pin: PersistedState<typeof pinSlice>;
+  region: PersistedState<typeof regionSlice>;
+  session: PersistedState<typeof sessionSlice>;
+  settings: PersistedState<typeof alertSettingsSlice>;
+  timer: PersistedState<typeof timerSlice>;
+  triggers: PersistedState<typeof triggersSlice>;
+}
+
 interface NamedReducer<State> {
   name: string;
   reducer: Reducer<State>;
@@ -46,8 +74,7 @@ function persistSlice<State>(
   );
 }
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- `StoreState` is inferred from it.
-export function createRootReducer(storage: StorageService) {
+export function createRootReducer(storage: StorageService): Reducer<StoreState> {
   return combineReducers({
     device: deviceSlice.reducer,
     preferences: persistSlice(storage, preferencesSlice),
@@ -69,5 +96,3 @@ export function createRootReducer(storage: StorageService) {
     triggers: persistSlice(storage, resetAtSignOut(triggersSlice)),
   });
 }
-
-export type StoreState = ReturnType<ReturnType<typeof createRootReducer>>;

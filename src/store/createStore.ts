@@ -1,7 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { createRootReducer } from './createRootReducer';
-import { protectUnreadItems } from './protectUnreadItems';
+import { createSliceStorage } from './createSliceStorage';
 import type { AppStore, ThunkDependencies, ThunkExtra } from './types';
 
 export function createStore(dependencies: ThunkDependencies): {
@@ -10,7 +10,7 @@ export function createStore(dependencies: ThunkDependencies): {
 } {
   const extraArgument: ThunkExtra = { ...dependencies, flushState: () => persistor.flush() };
   const store = configureStore({
-    reducer: createRootReducer(protectUnreadItems(dependencies.services.storage)),
+    reducer: createRootReducer(createSliceStorage(dependencies.services.storage)),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument },
