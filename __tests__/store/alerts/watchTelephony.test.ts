@@ -8,6 +8,7 @@ import {
   startApplication,
   type StartOptions,
 } from '../../support/startApplication';
+import { setForeground } from '../../support/triggers';
 
 function startWithAutodial(options?: StartOptions) {
   return startApplication({ settings: createSettings({ autodial: true }), ...options });
@@ -56,6 +57,31 @@ it('opens the dialer without contacts', async () => {
   expect(app.services.telephony.dialedNumbers).toEqual(['999']);
 });
 
+describe('in the background without contacts', () => {
+  async function triggerInBackground() {
+    const app = await startWithAutodial({ contacts: [] });
+    await setForeground(app, false);
+    await triggerSos(app, 'bluetooth');
+    return app;
+  }
+
+  it('offers the dialer by notification', async () => {
+    const { services } = await triggerInBackground();
+
+    expect(services.notifications.listDisplayed()).toMatchObject([
+      { title: 'Add a contact first', body: 'There is nobody to alert yet. Tap to call 999.' },
+    ]);
+  });
+
+  it('opens the dialer on the return to the foreground', async () => {
+    const app = await triggerInBackground();
+
+    await setForeground(app, true);
+
+    expect(app.services.telephony.dialedNumbers).toEqual(['999']);
+  });
+});
+
 it('does not open the dialer again after a restart', async () => {
   const app = await startWithAutodial();
   await sendSos(app);
@@ -99,5 +125,16 @@ describe('offline, with autodial on', () => {
     expect(app.services.notifications.listDisplayed()).toContainEqual(
       expect.objectContaining({ title: 'Your SOS isn’t sent yet' }),
     );
+  });
+
+  it('stops saying that the alert is unsent once the server confirms it', async () => {
+    const app = await startOffline();
+    app.services.appState.setForeground(false);
+    await sendSos(app);
+
+    app.server.network = 'online';
+    await advanceTime(4_000);
+
+    expect(app.services.notifications.listDisplayed()).toMatchObject([{ title: 'Call 999' }]);
   });
 });

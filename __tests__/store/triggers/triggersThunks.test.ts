@@ -14,8 +14,8 @@ import {
   renameButton,
   setEarphoneTrigger,
 } from '../../../src/store/triggers/triggersThunks';
-import { waitForDuration } from '../../../src/utils/waitForDuration';
 import { listPostedAlerts, sendSos, startThunk } from '../../support/alerts';
+import { replyAfter } from '../../support/delayedReply';
 import { startWithPins } from '../../support/pins';
 import { advanceTime, startApplication } from '../../support/startApplication';
 import {
@@ -47,7 +47,7 @@ describe('pairing', () => {
 
   it('is not undone by a refresh that began earlier', async () => {
     const app = await startApplication();
-    app.api.onGet('/trigger-devices').reply(() => waitForDuration(5_000).then(() => [200, []]));
+    app.api.onGet('/trigger-devices').reply(replyAfter(5_000, 200, []));
     await startThunk(app, refreshTriggerDevices());
 
     await pairFakeButton(app);

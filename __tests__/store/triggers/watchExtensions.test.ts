@@ -2,7 +2,13 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { preferencesChanged } from '../../../src/store/preferences/preferencesSlice';
 import { tokenRevoked } from '../../../src/store/session/sessionSlice';
 import { signOut } from '../../../src/store/session/sessionThunks';
-import { getCurrentPhase, listPostedAlerts, sendSos, startThunk } from '../../support/alerts';
+import {
+  getCurrentPhase,
+  listPostedAlerts,
+  sendSos,
+  startThunk,
+  triggerSos,
+} from '../../support/alerts';
 import { createAlert } from '../../support/fixtures';
 import { createEndedAlert } from '../../support/history';
 import {
@@ -144,6 +150,27 @@ describe('an unconfirmed saved alert', () => {
     await advanceTime();
 
     expect(listPostedAlerts(app)).toHaveLength(1);
+  });
+
+  it('is not dropped as the duplicate of an alert that was triggered much later', async () => {
+    const app = await startApplication();
+    await triggerSos(app);
+
+    app.services.extensions.saveAlert({ ...SIRI_ALERT, triggeredAt: Date.now() - 600_000 });
+    await advanceTime();
+
+    expect(listPostedAlerts(app)).toMatchObject([{ reason: 'button' }, { id: 'siri-1' }]);
+  });
+
+  it('stays saved when the outbox cannot be written', async () => {
+    const { services, server } = await startApplication();
+    server.network = 'offline';
+    services.storage.setWriteError(new Error('Disk full'));
+
+    services.extensions.saveAlert(SIRI_ALERT);
+    await advanceTime();
+
+    expect(await services.extensions.listSavedAlerts()).toHaveLength(1);
   });
 
   it('is removed once the outbox has it', async () => {

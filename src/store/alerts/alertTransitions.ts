@@ -13,6 +13,8 @@ const MAX_AUTODIAL_DELAY_MS = 60_000;
 
 export interface TrackedAlertsState {
   byId: Record<string, TrackedAlert>;
+  /** `isDialerRequested`: autodial is due for a trigger that raised no alert. */
+  transient: { isDialerRequested: boolean };
 }
 
 /** Responses can arrive out of order, and an ending is final. */

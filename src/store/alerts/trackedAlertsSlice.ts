@@ -16,7 +16,7 @@ interface ReceivedAlert {
   receivedAtMs: number;
 }
 
-const initialState: TrackedAlertsState = { byId: {} };
+const initialState: TrackedAlertsState = { byId: {}, transient: { isDialerRequested: false } };
 
 export const trackedAlertsSlice = createSlice({
   name: 'alerts',
@@ -48,7 +48,11 @@ export const trackedAlertsSlice = createSlice({
     alertDeadlineReached: (state, action: PayloadAction<number>) => {
       Object.values(state.byId).forEach(alert => applyDeadlines(alert, action.payload));
     },
+    dialerRequested: state => {
+      state.transient.isDialerRequested = true;
+    },
     dialerOpened: state => {
+      state.transient.isDialerRequested = false;
       for (const alert of Object.values(state.byId)) {
         alert.hasOpenedDialer ||= !alert.isCancelWindowOpen;
       }
@@ -85,6 +89,7 @@ export const {
   alertRemoved,
   endedAlertsRemoved,
   alertDeadlineReached,
+  dialerRequested,
   dialerOpened,
   composerOpened,
   alertsDismissed,

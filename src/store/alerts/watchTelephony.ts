@@ -59,7 +59,14 @@ function buildTelephonyNotification(state: StoreState, alert: TrackedAlert): Loc
 export function watchTelephony(store: AppStore, { services }: ThunkDependencies): void {
   watchState(
     store,
-    state => ({ alertId: selectDueAlert(state)?.id, isForeground: selectIsForeground(state) }),
+    state => {
+      const alert = selectDueAlert(state);
+      return {
+        alertId: alert?.id,
+        isComposerDue: alert && isComposerDue(alert),
+        isForeground: selectIsForeground(state),
+      };
+    },
     ({ isForeground }) => {
       const alert = selectDueAlert(store.getState());
       if (alert && !isForeground) {
@@ -71,6 +78,16 @@ export function watchTelephony(store: AppStore, { services }: ThunkDependencies)
       void services.notifications.cancelNotification(NOTIFICATION_ID);
       if (alert) {
         void store.dispatch(openDueApp(alert));
+      }
+    },
+  );
+
+  watchState(
+    store,
+    state => state.alerts.transient.isDialerRequested && selectIsForeground(state),
+    isDue => {
+      if (isDue) {
+        void store.dispatch(openEmergencyDialer());
       }
     },
   );

@@ -19,13 +19,17 @@ function parseEntries(json: string | null): OutboxEntry[] {
   }
 }
 
-/** Never rejects: a full disk must not stop the request that follows. */
-export function saveOutbox(): AppThunk {
+/** Resolves with whether it succeeded. Never rejects: a full disk must not stop a request. */
+export function saveOutbox(): AppThunk<Promise<boolean>> {
   return async (_dispatch, getState, { services }) => {
-    if (!selectHasOutboxReadFailed(getState())) {
-      const json = JSON.stringify(selectOutboxEntries(getState()));
-      await services.storage.setItem(OUTBOX_STORAGE_KEY, json).catch(() => undefined);
+    if (selectHasOutboxReadFailed(getState())) {
+      return false;
     }
+    const json = JSON.stringify(selectOutboxEntries(getState()));
+    return services.storage.setItem(OUTBOX_STORAGE_KEY, json).then(
+      () => true,
+      () => false,
+    );
   };
 }
 

@@ -5,6 +5,7 @@ import { refreshAlert } from '../alerts/syncAlerts';
 import { triggerAlert } from '../alerts/triggerAlert';
 import { recordFix } from '../location/locationThunks';
 import type { Ending, OutboxRequest } from '../outbox/OutboxEntry';
+import { selectOutboxEntries } from '../outbox/outboxSlice';
 import { saveOutbox } from '../outbox/outboxStorage';
 import { submitRequest } from '../outbox/outboxThunks';
 import type { AppThunk } from '../types';
@@ -43,8 +44,11 @@ function importSavedAlert(alert: SavedAlert): AppThunk {
       );
     }
     // A concurrent import may have queued the alert without having written the outbox yet.
-    await dispatch(saveOutbox());
-    await services.extensions.removeSavedAlert(alert);
+    const isOutboxSaved = await dispatch(saveOutbox());
+    const isQueued = selectOutboxEntries(getState()).some(entry => entry.id === id);
+    if (isOutboxSaved || !isQueued) {
+      await services.extensions.removeSavedAlert(alert);
+    }
   };
 }
 
