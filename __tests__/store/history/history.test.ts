@@ -8,6 +8,7 @@ import {
   refreshHistory,
 } from '../../../src/store/history/historyThunks';
 import { sendSos, startThunk } from '../../support/alerts';
+import { replyAfter } from '../../support/delayedReply';
 import { createAlert } from '../../support/fixtures';
 import { createEndedAlert, createPastAlerts, mockHistoryRoutes } from '../../support/history';
 import { DURESS_PIN, runWithPin, startWithPins } from '../../support/pins';
@@ -135,6 +136,18 @@ it('removes an alert that the server no longer has', async () => {
   app.api.onDelete(/^\/alerts\//).reply(404, { code: 'not_found', message: 'Not found.' });
 
   await startThunk(app, deleteAlert('alert-0'));
+
+  expect(getHistory(app)).toEqual([]);
+});
+
+it('does not restore deleted alerts from a slow refresh that predates the deletion', async () => {
+  const app = await startWithHistory(createPastAlerts(1));
+  const page = { alerts: createPastAlerts(1), nextCursor: null };
+  app.api.onGet('/alerts').reply(replyAfter(1_000, 200, page));
+  await startThunk(app, refreshHistory());
+  await startThunk(app, deleteEndedAlerts());
+
+  await advanceTime(1_000);
 
   expect(getHistory(app)).toEqual([]);
 });

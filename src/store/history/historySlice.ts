@@ -6,13 +6,17 @@ interface HistoryState {
   /** Null until the first response. */
   firstPage: AlertPage | null;
   firstPageRequestedAtMs: number;
-  transient: { laterPages: AlertPage[] };
+  transient: {
+    laterPages: AlertPage[];
+    /** Counts deletions, to detect a page that was requested before one of them. */
+    revision: number;
+  };
 }
 
 const initialState: HistoryState = {
   firstPage: null,
   firstPageRequestedAtMs: 0,
-  transient: { laterPages: [] },
+  transient: { laterPages: [], revision: 0 },
 };
 
 function listPages({ firstPage, transient }: HistoryState): AlertPage[] {
@@ -27,6 +31,7 @@ function removeAlerts(state: HistoryState, shouldRemove: (alert: Alert) => boole
   for (const page of listPages(state)) {
     page.alerts = page.alerts.filter(alert => !shouldRemove(alert));
   }
+  state.transient.revision += 1;
 }
 
 export const historySlice = createSlice({
@@ -68,8 +73,10 @@ export const historySlice = createSlice({
   selectors: {
     selectIsHistoryLoaded: state => state.firstPage !== null,
     selectNextCursor: getNextCursor,
+    selectHistoryRevision: state => state.transient.revision,
   },
 });
 
 export const { firstPageReceived, laterPageReceived } = historySlice.actions;
-export const { selectIsHistoryLoaded, selectNextCursor } = historySlice.selectors;
+export const { selectIsHistoryLoaded, selectNextCursor, selectHistoryRevision } =
+  historySlice.selectors;

@@ -3,12 +3,21 @@ import { ignoreNotFoundError } from '../../api/ApiError';
 import { alertRemoved, endedAlertsRemoved } from '../alerts/trackedAlertsSlice';
 import { requirePinWhileActive } from '../pin/requirePin';
 import type { AppThunk } from '../types';
-import { firstPageReceived, laterPageReceived, selectNextCursor } from './historySlice';
+import {
+  firstPageReceived,
+  laterPageReceived,
+  selectHistoryRevision,
+  selectNextCursor,
+} from './historySlice';
 
 export function refreshHistory(): AppThunk {
-  return async (dispatch, _getState, { apiClient }) => {
+  return async (dispatch, getState, { apiClient }) => {
     const requestedAtMs = Date.now();
-    dispatch(firstPageReceived({ page: await alertsApi.listAlerts(apiClient), requestedAtMs }));
+    const revision = selectHistoryRevision(getState());
+    const page = await alertsApi.listAlerts(apiClient);
+    if (selectHistoryRevision(getState()) === revision) {
+      dispatch(firstPageReceived({ page, requestedAtMs }));
+    }
   };
 }
 
