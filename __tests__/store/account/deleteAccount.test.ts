@@ -6,6 +6,7 @@ import { createTimer } from '../../support/fakeTimerServer';
 import { createAlert } from '../../support/fixtures';
 import { DURESS_PIN, runWithPin, startWithPins } from '../../support/pins';
 import { advanceTime, startApplication } from '../../support/startApplication';
+import { setForeground } from '../../support/triggers';
 
 async function startWithPendingDeletion() {
   const app = await startApplication({ alerts: [createAlert()] });
@@ -64,4 +65,19 @@ describe('during an alert', () => {
 
     expect(selectIsSignedIn(app.store.getState())).toBe(false);
   });
+});
+
+// The password alone deletes an account on the web, and that must not disable the phone's fallback.
+it('still opens the composer with the contacts after a deletion on the web', async () => {
+  const app = await startApplication();
+  app.api.reset();
+  app.api.onAny().reply(401, { code: 'unauthenticated', message: 'Sign in again.' });
+  await setForeground(app, false);
+  await setForeground(app, true);
+
+  await sendSos(app);
+
+  expect(app.services.telephony.composedMessages).toMatchObject([
+    { phoneNumbers: ['+447700900123'] },
+  ]);
 });

@@ -1,4 +1,3 @@
-import type { Contact } from '../../../src/api/types';
 import { selectContacts } from '../../../src/store/contacts/contactsSlice';
 import {
   addContact,
@@ -10,6 +9,7 @@ import {
 import { submitPin } from '../../../src/store/pin/pinThunks';
 import { sendSos, startThunk } from '../../support/alerts';
 import { CONTACT_PATH_PATTERN, DAD, mockContactRoutes, SAM } from '../../support/contacts';
+import { replyAfter } from '../../support/delayedReply';
 import { SAFETY_PIN, startWithPins } from '../../support/pins';
 import {
   advanceTime,
@@ -28,16 +28,9 @@ function listContactIds({ store }: TestApplication) {
   return selectContacts(store.getState()).map(contact => contact.id);
 }
 
-function createDelayedReply(contacts: Contact[], delayMs: number) {
-  return () =>
-    new Promise<[number, Contact[]]>(resolve =>
-      setTimeout(() => resolve([200, contacts]), delayMs),
-    );
-}
-
 it('shows a new order before the server answers', async () => {
   const app = await startWithSamAndDad();
-  app.api.onPut('/contacts/order').reply(createDelayedReply([DAD, SAM], 5_000));
+  app.api.onPut('/contacts/order').reply(replyAfter(5_000, 200, [DAD, SAM]));
 
   void app.store.dispatch(reorderContacts(['dad', 'sam']));
 
@@ -46,7 +39,7 @@ it('shows a new order before the server answers', async () => {
 
 it('does not persist an unconfirmed order', async () => {
   const app = await startWithSamAndDad();
-  app.api.onPut('/contacts/order').reply(createDelayedReply([DAD, SAM], 5_000));
+  app.api.onPut('/contacts/order').reply(replyAfter(5_000, 200, [DAD, SAM]));
   void app.store.dispatch(reorderContacts(['dad', 'sam']));
   await advanceTime();
   app.server.network = 'offline';
@@ -67,7 +60,7 @@ it('removes a contact that another phone already deleted', async () => {
 
 it('ignores a list that was requested before a deletion', async () => {
   const app = await startWithSamAndDad();
-  app.api.onGet('/contacts').reply(createDelayedReply([SAM, DAD], 5_000));
+  app.api.onGet('/contacts').reply(replyAfter(5_000, 200, [SAM, DAD]));
   void app.store.dispatch(refreshContacts());
 
   await app.store.dispatch(deleteContact('dad'));
