@@ -1,9 +1,8 @@
 // Installs `crypto.getRandomValues`, which `uuid` needs.
 import 'react-native-get-random-values';
 import { Platform } from 'react-native';
-import { getCountryCode, TYPE_CONFIGURATION, TYPE_TELEPHONY } from 'react-native-device-country';
 import { getBatteryLevel, getSystemVersion, getVersion } from 'react-native-device-info';
-import { getTimeZone } from 'react-native-localize';
+import { getCountry, getTimeZone } from 'react-native-localize';
 import { v4 as createUuid } from 'uuid';
 import NativeTelephonyAndroid from '../specs/NativeTelephonyAndroid';
 import type { DeviceService } from './DeviceService';
@@ -11,14 +10,12 @@ import { selectCountryCode } from './selectCountryCode';
 
 const UNKNOWN_BATTERY_LEVEL = -1;
 
-function detectCountryCode(): Promise<string | null> {
-  const localeCode = getCountryCode(TYPE_CONFIGURATION).then(({ code }) => code);
-  // iOS reveals neither the network's country nor the SIM's.
-  if (!NativeTelephonyAndroid) {
-    return selectCountryCode([localeCode]);
-  }
-  const networkCode = getCountryCode(TYPE_TELEPHONY).then(({ code }) => code);
-  return selectCountryCode([networkCode, NativeTelephonyAndroid.getSimCountryCode(), localeCode]);
+async function getCountryCode(): Promise<string | null> {
+  // iOS reveals only the locale's country, neither the network's nor the SIM's.
+  const codes = NativeTelephonyAndroid
+    ? await NativeTelephonyAndroid.listCountryCodes()
+    : [getCountry()];
+  return selectCountryCode(codes);
 }
 
 async function getBatteryPercent(): Promise<number | null> {
@@ -31,7 +28,7 @@ export function createNativeDeviceService(): DeviceService {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     osMajorVersion: Number.parseInt(getSystemVersion(), 10),
     appVersion: getVersion(),
-    getCountryCode: detectCountryCode,
+    getCountryCode,
     getTimeZone,
     getBatteryPercent,
     createUuid: () => createUuid(),

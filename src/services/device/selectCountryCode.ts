@@ -1,15 +1,9 @@
-const COUNTRY_CODE_PATTERN = /^[A-Z]{2}$/;
+import { isSupportedCountry } from 'libphonenumber-js';
 
 /**
- * Returns the first valid code of `candidates`, in upper case. A source with no country rejects, or
- * answers with an empty string or a numeric region such as `419`.
+ * Returns the first of `candidates` that names a country, in upper case. A source with no country
+ * answers with an empty string, or with a region such as `419` or `UN` (Latin America).
  */
-export async function selectCountryCode(
-  candidates: readonly Promise<string | null>[],
-): Promise<string | null> {
-  const codes = await Promise.all(candidates.map(candidate => candidate.catch(() => null)));
-  return (
-    codes.map(code => code?.toUpperCase() ?? '').find(code => COUNTRY_CODE_PATTERN.test(code)) ??
-    null
-  );
+export function selectCountryCode(candidates: readonly string[]): string | null {
+  return candidates.map(code => code.toUpperCase()).find(isSupportedCountry) ?? null;
 }
