@@ -3,6 +3,10 @@ export const DEFAULT_EMERGENCY_NUMBER = '112';
 /**
  * The general emergency number from a mobile phone, or the police's where there is none, with the
  * ISO 3166-1 codes that use it. Countries that use the default are omitted.
+ *
+ * Sources: libphonenumber's ShortNumberMetadata.xml and Android's eccdata.txt. Neither has these:
+ * BL 17 (CIA World Factbook), CD 112 (MONUSCO, for Kinshasa), NF 000 (Norfolk Island Regional
+ * Council), NG 112 (Nigerian Communications Commission), SX 911 (Sint Maarten Police Force).
  */
 const COUNTRY_CODES_BY_NUMBER: [number: string, countryCodes: string][] = [
   ['15', 'PK'],
