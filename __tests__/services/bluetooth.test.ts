@@ -47,7 +47,13 @@ describe('presses', () => {
 });
 
 describe('optional characteristics', () => {
-  it('reports the battery level on connection and when it changes', async () => {
+  it('reports the battery level on connection', async () => {
+    const { listBatteryLevels } = await connectButton(ITAG_ID);
+
+    expect(listBatteryLevels()).toEqual([82]);
+  });
+
+  it('reports a change of the battery level', async () => {
     const { client, listBatteryLevels } = await connectButton(ITAG_ID);
 
     client.notifyBattery(ITAG_ID, 15);

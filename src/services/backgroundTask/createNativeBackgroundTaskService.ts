@@ -38,7 +38,7 @@ function startForegroundTask(foregroundServiceType: ServiceType[]): Promise<bool
   });
 }
 
-function stopForegroundTask(): Promise<void> {
+function stopTask(): Promise<void> {
   return BackgroundActions.stop();
 }
 
@@ -54,9 +54,9 @@ export function createNativeBackgroundTaskService(
 ): BackgroundTaskService {
   return Platform.OS === 'android'
     ? createAndroidBackgroundTaskService(
-        { startForegroundTask, stopForegroundTask },
+        { startForegroundTask, stopForegroundTask: stopTask },
         permissions,
         appState,
       )
-    : { startTask: startIosTask, stopTask: stopForegroundTask };
+    : { startTask: startIosTask, stopTask };
 }
