@@ -5,5 +5,6 @@ import { isSupportedCountry } from 'libphonenumber-js';
  * answers with an empty string, or with a region such as `419` or `UN` (Latin America).
  */
 export function selectCountryCode(candidates: readonly string[]): string | null {
-  return candidates.map(code => code.toUpperCase()).find(isSupportedCountry) ?? null;
+  const codes = candidates.map(code => code.toUpperCase());
+  return codes.find(code => isSupportedCountry(code)) ?? null;
 }
