@@ -14,7 +14,7 @@ process.env.TZ = 'Europe/London';
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: '<rootDir>/__tests__/support/resolver.js',
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   maxWorkers: '100%',

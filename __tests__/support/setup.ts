@@ -1,7 +1,10 @@
+import { failOnConsoleOutput } from './failOnConsoleOutput';
 import { START_TIME } from './fixtures';
-import { ignoreListLibraryWarnings } from './ignoreListLibraryWarnings';
 
-ignoreListLibraryWarnings();
+// React captures a stack trace for each element. Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
+failOnConsoleOutput();
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(START_TIME) });
