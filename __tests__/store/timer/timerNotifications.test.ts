@@ -48,6 +48,45 @@ it.each([
   expect(app.services.notifications.listScheduled()).toEqual([]);
 });
 
+describe('the warning of an offline start', () => {
+  async function startTimerOffline() {
+    const app = await startApplication();
+    app.server.network = 'offline';
+    await startThunk(app, startTimer(600));
+    return app;
+  }
+
+  it('does not promise an SOS', async () => {
+    const { services } = await startTimerOffline();
+
+    expect(services.notifications.listScheduled()).toMatchObject([
+      { body: 'It isn’t confirmed, so its SOS at 21:10 may not go out without a connection.' },
+    ]);
+  });
+
+  it('promises the SOS once the server has the timer', async () => {
+    const { services, server } = await startTimerOffline();
+
+    server.network = 'online';
+    await advanceTime(4_000);
+
+    expect(services.notifications.listScheduled()).toMatchObject([
+      { body: 'An SOS goes out at 21:10. Tap to add time or cancel.' },
+    ]);
+  });
+});
+
+it('warns that an extension is still unconfirmed', async () => {
+  const app = await startWithTimer();
+  app.server.network = 'offline';
+
+  await startThunk(app, extendTimer());
+
+  expect(app.services.notifications.listScheduled()).toMatchObject([
+    { title: 'Extra time isn’t confirmed yet', timestampMs: Date.parse('2027-01-15T21:08:00Z') },
+  ]);
+});
+
 it('warns that a cancel is still unconfirmed', async () => {
   const app = await startWithTimer();
   app.server.network = 'offline';

@@ -1,7 +1,11 @@
 import type { NotificationsService } from '../../services/notifications/NotificationsService';
 import { formatClockTime } from '../../utils/time';
 import { getWarningTimeMs } from '../../utils/timer/timerDuration';
-import { describeTimerNotice, describeUnconfirmedCancel } from '../../utils/timer/timerMessages';
+import {
+  describeRunningTimer,
+  describeTimerNotice,
+  describeUnconfirmedCancel,
+} from '../../utils/timer/timerMessages';
 import { selectIsForeground, selectPermissions } from '../device/deviceSlice';
 import type { AppStore, StoreState } from '../types';
 import { watchState } from '../watchState';
@@ -10,20 +14,38 @@ import { selectTimerNotice } from './timerSlice';
 
 const NOTICE_NOTIFICATION_ID = 'timer-notice';
 
+interface WarningText {
+  title: string;
+  body: string;
+}
+
 interface Warning {
   id: string;
   selectTimer: (state: StoreState) => TrackedTimer | null;
-  describeTimer: (timer: TrackedTimer) => { title: string; body: string };
+  describeTimer: (timer: TrackedTimer) => WarningText;
+}
+
+function describeApproachingEnd(timer: TrackedTimer): WarningText {
+  const title = 'Your timer is about to run out';
+  const time = formatClockTime(timer.alertsAtMs);
+  switch (timer.status) {
+    case 'starting':
+      return {
+        title,
+        body: `It isn’t confirmed, so its SOS at ${time} may not go out without a connection.`,
+      };
+    case 'extending':
+      return describeRunningTimer(timer, { isOverdue: false });
+    case 'confirmed':
+      return { title, body: `An SOS goes out at ${time}. Tap to add time or cancel.` };
+  }
 }
 
 const WARNINGS: Warning[] = [
   {
     id: 'timer-warning',
     selectTimer: selectRunningTimer,
-    describeTimer: ({ alertsAtMs }) => ({
-      title: 'Your timer is about to run out',
-      body: `An SOS goes out at ${formatClockTime(alertsAtMs)}. Tap to add time or cancel.`,
-    }),
+    describeTimer: describeApproachingEnd,
   },
   {
     id: 'timer-cancel-warning',
@@ -40,7 +62,7 @@ function watchWarning(
   watchState(
     store,
     // A warning that was scheduled before a permission was granted would stay inexact.
-    state => [selectTimer(state)?.alertsAtMs, selectPermissions(state)],
+    state => [selectTimer(state)?.alertsAtMs, selectTimer(state)?.status, selectPermissions(state)],
     () => {
       const timer = selectTimer(store.getState());
       if (!timer) {
