@@ -51,10 +51,17 @@ it('survives a crash during the wait for a fix', async () => {
   expect(app.server.checkIns).toHaveLength(1);
 });
 
-it('is queued until the server has sent an email', async () => {
+it('is queued while the server has sent no email', async () => {
+  const app = await startApplication();
+
+  await startThunk(app, checkIn());
+
+  expect(selectLastCheckIn(app.store.getState())?.state).toBe('queued');
+});
+
+it('is sent once a poll finds that the server has sent an email', async () => {
   const app = await startApplication();
   await startThunk(app, checkIn());
-  expect(selectLastCheckIn(app.store.getState())?.state).toBe('queued');
 
   await advanceTime(2_000);
 

@@ -69,19 +69,31 @@ it('ignores a list that was requested before a deletion', async () => {
   expect(listContactIds(app)).toEqual(['sam']);
 });
 
-it.each([
+describe.each([
   ['adding', addContact({ name: 'Priya', email: 'priya@example.com' })],
   ['editing', updateContact('dad', { name: 'Father' })],
   ['deleting', deleteContact('dad')],
   ['reordering', reorderContacts(['dad', 'sam'])],
-])('waits for the PIN before %s during an alert', async (_operation, thunk) => {
-  const app = await startWithPins({ contacts: [SAM, DAD] });
-  mockContactRoutes(app);
-  await sendSos(app);
+])('%s during an alert', (_operation, thunk) => {
+  async function startChange() {
+    const app = await startWithPins({ contacts: [SAM, DAD] });
+    mockContactRoutes(app);
+    await sendSos(app);
+    await startThunk(app, thunk);
+    return app;
+  }
 
-  await startThunk(app, thunk);
-  expect(app.server.contacts).toEqual([SAM, DAD]);
+  it('waits for the PIN', async () => {
+    const { server } = await startChange();
 
-  await startThunk(app, submitPin(SAFETY_PIN));
-  expect(app.server.contacts).not.toEqual([SAM, DAD]);
+    expect(server.contacts).toEqual([SAM, DAD]);
+  });
+
+  it('reaches the server once the PIN is entered', async () => {
+    const app = await startChange();
+
+    await startThunk(app, submitPin(SAFETY_PIN));
+
+    expect(app.server.contacts).not.toEqual([SAM, DAD]);
+  });
 });

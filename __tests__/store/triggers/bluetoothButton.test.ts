@@ -4,6 +4,7 @@ import { selectPairedButtons } from '../../../src/store/triggers/triggersSlice';
 import { listPostedAlerts, sendSos } from '../../support/alerts';
 import { listRequestBodies } from '../../support/mockApi';
 import { advanceTime, restartApplication } from '../../support/startApplication';
+import { MINUTE_MS } from '../../support/timers';
 import {
   pressFakeButton,
   restartOutOfRange,
@@ -11,8 +12,6 @@ import {
   setForeground,
   startWithButton,
 } from '../../support/triggers';
-
-const MINUTE_MS = 60_000;
 
 describe('a press', () => {
   it('raises an alert with the reason bluetooth', async () => {

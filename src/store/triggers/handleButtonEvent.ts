@@ -5,9 +5,9 @@ import { triggerAlert } from '../alerts/triggerAlert';
 import { selectIsForeground } from '../device/deviceSlice';
 import { selectIsDiscreetModeOn } from '../preferences/preferencesSlice';
 import type { AppThunk } from '../types';
-import { triggerExternalAlert } from './externalAlerts';
 import { playTriggerHaptic } from './playTriggerHaptic';
 import { recordTestDetection, selectIsUnderTest } from './testMode';
+import { triggerExternalAlert } from './triggerExternalAlert';
 import {
   buttonBatteryRead,
   buttonConnected,

@@ -3,8 +3,9 @@ import { waitForDuration } from '../../utils/waitForDuration';
 import { pollAlerts } from '../alerts/syncAlerts';
 import { getAlertPhase } from '../alerts/TrackedAlert';
 import type { AppThunk, StoreState } from '../types';
-import { selectLatestExternalAlert, triggerExternalAlert } from './externalAlerts';
 import { playTriggerHaptic } from './playTriggerHaptic';
+import { triggerExternalAlert } from './triggerExternalAlert';
+import { selectLatestExternalAlert } from './watchExternalAlerts';
 
 const OUTCOME_POLL_INTERVAL_MS = 2_000;
 

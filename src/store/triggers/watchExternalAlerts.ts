@@ -1,45 +1,17 @@
-import type { AlertReason } from '../../api/types';
 import {
   describeTriggerOutcome,
   getNotificationContent,
-  SIGNED_OUT_OUTCOME,
   TRIGGER_NOTIFICATION_ID,
   type NotificationContent,
 } from '../../utils/triggers/triggerNotifications';
-import {
-  selectHasDiscreetAlert,
-  selectIsDiscreet,
-  selectOpenAlerts,
-  selectVisibleAlerts,
-} from '../alerts/alertSelectors';
+import { selectHasDiscreetAlert, selectVisibleAlerts } from '../alerts/alertSelectors';
 import { getAlertPhase, getCancelDeadlineMs, type TrackedAlert } from '../alerts/TrackedAlert';
-import { triggerAlert } from '../alerts/triggerAlert';
-import type { AppStore, AppThunk, StoreState, ThunkDependencies } from '../types';
+import type { AppStore, StoreState, ThunkDependencies } from '../types';
 import { watchState } from '../watchState';
-import { externalAlertTriggered, selectExternalAlertIds } from './triggersSlice';
+import { selectExternalAlertIds } from './triggersSlice';
 
 interface OutcomeNotification extends NotificationContent {
   cancelDeadlineMs: number | null;
-}
-
-/** Raises an alert for a user who isn't looking at the app. A notification reports its progress. */
-export function triggerExternalAlert(reason: AlertReason): AppThunk {
-  return async (dispatch, getState, { services }) => {
-    const id = services.device.createUuid();
-    dispatch(externalAlertTriggered(id));
-    const result = await dispatch(triggerAlert(reason, { id }));
-
-    const [newestAlert] = selectOpenAlerts(getState());
-    if (result === 'duplicate' && newestAlert) {
-      dispatch(externalAlertTriggered(newestAlert.id));
-    } else if (result === 'signed_out') {
-      await services.notifications.showNotification({
-        ...getNotificationContent(SIGNED_OUT_OUTCOME, selectIsDiscreet(getState(), reason)),
-        id: TRIGGER_NOTIFICATION_ID,
-        target: 'home',
-      });
-    }
-  };
 }
 
 export function selectLatestExternalAlert(state: StoreState): TrackedAlert | undefined {
