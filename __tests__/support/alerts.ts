@@ -1,9 +1,9 @@
+import { act } from '@testing-library/react-native';
 import type { AlertInput, AlertReason } from '../../src/api/types';
 import { selectCurrentAlert } from '../../src/store/alerts/alertSelectors';
 import { getAlertPhase } from '../../src/store/alerts/TrackedAlert';
 import { triggerAlert } from '../../src/store/alerts/triggerAlert';
 import type { AppThunk } from '../../src/store/types';
-import { act } from '@testing-library/react-native';
 import { listRequestBodies } from './mockApi';
 import { advanceTime, type TestApplication } from './startApplication';
 

@@ -1,6 +1,6 @@
 import type { ContactInput } from '../../src/api/types';
-import { parseBody } from './fakeAlertServer';
 import { createContact } from './fixtures';
+import { getResourceId, parseBody } from './mockRequests';
 import type { TestApplication } from './startApplication';
 
 export const CONTACT_PATH_PATTERN = /^\/contacts\/[^/]+$/;
@@ -31,13 +31,15 @@ export function mockContactRoutes({ api, server }: TestApplication) {
     return [201, contact];
   });
   api.onPatch(CONTACT_PATH_PATTERN).reply(config => {
-    const id = config.url?.split('/')[2];
-    const updated = createContact({ id, ...parseBody<ContactInput>(config) });
-    server.contacts = server.contacts.map(contact => (contact.id === id ? updated : contact));
-    return [200, updated];
+    const id = getResourceId(config);
+    const updatedContact = createContact({ id, ...parseBody<ContactInput>(config) });
+    server.contacts = server.contacts.map(contact =>
+      contact.id === id ? updatedContact : contact,
+    );
+    return [200, updatedContact];
   });
   api.onDelete(CONTACT_PATH_PATTERN).reply(config => {
-    server.contacts = server.contacts.filter(({ id }) => config.url !== `/contacts/${id}`);
+    server.contacts = server.contacts.filter(({ id }) => id !== getResourceId(config));
     return [204];
   });
   api.onPut('/contacts/order').reply(config => {

@@ -8,20 +8,18 @@ import type {
   UserResolution,
 } from '../../src/api/types';
 import { createAlert } from './fixtures';
+import { getResourceId, parseBody } from './mockRequests';
 
+const PAGE_SIZE = 20;
 const CANCEL_WINDOW_MS = 5_000;
 const IMMEDIATE_REASONS: AlertReason[] = ['timer', 'missed_checkin', 'duress'];
 const RESOLUTION_BY_PATH = { cancel: 'cancelled', stop: 'stopped', safe: 'safe' } as const;
-
-export function parseBody<Body>(config: AxiosRequestConfig) {
-  return JSON.parse(config.data as string) as Body;
-}
 
 function subtractFromNow(ageMs?: number | null) {
   return new Date(Date.now() - (ageMs ?? 0)).toISOString();
 }
 
-function storeLocation({ lat, lng, accuracyM, ageMs, isApproximate }: LocationInput) {
+function createStoredLocation({ lat, lng, accuracyM, ageMs, isApproximate }: LocationInput) {
   return {
     lat,
     lng,
@@ -59,13 +57,13 @@ function serializeAlert(alert: Alert) {
   return { ...alert, serverTime: new Date().toISOString() };
 }
 
-/** Answers the alert routes from the returned list, which a test may read and change. */
+/** Answers the alert routes from `alerts`, which a test may read and change. */
 export function mockAlertRoutes(api: MockAdapter, alerts: Alert[]) {
   function replyWithAlert(
     config: AxiosRequestConfig,
     changeAlert?: (alert: Alert) => void,
   ): [number, unknown] {
-    const alert = alerts.find(({ id }) => id === config.url?.split('/')[2]);
+    const alert = alerts.find(({ id }) => id === getResourceId(config));
     if (!alert) {
       return [404, { code: 'not_found', message: 'We couldn’t find that alert.' }];
     }
@@ -84,7 +82,7 @@ export function mockAlertRoutes(api: MockAdapter, alerts: Alert[]) {
         reason,
         state: 'pending',
         triggeredAt: subtractFromNow(ageMs),
-        location: location ? storeLocation(location) : null,
+        location: location ? createStoredLocation(location) : null,
         dispatchedAt: null,
         recipients: [],
         deliveries: [],
@@ -97,14 +95,19 @@ export function mockAlertRoutes(api: MockAdapter, alerts: Alert[]) {
     return [200, serializeAlert(alert)];
   });
   api.onGet('/alerts').reply(config => {
-    const { filter } = config.params as { filter?: string };
-    const listed = alerts.filter(alert => filter !== 'active' || alert.resolvedAt === null);
-    return [200, { alerts: listed.map(serializeAlert), nextCursor: null }];
+    const { cursor, filter } = config.params as { cursor?: string; filter?: string };
+    const matches = alerts.filter(alert => filter !== 'active' || alert.resolvedAt === null);
+    const startIndex = matches.findIndex(alert => alert.id === cursor) + 1;
+    const page = matches.slice(startIndex, startIndex + PAGE_SIZE);
+    const nextCursor = startIndex + PAGE_SIZE < matches.length ? page.at(-1)?.id : null;
+    return [200, { alerts: page.map(serializeAlert), nextCursor }];
   });
   api.onGet(/^\/alerts\/[^/]+$/).reply(config => replyWithAlert(config));
   api.onPost(/\/location$/).reply(config =>
     replyWithAlert(config, alert => {
-      alert.location = storeLocation(parseBody<{ location: LocationInput }>(config).location);
+      alert.location = createStoredLocation(
+        parseBody<{ location: LocationInput }>(config).location,
+      );
     }),
   );
   for (const [path, resolution] of Object.entries(RESOLUTION_BY_PATH)) {

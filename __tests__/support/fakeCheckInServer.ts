@@ -1,8 +1,8 @@
 import type MockAdapter from 'axios-mock-adapter';
 import type { CheckIn, CheckInInput, CheckInSchedule } from '../../src/api/types';
-import { parseBody } from './fakeAlertServer';
 import { createSchedule } from './fixtures';
 import type { ServerState } from './mockApi';
+import { parseBody } from './mockRequests';
 
 const HOUR_MS = 3_600_000;
 

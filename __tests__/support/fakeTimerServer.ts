@@ -1,8 +1,8 @@
 import type MockAdapter from 'axios-mock-adapter';
 import type { Timer, TimerInput } from '../../src/api/types';
-import { parseBody } from './fakeAlertServer';
 import { createAlert } from './fixtures';
 import type { ServerState } from './mockApi';
+import { getResourceId, parseBody } from './mockRequests';
 
 export const TIMER_PATH_PATTERN = /^\/timers\/[^/]+$/;
 
@@ -62,7 +62,7 @@ export function mockTimerRoutes(api: MockAdapter, server: ServerState) {
 
   api.onGet('/timers').reply(() => [200, listTimers()]);
   api.onPut(TIMER_PATH_PATTERN).reply(config => {
-    const id = config.url?.split('/')[2] ?? '';
+    const id = getResourceId(config);
     const input = parseBody<TimerInput>(config);
     const timers = listTimers();
     if (!timers.some(timer => timer.id === id)) {

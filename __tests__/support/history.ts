@@ -1,8 +1,8 @@
 import type { Alert } from '../../src/api/types';
 import { createAlert } from './fixtures';
+import { getResourceId } from './mockRequests';
 import type { TestApplication } from './startApplication';
 
-const PAGE_SIZE = 20;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function createEndedAlert(overrides: Partial<Alert> = {}) {
@@ -24,22 +24,15 @@ export function createPastAlerts(count: number) {
   );
 }
 
-/** Pages `server.alerts` and accepts deletions. */
+/** Applies the requests that delete alerts to `server.alerts`. */
 export function mockHistoryRoutes({ api, server }: TestApplication) {
-  function keepAlerts(shouldKeep: (alert: Alert) => boolean): [number] {
-    server.alerts.splice(0, Infinity, ...server.alerts.filter(shouldKeep));
+  function deleteAlerts(shouldDelete: (alert: Alert) => boolean): [number] {
+    server.alerts.splice(0, Infinity, ...server.alerts.filter(alert => !shouldDelete(alert)));
     return [204];
   }
 
-  api.onGet('/alerts').reply(config => {
-    const { cursor, filter } = config.params as { cursor?: string; filter?: string };
-    const listed = server.alerts.filter(alert => filter !== 'active' || alert.resolvedAt === null);
-    const remaining = listed.slice(listed.findIndex(alert => alert.id === cursor) + 1);
-    const alerts = remaining.slice(0, PAGE_SIZE);
-    return [200, { alerts, nextCursor: remaining.length > PAGE_SIZE ? alerts.at(-1)?.id : null }];
-  });
-  api.onDelete('/alerts').reply(() => keepAlerts(alert => alert.resolvedAt === null));
+  api.onDelete('/alerts').reply(() => deleteAlerts(alert => alert.resolvedAt !== null));
   api
     .onDelete(/^\/alerts\//)
-    .reply(config => keepAlerts(alert => config.url !== `/alerts/${alert.id}`));
+    .reply(config => deleteAlerts(alert => alert.id === getResourceId(config)));
 }

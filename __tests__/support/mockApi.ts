@@ -12,7 +12,7 @@ import type {
   TriggerDevice,
   User,
 } from '../../src/api/types';
-import { mockAlertRoutes, parseBody } from './fakeAlertServer';
+import { mockAlertRoutes } from './fakeAlertServer';
 import { mockCheckInRoutes } from './fakeCheckInServer';
 import { mockTimerRoutes } from './fakeTimerServer';
 import {
@@ -22,6 +22,7 @@ import {
   createSettings,
   createUser,
 } from './fixtures';
+import { parseBody } from './mockRequests';
 
 const SERVER_HEADERS = { 'holdfast-api-version': '1' };
 

@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import type { ProductId } from '../../src/services/billing/BillingService';
-import { parseBody } from './fakeAlertServer';
 import { createEntitlement } from './fixtures';
+import { parseBody } from './mockRequests';
 import type { TestApplication } from './startApplication';
 
 export function createPaidEntitlement(plan: ProductId, expiresAt: string) {

@@ -2,7 +2,7 @@ import type { TimerInput } from '../../src/api/types';
 import { selectRunningTimer } from '../../src/store/timer/timerSelectors';
 import { startTimer } from '../../src/store/timer/timerThunks';
 import { startThunk } from './alerts';
-import { parseBody } from './fakeAlertServer';
+import { parseBody } from './mockRequests';
 import { startApplication, type StartOptions, type TestApplication } from './startApplication';
 
 export const MINUTE_MS = 60_000;

@@ -4,7 +4,7 @@ import { ITAG_DEVICE } from '../../dev/fakes/fakeBleDevices';
 import type { TriggerDevice, TriggerDeviceInput, TriggerDeviceUpdate } from '../../src/api/types';
 import { pairButton } from '../../src/store/triggers/triggersThunks';
 import { startThunk } from './alerts';
-import { parseBody } from './fakeAlertServer';
+import { getResourceId, parseBody } from './mockRequests';
 import {
   advanceTime,
   startApplication,
@@ -34,14 +34,14 @@ export function mockTriggerDeviceRoutes({ api, server }: TestApplication) {
     return [201, device];
   });
   api.onPatch(DEVICE_PATH_PATTERN).reply(config => {
-    const id = config.url?.split('/')[2];
+    const id = getResourceId(config);
     server.triggerDevices = server.triggerDevices.map(device =>
       device.id === id ? { ...device, ...parseBody<TriggerDeviceUpdate>(config) } : device,
     );
     return [200, server.triggerDevices.find(device => device.id === id)];
   });
   api.onDelete(DEVICE_PATH_PATTERN).reply(config => {
-    const id = config.url?.split('/')[2];
+    const id = getResourceId(config);
     server.triggerDevices = server.triggerDevices.filter(device => device.id !== id);
     return [204];
   });

@@ -1,0 +1,10 @@
+import type { AxiosRequestConfig } from 'axios';
+
+export function parseBody<Body>(config: AxiosRequestConfig) {
+  return JSON.parse(config.data as string) as Body;
+}
+
+/** Returns the `id` of a request to `/<resource>/<id>` or to a path below it. */
+export function getResourceId(config: AxiosRequestConfig) {
+  return config.url?.split('/')[2] ?? '';
+}
