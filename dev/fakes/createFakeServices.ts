@@ -51,7 +51,7 @@ export interface FakeServices extends AppServices {
   volume: FakeVolume;
 }
 
-export interface FakeServicesOptions {
+interface FakeServicesOptions {
   platform?: DevicePlatform;
   osMajorVersion?: number;
   /** False simulates Android without a Maps key. */

@@ -8,9 +8,6 @@ import type { BillingOutcome } from '../fakes/createFakeBilling';
 import type { FakePosition } from '../fakes/createFakeLocation';
 import type { FakeServices } from '../fakes/createFakeServices';
 
-/** The `localStorage` key of a `Partial<PreviewSettings>` in JSON. */
-export const SETTINGS_STORAGE_KEY = 'preview:settings';
-
 export type NetworkMode = 'online' | 'airplane' | 'captivePortal';
 
 /** The state of the simulated phone that outlasts a restart of the app. */

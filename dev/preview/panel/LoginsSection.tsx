@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { TEST_LOGINS } from '../../testLogins';
 import { Section } from './controls';
 
 const MAILBOX_URL = 'http://localhost:1080';
 
+/** The accounts that the server's dev entry seeds. */
 const CREDENTIALS = [
-  { label: 'Free', value: TEST_LOGINS.free.email },
-  { label: 'Paid', value: TEST_LOGINS.paid.email },
-  { label: 'Password', value: TEST_LOGINS.free.password },
+  { label: 'Free', value: 'free@holdfast.test' },
+  { label: 'Paid', value: 'paid@holdfast.test' },
+  { label: 'Password', value: 'holdfast-dev' },
 ];
 
 export function LoginsSection(): ReactElement {

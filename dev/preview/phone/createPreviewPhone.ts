@@ -2,7 +2,10 @@ import { PERMISSION_NAMES } from '../../../src/services/permissions/PermissionsS
 import { LONDON_POSITION } from '../../fakes/createFakeLocation';
 import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
 import { FAKE_BLE_DEVICES } from '../../fakes/fakeBleDevices';
-import { SETTINGS_STORAGE_KEY, type PreviewPhone, type PreviewSettings } from '../PreviewPhone';
+import type { PreviewPhone, PreviewSettings } from '../PreviewPhone';
+
+/** The `localStorage` key of a `Partial<PreviewSettings>` in JSON. */
+const SETTINGS_STORAGE_KEY = 'preview:settings';
 
 const FIX_INTERVAL_MS = 1_000;
 
