@@ -49,5 +49,8 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
   titleSmall: 1.6,
 };
 
+/** The text size that every layout is designed for. */
+export const MAX_FONT_SCALE = 2;
+
 /** Limit for text in bars that don't scroll, which would otherwise cover the content. */
 export const PINNED_TEXT_MAX_FONT_SCALE = 1.3;

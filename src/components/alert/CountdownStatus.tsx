@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMaxFontScale } from '../../hooks/useMaxFontScale';
 import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { selectIsConnected, selectPermissions } from '../../store/device/deviceSlice';
 import { useStoreSelector } from '../../store/hooks';
@@ -30,14 +31,12 @@ function describeServerStatus(
 }
 
 function StatusLine({ icon, label }: IconLabel): ReactElement {
+  const maxFontScale = useMaxFontScale(PINNED_TEXT_MAX_FONT_SCALE);
+
   return (
     <View style={styles.line}>
       <Icon name={icon} size={20} color="onSolid" />
-      <AppText
-        color="onSolid"
-        maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
-        style={styles.label}
-      >
+      <AppText color="onSolid" maxFontSizeMultiplier={maxFontScale} style={styles.label}>
         {label}
       </AppText>
     </View>

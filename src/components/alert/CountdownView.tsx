@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsPast } from '../../hooks/useIsPast';
+import { useMaxFontScale } from '../../hooks/useMaxFontScale';
 import { cancelAlert } from '../../store/alerts/endAlerts';
 import { getCancelDeadlineMs, type TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { selectAreContactsLoaded, selectContacts } from '../../store/contacts/contactsSlice';
@@ -19,6 +20,7 @@ const CANCEL_GUARD_MS = 700;
 export function CountdownView({ alert }: { alert: TrackedAlert }): ReactElement {
   const dispatch = useStoreDispatch();
   const { isDiscreet } = useAppTheme();
+  const maxFontScale = useMaxFontScale(PINNED_TEXT_MAX_FONT_SCALE);
   const plan = useStoreSelector(selectPlan);
   const contacts = useStoreSelector(selectContacts).filter(contact =>
     isContactReachable(contact, plan),
@@ -29,9 +31,9 @@ export function CountdownView({ alert }: { alert: TrackedAlert }): ReactElement 
   const sosTitle = isDiscreet ? 'Sending' : 'Sending SOS';
   const title = alert.reason === 'test' ? 'Sending a test' : sosTitle;
   const subtitle = contacts.length > 0 ? `to ${formatNames(contacts)}` : 'in a moment';
+  const gradient = alert.reason === 'test' ? 'brand' : 'countdown';
   // Speaking the names would use up most of the cancel window.
   useAnnouncement(`${title}. Cancel is at the bottom of the screen.`);
-  const gradient = alert.reason === 'test' ? 'brand' : 'countdown';
 
   return (
     <Screen
@@ -58,11 +60,7 @@ export function CountdownView({ alert }: { alert: TrackedAlert }): ReactElement 
           >
             {title}
           </AppText>
-          <AppText
-            color="onSolid"
-            align="center"
-            maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
-          >
+          <AppText color="onSolid" align="center" maxFontSizeMultiplier={maxFontScale}>
             {subtitle}
           </AppText>
         </View>

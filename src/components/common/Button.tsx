@@ -2,13 +2,22 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type GestureResponderEvent } from 'react-native';
 
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { radii, sizes, spacing, textStyles, useAppTheme, type ColorPalette } from '../../theme';
+import { useMaxFontScale } from '../../hooks/useMaxFontScale';
+import {
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  textStyles,
+  useAppTheme,
+  type ColorPalette,
+} from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-/** Above this scale, two buttons in a footer leave a small screen no room for its body. */
-const MAX_FONT_SCALE = 1.5;
+/** Above this scale, two buttons in a footer leave the smallest phone no room for its body. */
+const SMALLEST_WINDOW_FONT_SCALE = 1.5;
 
 export type ButtonVariant =
   'primary' | 'secondary' | 'danger' | 'dangerOutline' | 'success' | 'onSolid' | 'ghost' | 'link';
@@ -57,6 +66,7 @@ export function Button({
   const { colors } = useAppTheme();
   const { text, fill, border } = getButtonColors(colors, variant);
   const isNarrowWindow = useIsNarrowWindow();
+  const maxFontScale = useMaxFontScale(SMALLEST_WINDOW_FONT_SCALE);
   const isTextOnly = fill === undefined;
 
   return (
@@ -77,7 +87,7 @@ export function Button({
       <AppText
         variant={isTextOnly ? 'bodyStrong' : 'rowTitle'}
         align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={variant === 'link' ? MAX_FONT_SCALE : maxFontScale}
         style={[styles.label, size === 'large' && textStyles.heading, { color: text }]}
       >
         {label}

@@ -19,7 +19,6 @@ interface ScreenProps {
   /** Large inside the tab navigator, and next to a back arrow elsewhere. */
   title?: string;
   headerAction?: ReactNode;
-  onBack?: () => void;
   /** A `StatusHeader`. It extends below the status bar and applies the top inset itself. */
   statusHeader?: ReactNode;
   gradient?: GradientName;
@@ -35,7 +34,6 @@ interface ScreenProps {
 export function Screen({
   title,
   headerAction,
-  onBack,
   statusHeader,
   gradient,
   footer,
@@ -71,16 +69,21 @@ export function Screen({
             title={title}
             variant={isTabScreen ? 'large' : 'back'}
             action={headerAction}
-            onBack={onBack}
           />
         )}
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            // A keyboard can then scroll a body that has no controls.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
             onContentSizeChange={(_width, height) => setContentHeight(height)}
-            contentContainerStyle={[screenContentStyle, contentStyle]}
+            contentContainerStyle={[
+              screenContentStyle,
+              Boolean(statusHeader) && styles.contentBelowStatusHeader,
+              contentStyle,
+            ]}
           >
             {children}
           </ScrollView>
@@ -102,6 +105,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
+  contentBelowStatusHeader: { paddingTop: spacing.md },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useMaxFontScale } from '../../hooks/useMaxFontScale';
 import { PINNED_TEXT_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -11,26 +12,21 @@ interface ScreenHeaderProps {
   /** `large` is a tab's title; `back` has a back arrow. */
   variant: 'large' | 'back';
   action?: ReactNode;
-  /** Replaces the default `navigation.goBack()`. */
-  onBack?: () => void;
 }
 
-export function ScreenHeader({ title, variant, action, onBack }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, variant, action }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const maxFontScale = useMaxFontScale(PINNED_TEXT_MAX_FONT_SCALE);
 
   return (
     <View style={[styles.header, styles[variant]]}>
       {variant === 'back' && (
-        <IconButton
-          icon="arrow-back"
-          label="Back"
-          onPress={onBack ?? (() => navigation.goBack())}
-        />
+        <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
       )}
       <AppText
         variant={variant === 'large' ? 'title' : 'heading'}
         numberOfLines={2}
-        maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={variant === 'large' ? PINNED_TEXT_MAX_FONT_SCALE : maxFontScale}
         style={styles.title}
       >
         {title}

@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useMaxFontScale } from '../../hooks/useMaxFontScale';
 import { PINNED_TEXT_MAX_FONT_SCALE, radii, spacing, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
-/** A short title then stays on one line at 320 pt. */
-const MAX_TITLE_FONT_SCALE = 1.15;
-const TEXT_PROPS = { color: 'onSolid', maxFontSizeMultiplier: PINNED_TEXT_MAX_FONT_SCALE } as const;
+/** At this scale, a short title fits beside the action on the smallest phone. */
+const SMALLEST_WINDOW_TITLE_SCALE = 1.15;
 
 interface StatusHeaderProps {
   tone: Tone;
@@ -32,6 +32,8 @@ export function StatusHeader({
 }: StatusHeaderProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const maxTitleScale = useMaxFontScale(SMALLEST_WINDOW_TITLE_SCALE);
+  const maxTextScale = useMaxFontScale(PINNED_TEXT_MAX_FONT_SCALE);
   useAnnouncement(`${title}. ${subtitle}`);
 
   return (
@@ -45,17 +47,24 @@ export function StatusHeader({
         <View style={styles.text}>
           <View style={styles.overlineRow}>
             {overlineIcon && <Icon name={overlineIcon} size={14} color="onSolid" />}
-            <AppText variant="overline" style={styles.overline} {...TEXT_PROPS}>
+            <AppText
+              variant="overline"
+              color="onSolid"
+              maxFontSizeMultiplier={maxTextScale}
+              style={styles.overline}
+            >
               {overline}
             </AppText>
           </View>
-          <AppText variant="title" color="onSolid" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          <AppText variant="title" color="onSolid" maxFontSizeMultiplier={maxTitleScale}>
             {title}
           </AppText>
         </View>
         {action}
       </View>
-      <AppText {...TEXT_PROPS}>{subtitle}</AppText>
+      <AppText color="onSolid" maxFontSizeMultiplier={maxTextScale}>
+        {subtitle}
+      </AppText>
     </View>
   );
 }
@@ -63,7 +72,6 @@ export function StatusHeader({
 const styles = StyleSheet.create({
   header: {
     gap: spacing.xs,
-    marginBottom: spacing.xs,
     paddingHorizontal: 20,
     paddingBottom: 20,
     borderBottomLeftRadius: radii.sheet,
