@@ -13,7 +13,7 @@ async function capturePhoto(photoOutput: CameraPhotoOutput): Promise<string> {
   // No flash and no shutter sound: the user may not want to be noticed.
   const photo = await photoOutput.capturePhoto({ flashMode: 'off', enableShutterSound: false }, {});
   try {
-    // This rotates the pixels. On Android, compression would ignore a file's EXIF orientation.
+    // On Android this rotates the pixels, since compression would ignore an EXIF orientation.
     const image = await photo.toImageAsync();
     return `file://${await image.saveToTemporaryFileAsync('jpg', CAPTURE_JPEG_QUALITY)}`;
   } finally {
