@@ -13,6 +13,8 @@ export default defineConfig({
           name: 'api',
           include: ['test/**/*.test.ts'],
           exclude: ['test/gateways/**', 'test/faults/**'],
+          isolate: false,
+          setupFiles: 'test/support/reset-process.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },
