@@ -50,6 +50,7 @@ function patchChildren(parent, nextParent) {
     if (child !== null && getNodeKey(child) === getNodeKey(nextChild)) {
       patchNode(unmatchedChildren.shift(), nextChild);
     } else {
+      nextChild.classList?.add('inserted');
       parent.insertBefore(nextChild, child);
     }
   }

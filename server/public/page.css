@@ -127,14 +127,18 @@ main {
 }
 
 footer {
+  margin: 0 auto 20px;
+}
+
+footer a {
   display: flex;
   align-items: center;
-  justify-content: center;
   gap: 8px;
-  padding: 8px 16px 32px;
+  min-height: 48px;
   color: var(--secondary);
   font-size: 0.875rem;
   font-weight: 600;
+  text-decoration: none;
 }
 
 h1 {
@@ -158,10 +162,6 @@ ul {
 li + li,
 ul + p {
   margin-top: 4px;
-}
-
-a {
-  color: var(--primary);
 }
 
 :focus-visible {
@@ -198,6 +198,8 @@ dt {
 
 .icon {
   flex: none;
+  width: 1.25em;
+  height: 1.25em;
   fill: none;
   stroke: currentColor;
   stroke-width: 2;
@@ -216,6 +218,7 @@ dt {
   display: flex;
   align-items: center;
   gap: 12px;
+  container-type: inline-size;
 }
 
 .row > div {
@@ -226,6 +229,8 @@ dt {
   display: flex;
   flex-wrap: wrap;
   gap: 12px;
+  /* Responding reloads the page at this element, which then scrolls only if it is out of view. */
+  scroll-margin-top: 60vh;
 }
 
 .actions > * {
@@ -321,20 +326,13 @@ dt {
 }
 
 .notice h2 {
-  display: flex;
-  gap: 8px;
   color: var(--tone);
-}
-
-.notice .icon {
-  margin-top: 1px;
 }
 
 .button {
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 8px;
   width: 100%;
   min-height: 52px;
   padding: 10px 8px;
@@ -349,6 +347,12 @@ dt {
   text-align: center;
   text-decoration: none;
   cursor: pointer;
+}
+
+.notice .icon,
+.button .icon {
+  margin-right: 0.4em;
+  vertical-align: -0.25em;
 }
 
 .button:hover {
@@ -373,9 +377,13 @@ dt {
 }
 
 .button.outline {
-  border-color: var(--tone-border);
+  border-color: var(--control-border);
   background: none;
   color: var(--tone);
+}
+
+.button.outline.danger {
+  border-color: var(--tone-border);
 }
 
 .button.plain {
@@ -426,12 +434,12 @@ dt {
   font-weight: 600;
 }
 
-.chip.success::before {
+.live::before {
   content: '';
   display: inline-block;
-  width: 8px;
-  height: 8px;
-  margin-right: 5px;
+  width: 0.67em;
+  height: 0.67em;
+  margin-right: 0.4em;
   border-radius: 50%;
   background: currentColor;
 }
@@ -464,7 +472,7 @@ dt {
 }
 
 .readings > div:first-child {
-  flex-basis: 7.75rem;
+  flex-basis: 8.25em;
 }
 
 .readings dd {
@@ -484,28 +492,54 @@ a > .photo {
   object-fit: contain;
 }
 
-#connection-status {
-  position: sticky;
-  top: 0;
-  z-index: 1;
+.stale-warning {
+  display: block;
   background: #fcd34d;
   color: #0f172a;
   font-size: 0.875rem;
   font-weight: 600;
   text-align: center;
+  text-decoration: none;
 }
 
-#connection-status:not(:empty) {
+.stale-warning:not(:empty) {
   padding: 10px 16px;
 }
 
-/* A page that has lost its connection must not claim to be live. */
-#connection-status:not(:empty) ~ #page .chip.success {
-  visibility: hidden;
+#connection-status {
+  position: sticky;
+  top: 0;
+  z-index: 1;
 }
 
-@media (max-width: 22rem) {
-  .tile {
+/* A page that is not being updated must not claim to be live. */
+#connection-status:not(:empty) ~ #page .live {
+  display: none;
+}
+
+@media (scripting: none) {
+  .live {
+    display: none;
+  }
+}
+
+/* live-updates.js gives this class to an element that it inserts. */
+@media (prefers-reduced-motion: no-preference) {
+  .inserted {
+    animation: fade-in 300ms ease-out;
+  }
+}
+
+@keyframes fade-in {
+  from {
+    opacity: 0;
+  }
+}
+
+/* The width is in `em`, so enlarged text also drops the icons of rows. */
+@container (max-width: 17em) {
+  .tile,
+  .avatar {
     display: none;
   }
 }

@@ -1,6 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { hasActiveRealAlert } from '../alerts/active-alerts.js';
 import type { Database } from '../db/database.js';
-import { createCallbackFacts, createLocationFact, type EmailContent } from '../messaging/email.js';
+import { createCallbackFacts, createLocationFact } from '../messaging/email-facts.js';
+import type { EmailContent } from '../messaging/email.js';
 import {
   formatDateTime,
   formatDuration,
@@ -13,7 +15,7 @@ import { getUser, type UserRow } from '../users/get-user.js';
 import type { CheckInRecipient } from './check-in-recipients.js';
 import type { CheckInRow } from './list-check-ins.js';
 
-const MIN_REPORTED_DELAY_MS = 2 * 60 * 1000;
+const MIN_REPORTED_DELAY_MS = 2 * millisecondsInMinute;
 
 type Headline = Pick<EmailContent, 'subject' | 'tone' | 'heading' | 'summary'>;
 
@@ -60,7 +62,7 @@ function composeCheckInEmail(
       // After a duress alert, calling the user may be unsafe.
       ...(isAlertActive ? [] : createCallbackFacts(user)),
     ],
-    footnote: `${formatUserName(user)} chose you to get their check-ins from Holdfast.`,
+    footnote: `${formatUserName(user)} chose you to get their check-ins from Holdfast, a personal safety app.`,
   };
 }
 

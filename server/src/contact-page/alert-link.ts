@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Selectable } from 'kysely';
+import { isCallingUnsafe } from '../alerts/messages/advice.js';
 import type { AlertSnapshot, MessageUser } from '../alerts/messages/message-input.js';
 import type { AlertRow } from '../alerts/rows.js';
 import type { Database } from '../db/database.js';
@@ -67,6 +68,6 @@ export function canSeeDetails({ alert, laterAlerts }: AlertLink): boolean {
 }
 
 /** Whoever forced the user to cancel could also make them tell a contact that all is well. */
-export function canResolveAlert({ alert }: AlertLink): boolean {
-  return alert.resolution === null && alert.reason !== 'duress';
+export function canResolveAlert(link: AlertLink): boolean {
+  return link.alert.resolution === null && !isCallingUnsafe(link);
 }

@@ -6,12 +6,8 @@ import { createNotFoundError } from '../http/api-error.js';
 import { sendPage } from '../http/page.js';
 import { getPhotoJpeg } from '../photos/stored-photos.js';
 import { canResolveAlert, canSeeDetails, getAlertLink } from './alert-link.js';
-import {
-  createBaseView,
-  createEndedView,
-  findPhotoCaption,
-  loadDetailsView,
-} from './alert-view.js';
+import { createBaseView, createEndedView, loadDetailsView } from './alert-view.js';
+import { findPhotoCaption } from './photo-caption.js';
 
 /** Mail scanners and link previews fetch every link, so only a POST changes anything. */
 export function createAlertPageRouter({ db }: Context): Router {
@@ -30,7 +26,7 @@ export function createAlertPageRouter({ db }: Context): Router {
   router.post('/a/:token', async (request, response) => {
     const link = await getAlertLink(db, request.params.token);
     await recordResponse(db, link.recipientId);
-    response.redirect(303, formatContactPagePath(link.token));
+    response.redirect(303, `${formatContactPagePath(link.token)}#actions`);
   });
 
   router.get('/a/:token/resolve', async (request, response) => {

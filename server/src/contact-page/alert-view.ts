@@ -1,23 +1,25 @@
 /** A view holds only what its page may show, so that a template can't leak anything else. */
-import { formatContactPagePath } from '../alerts/messages/links.js';
 import {
-  composeHeadline,
+  ABROAD_ADVICE,
   composeReasonNotice,
   composeUnconfirmedNotice,
+  EMERGENCY_SERVICES_DISCLAIMER,
+  isCallingUnsafe,
+  listAdvice,
+  type Notice,
+} from '../alerts/messages/advice.js';
+import { formatContactPagePath } from '../alerts/messages/links.js';
+import { WORDING_BY_REASON } from '../alerts/messages/reason-wording.js';
+import {
+  composeContactResolutionHeadline,
+  composeHeadline,
   describeEnding,
   describeTrigger,
-  formatEventTime,
-  getAdviceReason,
-  listAdvice,
   listQuotes,
-  WORDING_BY_REASON,
   type LabelledText,
-  type Notice,
 } from '../alerts/messages/wording.js';
 import type { Database } from '../db/database.js';
-import type { AlertReason } from '../db/schema.generated.js';
 import {
-  formatDateTime,
   formatDuration,
   formatPhone,
   formatShortName,
@@ -26,11 +28,12 @@ import {
 import { canResolveAlert, type AlertLink } from './alert-link.js';
 import { findLaterConfirmation, hasOpenLaterAlert, isEndedByUser } from './later-alerts.js';
 import { createLocationView, type LocationView } from './location-view.js';
-import { findPhotoTime, listResponders, type Responder } from './queries.js';
+import { findPhotoCaption } from './photo-caption.js';
+import { loadRespondersView, type RespondersView } from './responders-view.js';
 
 interface BaseView {
   path: string;
-  reason: AlertReason;
+  isTest: boolean;
   userName: string;
   shortName: string;
   phone: { url: string; text: string } | null;
@@ -49,23 +52,18 @@ interface Banner {
   summary: string;
 }
 
-interface ResponderView {
-  name: string;
-  initials: string;
-  time: string;
-  isReader: boolean;
-}
-
 interface DetailsView extends BaseView {
   banner: Banner;
   notices: Notice[];
   isActive: boolean;
+  isCallingUnsafe: boolean;
   canResolve: boolean;
   hasOtherAlert: boolean;
   quotes: LabelledText[];
   location: LocationView | null;
-  responders: ResponderView[];
+  responders: RespondersView;
   advice: string[];
+  adviceCaption: string;
   emergencyNotes: LabelledText[];
   photoCaption: string | null;
 }
@@ -73,7 +71,7 @@ interface DetailsView extends BaseView {
 export function createBaseView({ token, alert, user }: AlertLink): BaseView {
   return {
     path: formatContactPagePath(token),
-    reason: alert.reason,
+    isTest: alert.reason === 'test',
     userName: formatUserName(user),
     shortName: formatShortName(user),
     phone: user.phone === null ? null : { url: `tel:${user.phone}`, text: formatPhone(user.phone) },
@@ -89,31 +87,32 @@ function createBanner(link: AlertLink, hasOtherAlert: boolean): Banner {
   if (alert.resolution === null) {
     return { tone, label, heading: composeHeadline(link), summary };
   }
-  const alertName = `${formatUserName(user)}’s alert`;
   if (alert.resolution === 'expired') {
-    return { tone: 'neutral', label, heading: `Nobody ended ${alertName}`, summary };
+    return {
+      tone: 'neutral',
+      label,
+      heading: `Nobody ended ${formatUserName(user)}’s alert`,
+      summary,
+    };
   }
   return {
     tone: 'neutral',
     label,
-    heading: `${alert.resolvedByName} ended ${alertName}`,
+    heading: composeContactResolutionHeadline(link),
     summary: hasOtherAlert ? summary : describeEnding(link),
   };
 }
 
-function listNotices(link: AlertLink): Notice[] {
-  const endingNotice = link.alert.resolution === null ? undefined : composeUnconfirmedNotice(link);
+/** The notice about another alert replaces the one about this alert's unconfirmed ending. */
+function listNotices(link: AlertLink, hasOtherAlert: boolean): Notice[] {
+  const hasEndingNotice = link.alert.resolution !== null && !hasOtherAlert;
+  const endingNotice = hasEndingNotice ? composeUnconfirmedNotice(link) : undefined;
   return [endingNotice, composeReasonNotice(link)].filter(notice => notice !== undefined);
 }
 
-function createResponderView({ id, name, respondedAt }: Responder, link: AlertLink): ResponderView {
-  const firstLetters = name.match(/(?<=^|\s)\S/gu) ?? [];
-  return {
-    name,
-    initials: firstLetters.slice(0, 2).join('').toUpperCase(),
-    time: formatEventTime(respondedAt, link),
-    isReader: id === link.recipientId,
-  };
+function composeAdviceCaption({ user }: AlertLink): string {
+  const localNumber = `${user.emergencyNumber} is the emergency number where ${formatShortName(user)} is.`;
+  return `${EMERGENCY_SERVICES_DISCLAIMER} ${localNumber} ${ABROAD_ADVICE}`;
 }
 
 function listEmergencyNotes({ alert, user }: AlertLink): LabelledText[] {
@@ -127,30 +126,24 @@ function listEmergencyNotes({ alert, user }: AlertLink): LabelledText[] {
   ].filter(note => note.text !== '');
 }
 
-/** A photo can be days older than its alert, so the caption always has the date. */
-export async function findPhotoCaption(db: Database, link: AlertLink): Promise<string | null> {
-  const takenAt = await findPhotoTime(db, link);
-  return takenAt && `Taken at ${formatDateTime(takenAt, link.user.timeZone)}`;
-}
-
 export async function loadDetailsView(db: Database, link: AlertLink): Promise<DetailsView> {
   const isActive = link.alert.resolution === null;
   // The page of an active real alert already says that the user needs help.
   const mayReassure = !isActive || link.alert.reason === 'test';
   const hasOtherAlert = mayReassure && hasOpenLaterAlert(link.laterAlerts);
-  const responders = await listResponders(db, link);
   return {
     ...createBaseView(link),
-    reason: getAdviceReason(link),
     banner: createBanner(link, hasOtherAlert),
-    notices: listNotices(link),
+    notices: listNotices(link, hasOtherAlert),
     isActive,
+    isCallingUnsafe: isCallingUnsafe(link),
     canResolve: canResolveAlert(link),
     hasOtherAlert,
     quotes: listQuotes(link),
     location: createLocationView(link),
-    responders: responders.map(responder => createResponderView(responder, link)),
+    responders: await loadRespondersView(db, link),
     advice: listAdvice(link),
+    adviceCaption: composeAdviceCaption(link),
     emergencyNotes: listEmergencyNotes(link),
     photoCaption: await findPhotoCaption(db, link),
   };

@@ -1,4 +1,5 @@
-import { createCallbackFacts, type EmailContent } from '../messaging/email.js';
+import { createCallbackFacts } from '../messaging/email-facts.js';
+import type { EmailContent } from '../messaging/email.js';
 import { formatShortName, formatUserName } from '../messaging/format.js';
 import type { UserRow } from '../users/get-user.js';
 
@@ -20,7 +21,7 @@ export function composeIntroductionEmail(user: UserRow, optOutUrl: string): Emai
       title: 'If you get an alert',
       items: [
         `Open its link to see where ${shortName} is and what has happened.`,
-        `Choose “I’m responding”, so ${shortName} knows that you’ve seen it.`,
+        `Press “I’m responding”, so that ${shortName} knows that you’ve seen it.`,
         `Call ${shortName}, unless the alert says that calling may be unsafe.`,
         'If you can’t reach them, call the emergency services and give them the location.',
       ],

@@ -29,7 +29,10 @@ const eta = new Eta({
   rmWhitespace: true,
 });
 
-export const servePageAssets = express.static(path.join(SERVER_DIRECTORY, 'public'));
+/** The stylesheet blocks rendering, so it replaces `no-store` and is fetched once per visit. */
+export const servePageAssets = express.static(path.join(SERVER_DIRECTORY, 'public'), {
+  setHeaders: response => response.setHeader('Cache-Control', 'max-age=600'),
+});
 
 export const parseForm = express.urlencoded({ limit: '32kb' });
 

@@ -1,7 +1,5 @@
 import path from 'node:path';
 import { Eta } from 'eta';
-import type { StoredLocation } from '../db/stored-location.js';
-import { formatCoordinates, formatLocationQuality, formatMapUrl, formatPhone } from './format.js';
 import type { Email } from './mailer.js';
 
 export interface EmailFact {
@@ -75,20 +73,4 @@ export function renderEmail(content: EmailContent): RenderedEmail {
     html: eta.render('/email', content),
     optOutUrl: content.optOutUrl ?? null,
   };
-}
-
-export function createLocationFact(location: StoredLocation | null, now: Date): EmailFact {
-  return location === null
-    ? { label: 'Where', value: 'Not known', detail: 'location unavailable' }
-    : {
-        label: 'Where',
-        value: formatCoordinates(location),
-        url: formatMapUrl(location),
-        detail: formatLocationQuality(location, now),
-      };
-}
-
-/** Returns no fact for a user who has not given a number. */
-export function createCallbackFacts({ phone }: { phone: string | null }): EmailFact[] {
-  return phone === null ? [] : [{ label: 'Phone', value: formatPhone(phone), url: `tel:${phone}` }];
 }

@@ -1,17 +1,20 @@
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  millisecondsInSecond,
+} from 'date-fns/constants';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { StoredLocation } from '../db/stored-location.js';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 /** Five decimals are about one metre. */
 const COORDINATE_DECIMAL_COUNT = 5;
 
 /** A fix that was exact when it arrived is approximate once it is older than this. */
-const MAX_EXACT_LOCATION_AGE_MS = MINUTE_MS;
+const MAX_EXACT_LOCATION_AGE_MS = millisecondsInMinute;
 
-const TITLE_OR_INITIAL_PATTERN = /^(dr|miss|mr|mrs|ms|mx|prof|rev|sir|.|.*\.)$/iu;
+const TITLE_OR_INITIAL_PATTERN =
+  /^(aunt|auntie|dr|miss|mr|mrs|ms|mx|my|prof|rev|sir|the|uncle|.|.*\.)$/iu;
 
 export interface NamedUser {
   name: string | null;
@@ -70,16 +73,16 @@ function formatCount(value: number, unit: string): string {
 
 /** Returns `durationMs` rounded down to one unit, for example "90 minutes" or "3 hours". */
 export function formatDuration(durationMs: number): string {
-  if (durationMs < MINUTE_MS) {
-    return formatCount(Math.max(durationMs, 0) / 1000, 'second');
+  if (durationMs < millisecondsInMinute) {
+    return formatCount(Math.max(durationMs, 0) / millisecondsInSecond, 'second');
   }
-  if (durationMs < 2 * HOUR_MS) {
-    return formatCount(durationMs / MINUTE_MS, 'minute');
+  if (durationMs < 2 * millisecondsInHour) {
+    return formatCount(durationMs / millisecondsInMinute, 'minute');
   }
-  if (durationMs < 2 * DAY_MS) {
-    return formatCount(durationMs / HOUR_MS, 'hour');
+  if (durationMs < 2 * millisecondsInDay) {
+    return formatCount(durationMs / millisecondsInHour, 'hour');
   }
-  return formatCount(durationMs / DAY_MS, 'day');
+  return formatCount(durationMs / millisecondsInDay, 'day');
 }
 
 export function formatDistance(distanceM: number): string {

@@ -99,6 +99,12 @@ it.each(['', '/resolve', '/photo', '/photo.jpg'])(
   },
 );
 
+it('lets a browser cache the stylesheet', async () => {
+  const response = await getPage('/assets/page.css').expect(200);
+
+  expect(response.get('Cache-Control')).toBe('max-age=600');
+});
+
 it('allows nothing inline or from another host, and does not upgrade forms to HTTPS', async () => {
   const alert = await sendLinkedAlert(await createUserWithContacts());
 

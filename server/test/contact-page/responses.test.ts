@@ -1,8 +1,31 @@
 import { describe, expect, it } from 'vitest';
-import { endAlert, getAlert } from '../support/alerts.js';
+import { endAlert, getAlert, sendAlert } from '../support/alerts.js';
 import { runDueJobs } from '../support/clock.js';
-import { createUserWithContacts, getPage, postForm, sendLinkedAlert } from '../support/pages.js';
+import {
+  createUserWithContacts,
+  findPagePath,
+  getPage,
+  postForm,
+  sendLinkedAlert,
+} from '../support/pages.js';
 import { smtp } from '../support/server.js';
+import { createContact, createUser } from '../support/users.js';
+
+/** Alerts a contact for each of `names`, has them respond in order and returns the last one's page. */
+async function respondAsContacts(names: string[]) {
+  const user = await createUser();
+  const contacts = names.map((name, index) => ({ name, email: `contact${index}@example.com` }));
+  for (const contact of contacts) {
+    await createContact(user, contact);
+  }
+  await sendAlert(user);
+  const emails = smtp.takeEmails();
+  let html = '';
+  for (const { email } of contacts) {
+    html = (await postForm(findPagePath(emails, email))).text;
+  }
+  return html;
+}
 
 describe('responding', () => {
   it('is confirmed to the contact', async () => {
@@ -19,6 +42,22 @@ describe('responding', () => {
     await postForm(alert.samPath);
 
     expect((await getPage(alert.priyaPath)).text).toContain('Sam Okafor is responding');
+  });
+
+  it('lists the reader first, and only names the responders after the third', async () => {
+    const html = await respondAsContacts(['Ann', 'Ben', 'Cara', 'Dev', 'Eve']);
+
+    expect(html.match(/(?<=<strong>)[^<]+responding|Cara, Dev/g)).toEqual([
+      'You’re responding',
+      'Ann is responding',
+      'Ben is responding',
+      'Also responding',
+      'Cara, Dev',
+    ]);
+  });
+
+  it('leaves punctuation out of a responder’s initials', async () => {
+    expect(await respondAsContacts(['Mum (work)'])).toContain('>M</span>');
   });
 
   it('shows to the user', async () => {

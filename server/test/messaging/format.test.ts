@@ -45,6 +45,7 @@ it.each([
 it.each([
   ['Maya Lindqvist', 'Maya'],
   ['Dr Lindqvist', 'Dr Lindqvist'],
+  ['Aunt May', 'Aunt May'],
   ['M. Lindqvist', 'M. Lindqvist'],
   [null, 'maya@example.com'],
 ])('shortens the name %s to %s', (name, expected) => {

@@ -1,21 +1,20 @@
+import { createCallbackFacts, createLocationFact } from '../../messaging/email-facts.js';
 import {
-  createCallbackFacts,
-  createLocationFact,
   renderEmail,
   type EmailContent,
   type EmailFact,
   type RenderedEmail,
 } from '../../messaging/email.js';
+import { formatMapUrl, formatOptOutUrl, formatUserName } from '../../messaging/format.js';
 import {
-  formatDateTime,
-  formatMapUrl,
-  formatOptOutUrl,
-  formatUserName,
-} from '../../messaging/format.js';
+  EMERGENCY_SERVICES_DISCLAIMER,
+  isCallingUnsafe,
+  listAdviceIncludingAbroad,
+} from './advice.js';
 import { getContactPageUrl, getPhotoPageUrl } from './links.js';
 import type { AlertMessageInput } from './message-input.js';
 import { outlineMessage } from './outline.js';
-import { getAdviceReason, listMessageAdvice, listQuotes } from './wording.js';
+import { listQuotes } from './wording.js';
 
 type EmailBody = Pick<EmailContent, 'quotes' | 'buttons' | 'facts' | 'steps'>;
 
@@ -37,45 +36,44 @@ function createPhotoFacts(input: AlertMessageInput): EmailFact[] {
 /** Under duress the number is not a link, so that nobody calls it by reflex. */
 function createPhoneFacts(input: AlertMessageInput): EmailFact[] {
   const facts = createCallbackFacts(input.user);
-  return getAdviceReason(input) === 'duress'
+  return isCallingUnsafe(input)
     ? facts.map(({ label, value }) => ({ label, value, detail: 'calling may be unsafe' }))
     : facts;
 }
 
-function composeSosBody(input: AlertMessageInput): EmailBody {
-  const { user, alert, now } = input;
+function composeSteps(input: AlertMessageInput): EmailContent['steps'] {
   return {
-    quotes: listQuotes(input),
-    buttons: listButtons(input),
-    facts: [
-      ...createPhoneFacts(input),
-      createLocationFact(alert.location, now),
-      { label: 'When', value: formatDateTime(alert.triggeredAt, user.timeZone) },
-      ...createPhotoFacts(input),
+    title: 'What to do',
+    items: [
+      ...listAdviceIncludingAbroad(input),
+      'Open the alert and press “I’m responding”, so that the others know.',
     ],
-    steps: {
-      title: 'What to do',
-      items: [
-        ...listMessageAdvice(input),
-        'Open the alert and press “I’m responding”, so that the others know.',
-      ],
-    },
   };
 }
 
 function composeBody(input: AlertMessageInput): EmailBody {
   const { user, alert, now } = input;
-  if (input.kind === 'sos') {
-    return composeSosBody(input);
+  const locationFact = createLocationFact(alert.location, now);
+  const buttons = listButtons(input);
+  const facts = [...createPhoneFacts(input), locationFact];
+  switch (input.kind) {
+    case 'sos':
+      return {
+        quotes: listQuotes(input),
+        buttons,
+        facts: [...facts, ...createPhotoFacts(input)],
+        steps: composeSteps(input),
+      };
+    case 'location_update':
+    case 'updates_stopped':
+      return { buttons, facts, steps: composeSteps(input) };
+    case 'contact_resolution':
+      return { buttons, facts };
+    case 'all_clear':
+      return {
+        facts: [...createCallbackFacts(user), ...(alert.location === null ? [] : [locationFact])],
+      };
   }
-  if (input.kind === 'all_clear') {
-    const locationFacts = alert.location === null ? [] : [createLocationFact(alert.location, now)];
-    return { facts: [...createCallbackFacts(user), ...locationFacts] };
-  }
-  return {
-    buttons: listButtons(input),
-    facts: [...createPhoneFacts(input), createLocationFact(alert.location, now)],
-  };
 }
 
 export function composeAlertEmail(input: AlertMessageInput): RenderedEmail {
@@ -85,7 +83,7 @@ export function composeAlertEmail(input: AlertMessageInput): RenderedEmail {
     ...opening,
     paragraphs: detail === null ? [] : [detail],
     ...composeBody(input),
-    footnote: `${formatUserName(user)} chose you as an emergency contact in Holdfast, a personal safety app. Holdfast doesn’t contact the emergency services.`,
+    footnote: `${formatUserName(user)} chose you as an emergency contact in Holdfast, a personal safety app. ${EMERGENCY_SERVICES_DISCLAIMER}`,
     optOutUrl: optOutToken === null ? null : formatOptOutUrl(publicUrl, optOutToken),
   });
 }

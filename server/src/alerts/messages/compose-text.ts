@@ -1,8 +1,9 @@
 import { formatLocationQuality, formatMapUrl, formatShortName } from '../../messaging/format.js';
+import { isCallingUnsafe, listAdvice } from './advice.js';
 import { getContactPageUrl, getPhotoPageUrl } from './links.js';
 import type { AlertMessageInput } from './message-input.js';
 import { outlineMessage } from './outline.js';
-import { getAdviceReason, listQuotes } from './wording.js';
+import { listQuotes } from './wording.js';
 
 type OptionalLine = string | null | undefined;
 
@@ -19,7 +20,7 @@ function composeLocationLine({ alert: { location }, now }: AlertMessageInput): s
 
 function composeCallLine(input: AlertMessageInput): OptionalLine {
   const { user, kind } = input;
-  if (getAdviceReason(input) === 'duress' && kind !== 'all_clear') {
+  if (isCallingUnsafe(input) && kind !== 'all_clear') {
     const advice = `Call ${user.emergencyNumber}, not ${formatShortName(user)}`;
     return user.phone === null ? advice : `${advice} (${user.phone})`;
   }
@@ -40,7 +41,9 @@ function listBodyLines(input: AlertMessageInput): OptionalLine[] {
     ...linkLines,
     photoUrl && `Photo: ${photoUrl}`,
     composeCallLine(input),
-    'Reply 1 if you’re responding.',
+    // Under duress, the call line is the advice.
+    isCallingUnsafe(input) ? null : listAdvice(input).join(' '),
+    'Automatic text from Holdfast. Reply 1 if you’re responding.',
     // Last, so that the name and the links survive if a carrier drops the later parts.
     ...listQuotes(input).map(({ label, text }) => `${label}: ${text}`),
   ];

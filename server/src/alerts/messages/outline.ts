@@ -1,16 +1,16 @@
 import type { EmailContent } from '../../messaging/email.js';
 import { formatShortName, formatUserName } from '../../messaging/format.js';
+import { composeReasonNotice, composeUnconfirmedNotice, type Notice } from './advice.js';
 import type { AlertMessageInput } from './message-input.js';
+import { WORDING_BY_REASON } from './reason-wording.js';
 import {
+  composeContactResolutionHeadline,
   composeHeadline,
-  composeReasonNotice,
-  composeUnconfirmedNotice,
+  composeRepeatHeadline,
   describeDelay,
   describeEnding,
   describeTrigger,
   formatEventTime,
-  WORDING_BY_REASON,
-  type Notice,
 } from './wording.js';
 
 /** The opening of a message, which is the same in an email, a text and a call. */
@@ -28,7 +28,7 @@ interface MessageOutline {
 
 function outlineSos(input: AlertMessageInput): MessageOutline {
   const { tone, label, subjectSuffix } = WORDING_BY_REASON[input.alert.reason];
-  const heading = composeHeadline(input, input.round);
+  const heading = input.round > 1 ? composeRepeatHeadline(input) : composeHeadline(input);
   return {
     tone,
     label,
@@ -48,18 +48,26 @@ function describeLatestFix(input: AlertMessageInput): string {
     : `${phone} was last located at ${formatEventTime(new Date(location.capturedAt), input)}.`;
 }
 
+/** An update sorts above the SOS in an inbox, so it must make sense to a reader who starts there. */
 function outlineUpdate(input: AlertMessageInput, topic: string, detail: string): MessageOutline {
-  const subject = `${formatUserName(input.user)}: ${topic}`;
+  const alertName = input.alert.reason === 'test' ? 'test alert' : 'alert';
   const alertTime = formatEventTime(input.alert.triggeredAt, input);
   return {
     tone: WORDING_BY_REASON[input.alert.reason].tone,
-    label: 'Alert still active',
-    subject,
-    heading: subject,
-    summary: describeLatestFix(input),
+    label: topic,
+    subject: `${formatUserName(input.user)}: ${topic}`,
+    heading: composeRepeatHeadline(input),
+    summary: `Their ${alertName} from ${alertTime} is still active.`,
     notice: composeReasonNotice(input),
-    detail: `${detail} The alert from ${alertTime} is still active.`,
+    detail,
   };
+}
+
+function outlineLocationUpdate(input: AlertMessageInput): MessageOutline {
+  const latestFix = describeLatestFix(input);
+  return input.hasNewLocation
+    ? outlineUpdate(input, 'location update', latestFix)
+    : outlineUpdate(input, 'no new location', `${latestFix} It may be off or have no signal.`);
 }
 
 function outlineAllClear(input: AlertMessageInput): MessageOutline {
@@ -77,12 +85,11 @@ function outlineAllClear(input: AlertMessageInput): MessageOutline {
 }
 
 function outlineContactResolution(input: AlertMessageInput): MessageOutline {
-  const heading = `${formatUserName(input.user)}: ${input.alert.resolvedByName} ended the alert`;
   return {
     tone: 'warning',
-    label: 'Ended by a contact',
-    subject: heading,
-    heading,
+    label: 'Not confirmed',
+    subject: `${formatUserName(input.user)}: ${input.alert.resolvedByName} ended the alert`,
+    heading: composeContactResolutionHeadline(input),
     summary: describeEnding(input),
     notice: composeUnconfirmedNotice(input),
     detail: null,
@@ -94,18 +101,12 @@ export function outlineMessage(input: AlertMessageInput): MessageOutline {
     case 'sos':
       return outlineSos(input);
     case 'location_update':
-      return input.hasNewLocation
-        ? outlineUpdate(input, 'location update', 'This is the latest location.')
-        : outlineUpdate(
-            input,
-            'no new location',
-            'We’ve heard nothing new. The phone may be off or have no signal.',
-          );
+      return outlineLocationUpdate(input);
     case 'updates_stopped':
       return outlineUpdate(
         input,
         'location updates have stopped',
-        'Location updates stop after 2 hours.',
+        `Location updates stop after 2 hours. ${describeLatestFix(input)}`,
       );
     case 'all_clear':
       return outlineAllClear(input);

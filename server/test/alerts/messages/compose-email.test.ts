@@ -10,8 +10,11 @@ describe.each(DELIVERY_KINDS)('%s email', kind => {
     expect(email.text).toMatch(/^Maya Lindqvist/);
   });
 
-  it('holds the time and the callback number', () => {
+  it('holds the time', () => {
     expect(email.text).toContain('21:00 GMT');
+  });
+
+  it('holds the callback number', () => {
     expect(email.text).toContain('+44 7700 900001');
   });
 
@@ -71,7 +74,12 @@ describe('SOS email', () => {
   it('warns against calling under duress', () => {
     const email = composeAlertEmail(createMessageInput({ alert: { reason: 'duress' } }));
 
-    expect(email.text).toContain('Calling may be unsafe\nMaya may have been forced to cancel');
+    expect(email.text).toContain('Calling Maya may be unsafe\nThey may have been forced to cancel');
+  });
+
+  it('does not link the callback number under duress', () => {
+    const email = composeAlertEmail(createMessageInput({ alert: { reason: 'duress' } }));
+
     expect(email.html).not.toContain('tel:+447700900001');
   });
 
@@ -124,10 +132,33 @@ describe('location email', () => {
     expect(email.text).toContain(MAP_URL);
   });
 
-  it('says that the alert is still active when updates stop', () => {
+  it('says why updates have stopped', () => {
     const email = composeAlertEmail(createMessageInput({ kind: 'updates_stopped' }));
 
-    expect(email.text).toContain('stop after 2 hours. The alert from 21:00 GMT is still active.');
+    expect(email.text).toContain('Location updates stop after 2 hours.');
+  });
+
+  it('says that a test is a test in the summary, which inboxes preview', () => {
+    const email = composeAlertEmail(
+      createMessageInput({ kind: 'location_update', alert: { reason: 'test' } }),
+    );
+
+    expect(email.text).toContain('Their test alert from 21:00 GMT is still active.');
+  });
+});
+
+describe.each(['location_update', 'updates_stopped'] as const)('%s email read first', kind => {
+  const email = composeAlertEmail(createMessageInput({ kind }));
+
+  it('opens by saying that the user still needs help', () => {
+    expect(email.text.split('\n\n').slice(0, 2)).toEqual([
+      'Maya Lindqvist still needs help',
+      'Their alert from 21:00 GMT is still active.',
+    ]);
+  });
+
+  it('says what to do', () => {
+    expect(email.text).toContain('1. Call Maya now.\n2. If there’s no answer, call 999');
   });
 });
 
@@ -152,10 +183,15 @@ describe('ending email', () => {
     expect(email.text).not.toContain('location unavailable');
   });
 
-  it('says that the user has not confirmed the word of a contact', () => {
+  it('names the contact who ended the alert', () => {
     const email = composeAlertEmail(createMessageInput({ kind: 'contact_resolution' }));
 
     expect(email.text).toContain('Sam Okafor said at 21:00 GMT that Maya is safe.');
+  });
+
+  it('says that the user has not confirmed a contact’s resolution', () => {
+    const email = composeAlertEmail(createMessageInput({ kind: 'contact_resolution' }));
+
     expect(email.text).toContain('Maya has not confirmed');
   });
 });

@@ -52,3 +52,22 @@ it('marks a test in its first sentence', () => {
 it('says whom to call from another country', () => {
   expect(composeAlertSpeech(createMessageInput())).toContain('call your local police');
 });
+
+it('says that the emergency services have not been contacted', () => {
+  expect(composeAlertSpeech(createMessageInput())).toContain(
+    'Holdfast doesn’t contact the emergency services.',
+  );
+});
+
+it('ends with a warning against the callback number under duress', () => {
+  const speech = composeAlertSpeech(createMessageInput({ alert: { reason: 'duress' } }));
+
+  expect(speech).toMatch(/0 0 0 1\. Don’t call it\.$/);
+});
+
+it.each([
+  ['America/St_Johns', 'at 17:30 GMT minus 3 30.'],
+  ['Asia/Tokyo', 'at 06:00 GMT plus 9.'],
+])('reads the offset of %s in words', (timeZone, expected) => {
+  expect(composeAlertSpeech(createMessageInput({ user: { timeZone } }))).toContain(expected);
+});

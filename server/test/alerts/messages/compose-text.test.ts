@@ -6,7 +6,7 @@ import { createMessageInput, DELIVERY_KINDS, MAP_URL, PAGE_URL } from './message
 /** The ASCII characters of the GSM 03.38 basic alphabet. */
 const GSM_TEXT_PATTERN = /^[\w\n !"#$%&'()*+,\-./:;<=>?@]+$/;
 
-it('gives the name, time, links and number before the message', () => {
+it('gives the name, time, links, number and advice before the message', () => {
   const text = composeAlertText(
     createMessageInput({ alert: { message: 'Walking home', photoId: 'photo-1' } }),
   );
@@ -17,7 +17,8 @@ it('gives the name, time, links and number before the message', () => {
     'Details: https://holdfast.example/a/0123abcd',
     'Photo: https://holdfast.example/a/0123abcd/photo',
     'Phone: +447700900001',
-    "Reply 1 if you're responding.",
+    "Call Maya now. If there's no answer, call 999 and give them the location.",
+    "Automatic text from Holdfast. Reply 1 if you're responding.",
     "Maya's message: Walking home",
   ]);
 });
@@ -62,6 +63,12 @@ it('gives the emergency number under duress', () => {
   const text = composeAlertText(createMessageInput({ alert: { reason: 'duress' } }));
 
   expect(text).toContain('Call 999, not Maya (+447700900001)');
+});
+
+it('warns that the sender of an earphone alert may be overheard', () => {
+  const text = composeAlertText(createMessageInput({ alert: { reason: 'earphone' } }));
+
+  expect(text).toContain('Maya may not be able to talk freely.');
 });
 
 it.each(DELIVERY_KINDS)('links the location in a %s text', kind => {
