@@ -39,6 +39,10 @@ describe('textSchema', () => {
     expect(textSchema.validateSync('Flat 2\r\nBlue door ')).toBe('Flat 2\nBlue door');
   });
 
+  it.each(['\v', '\u2028'])('reads the pasted separator %j as a line break', separator => {
+    expect(textSchema.validateSync(`Flat 4${separator}12 Elm Road`)).toBe('Flat 4\n12 Elm Road');
+  });
+
   it('rejects 301 characters', () => {
     expect(() => textSchema.validateSync('a'.repeat(301))).toThrow('Use 300 characters or fewer.');
   });
@@ -96,6 +100,8 @@ describe('createPhoneSchema', () => {
     '+44 (0)7700 900123',
     '0044 7700 900123',
     '447700900123',
+    "'+447700900123",
+    '"07700 900123",',
     'tel:+44-7700-900123',
     '\u202A+44 7700 900123\u202C',
     '٠٧٧٠٠٩٠٠١٢٣',
@@ -188,7 +194,7 @@ describe('emergencyNumberSchema', () => {
     expect(emergencyNumberSchema.validateSync(text)).toBe(expected);
   });
 
-  it.each(['9', 'SOS'])('rejects %j', text => {
+  it.each(['9', 'SOS', '112/999'])('rejects %j', text => {
     expect(emergencyNumberSchema.isValidSync(text)).toBe(false);
   });
 });

@@ -73,10 +73,10 @@ export const resetCodeSchema = createStringSchema(normalizeTypedNumber).matches(
   'Enter the 6-digit code from the email.',
 );
 
-export const emergencyNumberSchema = createStringSchema(normalizeTypedNumber).matches(
-  /^\+?\d{2,15}$/,
-  'Enter an emergency number with 2 to 15 digits, like 112.',
-);
+/** A slash stays and is refused, because `112/999` is two numbers. */
+export const emergencyNumberSchema = createStringSchema(text =>
+  text.split('/').map(normalizeTypedNumber).join('/'),
+).matches(/^\+?\d{2,15}$/, 'Enter an emergency number with 2 to 15 digits, like 112.');
 
 /** Casts a number typed in `countryCode` to E.164. It may be blank. */
 export function createPhoneSchema(countryCode: string | null): StringSchema<string> {

@@ -17,7 +17,7 @@ interface ParsedPhone {
 
 /** Reads `text` as the server does: a national number belongs to `countryCode`. */
 export function parsePhone(text: string, countryCode: string | null): ParsedPhone {
-  const number = normalizeTypedNumber(text).replace(/^tel:/i, '');
+  const number = normalizeTypedNumber(text).replace(/^(tel:|['"])|['",;]+$/gi, '');
   if (number === '') {
     return { phone: null };
   }

@@ -13,7 +13,7 @@ function getDigitValue(digit: string): number {
 /** Trims `text` and removes control characters and direction marks. Line breaks are kept. */
 export function cleanText(text: string): string {
   return text
-    .replace(/\r\n?/g, '\n')
+    .replace(/\r\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
     .replace(/\t/g, ' ')
     .replace(/(?!\n)[\p{Cc}\p{Bidi_Control}\u200B\u2060\uFEFF]/gu, '')
     .trim();
