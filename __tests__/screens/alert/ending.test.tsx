@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { Alert } from '../../../src/api/types';
 import { endAlerts } from '../../../src/store/alerts/endAlerts';
 import { getCurrentPhase, listPostedAlerts, sendSos, triggerSos } from '../../support/alerts';
-import { createAlert, START_TIME } from '../../support/fixtures';
+import { createAlert, createDelivery, START_TIME } from '../../support/fixtures';
 import { DURESS_PIN, runWithPin, SAFETY_PIN, startWithPins } from '../../support/pins';
 import { mountApp, pressButton, renderApp } from '../../support/renderApp';
 import { advanceTime } from '../../support/startApplication';
@@ -101,6 +102,15 @@ it.each([
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
+it('warns about a test that reached nobody', async () => {
+  const alert = createAlert({ reason: 'test', deliveries: [createDelivery({ state: 'failed' })] });
+  await renderApp({ alerts: [alert] });
+
+  await endOnServer(alert, { resolution: 'expired' });
+
+  expect(screen.getByRole('heading', { name: 'The test reached nobody' })).toBeOnTheScreen();
+});
+
 it('says so when there is no alert to show', async () => {
   await renderApp({ initialScreen: { name: 'AlertSending' } });
 
@@ -108,6 +118,16 @@ it('says so when there is no alert to show', async () => {
 });
 
 describe('an unconfirmed ending', () => {
+  it('is announced while the request is in flight', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+    const app = await renderApp({ alerts: [createAlert()] });
+    app.server.network = 'offline';
+
+    await pressButton("I'm safe");
+
+    expect(announce).toHaveBeenLastCalledWith('Ending…', { queue: true });
+  });
+
   it('says that the alert stays active', async () => {
     const app = await renderApp({ alerts: [createAlert()] });
     app.server.network = 'offline';

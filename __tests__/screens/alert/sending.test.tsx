@@ -98,6 +98,16 @@ describe('an unconfirmed alert', () => {
     expect(app.services.telephony.composedMessages).toHaveLength(2);
   });
 
+  it('has the emergency call first, as the live status does', async () => {
+    const app = await renderApp();
+    app.server.network = 'offline';
+
+    await sendSos(app);
+
+    const labels = screen.getAllByText(/^(Call|Open the text)/).flatMap(label => label.children);
+    expect(labels).toEqual(['Call 999', 'Open the text again']);
+  });
+
   it('comes forward again on a duplicate trigger', async () => {
     const app = await renderApp();
     app.server.network = 'offline';

@@ -1,4 +1,5 @@
 import type { Delivery } from '../../../src/api/types';
+import { listAlertedContacts } from '../../../src/utils/alerts/alertedContacts';
 import { listChannelResults } from '../../../src/utils/alerts/deliveryResults';
 import {
   describeAlertFailure,
@@ -11,10 +12,9 @@ const UNANSWERED_CALL: Partial<Delivery> = { channel: 'call', state: 'failed', e
 
 function describeDeliveries(...deliveries: Partial<Delivery>[]) {
   const alert = createAlert({ deliveries: deliveries.map(createDelivery) });
-  return listChannelResults(alert, 'recipient-1').map(result => [
-    getResultLabel(result).label,
-    describeResultError(result),
-  ]);
+  return listAlertedContacts(alert)
+    .flatMap(listChannelResults)
+    .map(result => [getResultLabel(result).label, describeResultError(result)]);
 }
 
 it('shows a redial in progress', () => {

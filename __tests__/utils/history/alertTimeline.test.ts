@@ -11,7 +11,11 @@ it('lists the events of an alert in time order', () => {
     ],
     recipients: [
       createRecipient({ respondedAt: '2027-01-15T21:08:00.000Z' }),
-      createRecipient({ name: 'Dad', respondedAt: '2027-01-15T21:06:00.000Z' }),
+      createRecipient({
+        contactId: 'contact-2',
+        name: 'Dad',
+        respondedAt: '2027-01-15T21:06:00.000Z',
+      }),
     ],
     resolvedAt: '2027-01-15T21:20:00.000Z',
     resolution: 'contact',

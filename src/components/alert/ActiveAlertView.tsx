@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Alert } from '../../api/types';
+import { useIsPast } from '../../hooks/useIsPast';
 import { convertToPhoneTimeMs, type TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { describeLatestFailure } from '../../utils/alerts/deliveryWording';
-import { Banner, SkeletonView, Screen, useAnnouncement } from '../common';
+import { Banner, FadeInView, Screen, SkeletonView, useAnnouncement } from '../common';
 import { ActiveAlertHeader } from './ActiveAlertHeader';
 import { DeliveryProblemBanner } from './DeliveryProblemBanner';
 import { EmergencyCallButton } from './EmergencyCallButton';
@@ -13,6 +14,9 @@ import { RefusalBanner } from './RefusalBanner';
 import { ResponseBanner } from './ResponseBanner';
 import { StaleStatusBanner } from './StaleStatusBanner';
 
+/** Longer than the background poll interval, so that a return to the app isn't taken for an outage. */
+const MAX_RESPONSE_AGE_MS = 12_000;
+
 interface ActiveAlertViewProps {
   alert: TrackedAlert;
   confirmed: Alert;
@@ -20,6 +24,8 @@ interface ActiveAlertViewProps {
 }
 
 export function ActiveAlertView({ alert, confirmed, footer }: ActiveAlertViewProps): ReactElement {
+  const responseTimeMs = convertToPhoneTimeMs(alert, confirmed.serverTime);
+  const isStale = useIsPast(responseTimeMs + MAX_RESPONSE_AGE_MS);
   useAnnouncement(describeLatestFailure(confirmed));
 
   return (
@@ -39,12 +45,14 @@ export function ActiveAlertView({ alert, confirmed, footer }: ActiveAlertViewPro
       <DeliveryProblemBanner alert={alert} confirmed={confirmed} />
       <RefusalBanner refusal={alert.refusal} />
       <ResponseBanner alert={confirmed} />
-      <StaleStatusBanner responseTimeMs={convertToPhoneTimeMs(alert, confirmed.serverTime)} />
-      {confirmed.state !== 'failed' && <LocationStatus alert={alert} />}
+      {isStale && <StaleStatusBanner responseTimeMs={responseTimeMs} />}
+      {confirmed.state !== 'failed' && <LocationStatus alert={alert} isStale={isStale} />}
       {confirmed.dispatchedAt === null ? (
         <SkeletonView label="Waiting for the first results" rowCount={2} />
       ) : (
-        <RecipientList alert={confirmed} clockOffsetMs={alert.clockOffsetMs} />
+        <FadeInView>
+          <RecipientList alert={confirmed} clockOffsetMs={alert.clockOffsetMs} />
+        </FadeInView>
       )}
       <OtherAlerts currentAlertId={alert.id} />
     </Screen>

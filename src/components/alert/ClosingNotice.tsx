@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { spacing, useAppTheme } from '../../theme';
 import { AppText, FadeInView, HaloIcon, useAnnouncement, type Notice } from '../common';
 
+/** In points at the default text size. */
+const MAX_TEXT_WIDTH = 310;
+
 export function ClosingNotice({ icon, tone, title, body }: Notice): ReactElement {
   const { isDiscreet } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const isTallWindow = useIsTallWindow();
   const hasIcon = !useIsNarrowWindow() && !isDiscreet;
   useAnnouncement(`${title}. ${body}`);
@@ -14,7 +18,7 @@ export function ClosingNotice({ icon, tone, title, body }: Notice): ReactElement
   return (
     <FadeInView key={title} style={styles.container}>
       {hasIcon && <HaloIcon icon={icon} tone={tone} size={isTallWindow ? 112 : 72} />}
-      <View style={styles.text}>
+      <View style={[styles.text, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <AppText role="heading" variant={isDiscreet ? 'rowTitle' : 'title'} align="center">
           {title}
         </AppText>
@@ -38,5 +42,5 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.sm,
   },
-  text: { width: '100%', maxWidth: 310, gap: spacing.sm },
+  text: { width: '100%', gap: spacing.sm },
 });

@@ -44,9 +44,9 @@ export function DeliveryProblemBanner({
       <Banner
         isAnnounced
         tone="warning"
-        title={hasFailed ? 'Holdfast can’t reach anyone' : 'Nothing has arrived yet'}
+        title={hasFailed ? 'Holdfast can’t reach anyone' : 'No delivery is confirmed yet'}
         body={
-          hasFailed ? describeAlertFailure(confirmed) : 'No delivery is confirmed after 30 seconds.'
+          hasFailed ? describeAlertFailure(confirmed) : 'Your contacts may not have your message.'
         }
       />
     </FadeInView>

@@ -7,7 +7,7 @@ import { selectIsConnected } from '../../store/device/deviceSlice';
 import { useStoreSelector } from '../../store/hooks';
 import { useAppTheme } from '../../theme';
 import { describeUnconfirmedEnding } from '../../utils/alerts/alertClosing';
-import { AppText, Button, Screen } from '../common';
+import { AppText, Button, Screen, useAnnouncement } from '../common';
 import { AllClearTextButton } from './AllClearTextButton';
 import { ClosingNotice } from './ClosingNotice';
 import { RefusalBanner } from './RefusalBanner';
@@ -15,20 +15,30 @@ import { RefusalBanner } from './RefusalBanner';
 /** Covers two requests, because an ending after the duress PIN first waits for the duress alert. */
 const CONFIRMATION_TIMEOUT_MS = 4_000;
 
+function EndingProgress({ label }: { label: string }): ReactElement {
+  const { colors } = useAppTheme();
+  useAnnouncement(label);
+
+  return (
+    <Screen contentStyle={styles.progress}>
+      <ActivityIndicator aria-hidden size="large" color={colors.textSecondary} />
+      <AppText color="textSecondary" align="center">
+        {label}
+      </AppText>
+    </Screen>
+  );
+}
+
 export function EndingAlertView({ alert }: { alert: TrackedAlert }): ReactElement {
   const navigation = useNavigation();
-  const { colors } = useAppTheme();
   const isConnected = useStoreSelector(selectIsConnected);
   const isOverdue = useIsPast((alert.resolutionRequestedAtMs ?? 0) + CONFIRMATION_TIMEOUT_MS);
 
   if (isConnected && !isOverdue && alert.refusal === null) {
     return (
-      <Screen contentStyle={styles.progress}>
-        <ActivityIndicator aria-hidden size="large" color={colors.textSecondary} />
-        <AppText color="textSecondary" align="center">
-          {alert.requestedResolution === 'cancelled' ? 'Cancelling…' : 'Ending…'}
-        </AppText>
-      </Screen>
+      <EndingProgress
+        label={alert.requestedResolution === 'cancelled' ? 'Cancelling…' : 'Ending…'}
+      />
     );
   }
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { selectIsSharingLocation } from '../../store/alerts/alertSelectors';
 import type { TrackedAlert } from '../../store/alerts/TrackedAlert';
@@ -9,18 +10,23 @@ import { locateDevice } from '../../store/location/locationThunks';
 import { describeSharedLocation } from '../../utils/alerts/alertLocation';
 import { Button, Footnote } from '../common';
 
-export function LocationStatus({ alert }: { alert: TrackedAlert }): ReactElement {
+interface LocationStatusProps {
+  alert: TrackedAlert;
+  /** The server isn't answering, so new fixes don't reach it. */
+  isStale: boolean;
+}
+
+export function LocationStatus({ alert, isStale }: LocationStatusProps): ReactElement {
   const dispatch = useStoreDispatch();
   const nowMs = useNow(1000);
   const permission = useStoreSelector(state => selectPermissions(state).location);
   const isSharing = useStoreSelector(state => selectIsSharingLocation(state, alert));
   const isDenied = permission !== undefined && permission !== 'granted';
-  const { icon, label } = describeSharedLocation(alert, isSharing && !isDenied, nowMs);
-
-  async function enableLocation(): Promise<void> {
+  const { icon, label } = describeSharedLocation(alert, isSharing && !isDenied && !isStale, nowMs);
+  const enableLocation = useAction(async () => {
     await dispatch(enablePermission('location'));
     await dispatch(locateDevice());
-  }
+  });
 
   return (
     <>
@@ -31,7 +37,7 @@ export function LocationStatus({ alert }: { alert: TrackedAlert }): ReactElement
           icon="my-location"
           variant="secondary"
           size="small"
-          onPress={enableLocation}
+          onPress={() => enableLocation.run()}
         />
       )}
     </>

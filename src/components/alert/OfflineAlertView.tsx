@@ -54,12 +54,13 @@ export function OfflineAlertView({ alert, footer }: OfflineAlertViewProps): Reac
       }
       footer={footer}
     >
+      {/* First, as in the live status, so that a returning signal doesn't put it under a finger. */}
+      <EmergencyCallButton />
       <Button
         label={alert.hasOpenedComposer ? 'Open the text again' : 'Open the text'}
         icon="sms"
         onPress={() => composeSos(alert)}
       />
-      <EmergencyCallButton />
       <RefusalBanner refusal={refusal} />
       <SosTextCard alert={alert} />
       {hasValidSession && refusal?.isRetryable !== false && (

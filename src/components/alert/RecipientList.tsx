@@ -1,19 +1,22 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import type { Alert } from '../../api/types';
 import { useNow } from '../../hooks/useNow';
-import { listChannelResults } from '../../utils/alerts/deliveryResults';
+import { listAlertedContacts, type AlertedContact } from '../../utils/alerts/alertedContacts';
 import { formatClockTime, formatStopwatch } from '../../utils/time';
 import { ListGroup } from '../common';
 import { RecipientRow } from './RecipientRow';
 
-function NextRecipientRow({
-  startsAtMs,
-  ...rowProps
-}: ComponentProps<typeof RecipientRow> & { startsAtMs: number }): ReactElement {
+interface NextRecipientRowProps {
+  contact: AlertedContact;
+  startsAtMs: number;
+}
+
+function NextRecipientRow({ contact, startsAtMs }: NextRecipientRowProps): ReactElement {
   const remainingSec = Math.ceil((startsAtMs - useNow(1000)) / 1000);
   const turnNote = remainingSec > 0 ? `Next, in ${formatStopwatch(remainingSec)}` : 'Next, due now';
 
-  return <RecipientRow {...rowProps} turnNote={turnNote} />;
+  return <RecipientRow contact={contact} turnNote={turnNote} />;
 }
 
 interface RecipientListProps {
@@ -23,29 +26,28 @@ interface RecipientListProps {
 }
 
 export function RecipientList({ alert, clockOffsetMs }: RecipientListProps): ReactElement | null {
-  if (alert.recipients.length === 0) {
+  const contacts = listAlertedContacts(alert);
+  const nextContact = contacts.find(contact => contact.startsAt !== null);
+
+  function renderRow(contact: AlertedContact): ReactElement {
+    if (contact.startsAt === null) {
+      return <RecipientRow key={contact.id} contact={contact} />;
+    }
+    const startsAtMs = Date.parse(contact.startsAt) + clockOffsetMs;
+    if (contact === nextContact) {
+      return <NextRecipientRow key={contact.id} contact={contact} startsAtMs={startsAtMs} />;
+    }
+    const turnNote = `Their turn is at ${formatClockTime(startsAtMs)}`;
+    return <RecipientRow key={contact.id} contact={contact} turnNote={turnNote} />;
+  }
+
+  if (contacts.length === 0) {
     return null;
   }
-  const nextRecipient = alert.recipients.find(recipient => recipient.startsAt !== null);
-
   return (
-    <ListGroup>
-      {alert.recipients.map(recipient => {
-        const rowProps = { recipient, results: listChannelResults(alert, recipient.id) };
-        if (recipient.startsAt === null) {
-          return <RecipientRow key={recipient.id} {...rowProps} />;
-        }
-        const startsAtMs = Date.parse(recipient.startsAt) + clockOffsetMs;
-        return recipient === nextRecipient ? (
-          <NextRecipientRow key={recipient.id} {...rowProps} startsAtMs={startsAtMs} />
-        ) : (
-          <RecipientRow
-            key={recipient.id}
-            {...rowProps}
-            turnNote={`Their turn is at ${formatClockTime(startsAtMs)}`}
-          />
-        );
-      })}
-    </ListGroup>
+    // Only a result that arrives while the list is on screen is animated.
+    <LayoutAnimationConfig skipEntering>
+      <ListGroup>{contacts.map(renderRow)}</ListGroup>
+    </LayoutAnimationConfig>
   );
 }

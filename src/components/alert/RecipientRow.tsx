@@ -1,23 +1,25 @@
 import type { ReactElement } from 'react';
-import type { Recipient } from '../../api/types';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useAppTheme } from '../../theme';
-import type { ChannelResult } from '../../utils/alerts/deliveryResults';
+import type { AlertedContact } from '../../utils/alerts/alertedContacts';
+import { listChannelResults, type ChannelResult } from '../../utils/alerts/deliveryResults';
 import { describeResultError, getResultLabel } from '../../utils/alerts/deliveryWording';
 import { CHANNEL_LABELS } from '../../utils/labels';
 import { formatClockTime } from '../../utils/time';
-import { AppText, Avatar, Chip, ChipRow, FadeInView, ListRow } from '../common';
+import { AppText, Avatar, Chip, ChipRow, ListRow } from '../common';
+
+const CHIP_ANIMATION = ZoomIn.duration(220);
 
 interface RecipientRowProps {
-  recipient: Recipient;
-  results: ChannelResult[];
-  /** In sequential mode, says when this recipient's turn starts. */
+  contact: AlertedContact;
+  /** In sequential mode, says when this contact's turn starts. */
   turnNote?: string;
 }
 
-function listNotes({ recipient, results, turnNote }: RecipientRowProps): string[] {
+function listNotes({ contact, turnNote }: RecipientRowProps, results: ChannelResult[]): string[] {
   const notes = [
-    recipient.respondedAt && `Responded at ${formatClockTime(recipient.respondedAt)}`,
+    contact.respondedAt && `Responded at ${formatClockTime(contact.respondedAt)}`,
     turnNote,
     ...results.map(describeResultError),
     results.length === 0 ? 'Their alerts are switched off' : null,
@@ -28,8 +30,9 @@ function listNotes({ recipient, results, turnNote }: RecipientRowProps): string[
 export function RecipientRow(props: RecipientRowProps): ReactElement {
   const { isDiscreet } = useAppTheme();
   const hasAvatar = !useIsNarrowWindow() && !isDiscreet;
-  const { recipient, results } = props;
-  const notes = listNotes(props);
+  const { contact } = props;
+  const results = listChannelResults(contact);
+  const notes = listNotes(props, results);
   const spokenResults = results.map(
     result => `${CHANNEL_LABELS[result.channel].label}: ${getResultLabel(result).label}`,
   );
@@ -38,17 +41,17 @@ export function RecipientRow(props: RecipientRowProps): ReactElement {
     <ListRow
       accessible
       role="group"
-      aria-label={[recipient.name, ...spokenResults, ...notes].join('. ')}
-      title={recipient.name}
-      leading={hasAvatar && <Avatar name={recipient.name} />}
+      aria-label={[contact.name, ...spokenResults, ...notes].join('. ')}
+      title={contact.name}
+      leading={hasAvatar && <Avatar name={contact.name} />}
     >
       <ChipRow>
         {results.map(result => {
           const { label, tone } = getResultLabel(result);
           return (
-            <FadeInView key={`${result.channel}:${label}`}>
+            <Animated.View key={`${result.channel}:${label}`} entering={CHIP_ANIMATION}>
               <Chip label={label} tone={tone} icon={CHANNEL_LABELS[result.channel].icon} />
-            </FadeInView>
+            </Animated.View>
           );
         })}
       </ChipRow>

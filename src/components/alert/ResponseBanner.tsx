@@ -31,7 +31,7 @@ export function ResponseBanner({ alert }: { alert: Alert }): ReactElement | null
           tone="warning"
           icon="replay"
           title="Nobody has responded yet"
-          body={`We’ve started round ${round} of your contacts`}
+          body="We’re trying everyone again"
         />
       </FadeInView>
     );

@@ -3,13 +3,13 @@ import type { Notice } from '../../components/common';
 import { summarizeServerAlert } from '../../store/alerts/AlertSummary';
 import { wasCancelledTooLate, type TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { describeAlertOutcome } from './alertStatus';
-import { listAttemptedRecipients } from './deliveryResults';
+import { countReachedRecipients, listAttemptedContacts } from './deliveryResults';
 import { formatNames, getShortName } from '../text';
 
 function describeAllClear(alert: Alert, statement: string): string {
-  const recipients = listAttemptedRecipients(alert);
-  return recipients.length > 0
-    ? `We’re telling ${formatNames(recipients)} that ${statement}.`
+  const contacts = listAttemptedContacts(alert);
+  return contacts.length > 0
+    ? `We’re telling ${formatNames(contacts)} that ${statement}.`
     : 'Holdfast hadn’t contacted anyone.';
 }
 
@@ -69,19 +69,30 @@ function describeResolution(alert: Alert): Notice {
   }
 }
 
+function describeTestEnding(alert: Alert): Notice {
+  if (countReachedRecipients(alert) === 0) {
+    return {
+      icon: 'cancel-schedule-send',
+      tone: 'warning',
+      title: 'The test reached nobody',
+      body: 'Check the results below, then try again.',
+    };
+  }
+  return {
+    icon: 'send',
+    tone: 'info',
+    title: 'Test finished',
+    body: `${describeAlertOutcome(summarizeServerAlert(alert))}. A real alert goes out the same way.`,
+  };
+}
+
 /** Depends on this alert alone, so that it reads the same while a duress alert is active. */
 export function describeConfirmedEnding(alert: TrackedAlert, confirmed: Alert): Notice {
   if (confirmed.dispatchedAt === null) {
     return describeUndispatchedEnding(alert);
   }
   if (alert.reason === 'test') {
-    const outcome = describeAlertOutcome(summarizeServerAlert(confirmed));
-    return {
-      icon: 'send',
-      tone: 'info',
-      title: 'Test finished',
-      body: `${outcome}. A real alert goes out the same way.`,
-    };
+    return describeTestEnding(confirmed);
   }
   if (wasCancelledTooLate(alert)) {
     const allClear = describeAllClear(confirmed, 'it was a false alarm');
@@ -103,7 +114,7 @@ function describeInterimState({ confirmed }: TrackedAlert): string {
     return 'Holdfast already has your alert, so your contacts will get it. We’ll stop it as soon as we get through.';
   }
   return confirmed.resolvedAt === null
-    ? 'Your alert stays active until we get through to Holdfast. Your contacts haven’t been told yet.'
+    ? 'Your alert stays active until we get through to Holdfast. Your contacts haven’t heard that it’s over.'
     : 'We’ll tell your contacts that you’re safe as soon as we get through to Holdfast.';
 }
 

@@ -4,8 +4,11 @@ import type { IconLabel } from '../labels';
 import { isFixApproximate } from '../location';
 import { formatClockTime, formatShortDuration } from '../time';
 
+/** A no-break space keeps the unit on its number's line. */
 export function formatAccuracy(accuracyM: number): string {
-  return accuracyM < 1000 ? `${Math.ceil(accuracyM)} m` : `${Math.ceil(accuracyM / 1000)} km`;
+  return accuracyM < 1000
+    ? `${Math.ceil(accuracyM)}\u00a0m`
+    : `${Math.ceil(accuracyM / 1000)}\u00a0km`;
 }
 
 /** Describes the location that an alert in its cancel window would go out with. */
@@ -17,7 +20,7 @@ export function describePendingLocation(
   if (fix === null) {
     return canLocate
       ? { icon: 'location-searching', label: 'Finding your location…' }
-      : { icon: 'location-off', label: 'No permission: location unavailable' };
+      : { icon: 'location-off', label: 'Location is off. Sending without it.' };
   }
   return isFixApproximate(fix, triggeredAtMs)
     ? { icon: 'location-searching', label: 'Location is approximate so far' }

@@ -1,6 +1,7 @@
 import type { Alert, AlertResolution } from '../../api/types';
 import type { AlertSummary } from '../../store/alerts/AlertSummary';
 import type { AlertPhase } from '../../store/alerts/TrackedAlert';
+import { listAlertedContacts } from './alertedContacts';
 import type { StatusLabel } from './alertLabels';
 import { countReachedRecipients } from './deliveryResults';
 import { formatCount } from '../text';
@@ -29,7 +30,7 @@ function getTestResultLabel(alert: Alert): StatusLabel {
   if (reachedCount === 0) {
     return { label: 'Failed', tone: 'danger' };
   }
-  return reachedCount < alert.recipients.length
+  return reachedCount < listAlertedContacts(alert).length
     ? { label: 'Partial', tone: 'warning' }
     : { label: 'Sent', tone: 'info' };
 }
@@ -55,7 +56,7 @@ export function describeAlertOutcome({ phase, confirmed }: AlertSummary): string
   if (reachedCount === 0) {
     return phase === 'ended' ? 'Nothing sent' : 'Nothing sent yet';
   }
-  return `Sent to ${reachedCount} of ${confirmed.recipients.length}`;
+  return `Sent to ${reachedCount} of ${listAlertedContacts(confirmed).length}`;
 }
 
 /** The headline of an active alert. With `isDiscreet`, it doesn't say what is being sent. */
@@ -67,7 +68,7 @@ export function describeAlertProgress(
   const noun = alert.reason === 'test' ? 'Test' : sosNoun;
   const reachedCount = countReachedRecipients(alert);
   if (reachedCount > 0) {
-    const contactCount = formatCount(alert.recipients.length, 'contact');
+    const contactCount = formatCount(listAlertedContacts(alert).length, 'contact');
     return alert.reason === 'missed_checkin'
       ? { title: 'Are you OK?', subtitle: `We’ve told ${reachedCount} of ${contactCount}` }
       : { title: `${noun} sent`, subtitle: `Sent to ${reachedCount} of ${contactCount}` };

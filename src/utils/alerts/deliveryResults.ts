@@ -1,5 +1,6 @@
-import type { Alert, Delivery, DeliveryState, Recipient } from '../../api/types';
+import type { Alert, Delivery, DeliveryState } from '../../api/types';
 import { CHANNELS } from '../labels';
+import { listAlertedContacts, type AlertedContact } from './alertedContacts';
 
 /** A later attempt never hides that an earlier one got through. */
 const STATES_BY_PRECEDENCE: DeliveryState[] = ['delivered', 'sent', 'queued', 'failed', 'skipped'];
@@ -9,11 +10,15 @@ export interface ChannelResult extends Pick<Delivery, 'channel' | 'state' | 'err
   failureCount: number;
 }
 
-export function listChannelResults(alert: Alert, recipientId: string): ChannelResult[] {
+/** Only a channel's latest address counts: the one that it replaced may be a stranger's. */
+export function listChannelResults(contact: AlertedContact): ChannelResult[] {
   return CHANNELS.flatMap(channel => {
-    const deliveries = alert.deliveries
-      .filter(delivery => delivery.recipientId === recipientId && delivery.channel === channel)
+    const newestFirst = contact.deliveries
+      .filter(delivery => delivery.channel === channel)
       .reverse();
+    const deliveries = newestFirst.filter(
+      ({ recipientId }) => recipientId === newestFirst[0]?.recipientId,
+    );
     const [shownDelivery] = STATES_BY_PRECEDENCE.flatMap(state =>
       deliveries.filter(delivery => delivery.state === state),
     );
@@ -25,24 +30,21 @@ export function listChannelResults(alert: Alert, recipientId: string): ChannelRe
   });
 }
 
-function filterRecipients(alert: Alert, isMatch: (delivery: Delivery) => boolean): Recipient[] {
-  const recipientIds = new Set(
-    alert.deliveries.filter(isMatch).map(({ recipientId }) => recipientId),
-  );
-  return alert.recipients.filter(recipient => recipientIds.has(recipient.id));
-}
-
 export function countReachedRecipients(alert: Alert): number {
-  return filterRecipients(alert, ({ state }) => state === 'sent' || state === 'delivered').length;
+  return listAlertedContacts(alert).filter(contact =>
+    contact.deliveries.some(({ state }) => state === 'sent' || state === 'delivered'),
+  ).length;
 }
 
-/** The recipients who get the all-clear. */
-export function listAttemptedRecipients(alert: Alert): Recipient[] {
-  return filterRecipients(alert, delivery => delivery.attemptedAt !== null);
+/** The contacts who get the all-clear. */
+export function listAttemptedContacts(alert: Alert): AlertedContact[] {
+  return listAlertedContacts(alert).filter(contact =>
+    contact.deliveries.some(delivery => delivery.attemptedAt !== null),
+  );
 }
 
-export function listResponders(alert: Alert): Recipient[] {
-  return alert.recipients.filter(recipient => recipient.respondedAt !== null);
+export function listResponders(alert: Alert): AlertedContact[] {
+  return listAlertedContacts(alert).filter(contact => contact.respondedAt !== null);
 }
 
 /** Email has no delivery report, so `sent` counts for it. A text that is only `sent` may be stuck. */

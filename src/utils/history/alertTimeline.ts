@@ -1,4 +1,5 @@
 import type { Alert, AlertResolution } from '../../api/types';
+import { listAlertedContacts } from '../alerts/alertedContacts';
 import { ALERT_REASON_LABELS, type StatusLabel } from '../alerts/alertLabels';
 import type { IconLabel } from '../labels';
 
@@ -65,7 +66,7 @@ export function listTimelineEvents(alert: Alert): TimelineEvent[] {
     ...listArrivalEvents(alert),
     ...createEvents(alert.dispatchedAt, { label: 'Sending started', icon: 'send', tone: 'info' }),
     ...listRoundEvents(alert),
-    ...alert.recipients.flatMap(({ name, respondedAt }) =>
+    ...listAlertedContacts(alert).flatMap(({ name, respondedAt }) =>
       createEvents(respondedAt, {
         label: `${name} responded`,
         icon: 'directions-run',
