@@ -1,6 +1,6 @@
 import { useServices } from '../services/ServicesContext';
 import { selectAreContactsLoaded, selectContacts } from '../store/contacts/contactsSlice';
-import { selectPermissions } from '../store/device/deviceSlice';
+import { selectIsConnected, selectPermissions } from '../store/device/deviceSlice';
 import { selectEntitlement, selectPlan } from '../store/entitlement/entitlementSlice';
 import { useStoreSelector } from '../store/hooks';
 import { selectIsTokenRevoked, selectUser } from '../store/session/sessionSlice';
@@ -14,6 +14,7 @@ export function useReadiness(): Readiness {
     nowMs: useNow(60_000),
     platform: useServices().device.platform,
     isTokenRevoked: useStoreSelector(selectIsTokenRevoked),
+    isConnected: useStoreSelector(selectIsConnected),
     contacts: useStoreSelector(state =>
       selectAreContactsLoaded(state) ? selectContacts(state) : null,
     ),

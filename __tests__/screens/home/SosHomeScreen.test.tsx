@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listPostedAlerts, sendSos } from '../../support/alerts';
 import { createAlert, createEntitlement, createSettings } from '../../support/fixtures';
 import { createEndedAlert } from '../../support/history';
@@ -91,6 +91,21 @@ it('leads to the contact form when there is no contact', async () => {
   await pressButton('Add a contact');
 
   expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+});
+
+it('does not suggest a test when there is no contact', async () => {
+  await renderApp({ contacts: [] });
+
+  expect(screen.queryByText(/Send a test/)).toBeNull();
+});
+
+it('warns when the phone loses its connection', async () => {
+  const app = await renderApp();
+
+  act(() => app.services.network.setConnected(false));
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: /^No connection/ })).toBeOnTheScreen();
 });
 
 it('opens Plan from the plan badge', async () => {

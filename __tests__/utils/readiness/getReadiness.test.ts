@@ -9,6 +9,7 @@ const READY_INPUT: ReadinessInput = {
   nowMs: Date.parse(START_TIME),
   platform: 'android',
   isTokenRevoked: false,
+  isConnected: true,
   contacts: [createContact()],
   entitlement: { plan: 'monthly', expiresAt: '2027-01-16T21:00:00Z' },
   permissions: { location: 'granted' },
@@ -52,6 +53,7 @@ it.each<[string, Partial<ReadinessInput>]>([
       contacts: [createContact(), createContact({ name: 'Dad', email: null })],
     },
   ],
+  ['No connection', { isConnected: false }],
   ['Location is off', { permissions: { location: 'blocked' } }],
   ['Notifications are off', { permissions: { notifications: 'requestable' } }],
   ['Alarms and reminders are off', { permissions: { exactAlarms: 'blocked' } }],
@@ -75,6 +77,24 @@ it.each([
     title: 'Sam may miss an alert',
     body,
   });
+});
+
+it.each([
+  ['+447700900123', 'An SOS opens a text for you to send.'],
+  [null, 'No contact has a number to text instead.'],
+])('explains an offline SOS to a contact with the phone number %s', (phone, expectedBody) => {
+  const contacts = [createContact({ phone })];
+
+  expect(getReadiness({ ...READY_INPUT, isConnected: false, contacts }).body).toBe(expectedBody);
+});
+
+it.each([
+  ['2027-01-14T21:09:00Z', 'Your plan ended yesterday, 21:09'],
+  ['2027-01-12T20:59:00Z', '1 contact can be reached'],
+])('describes a plan that ended at %s as "%s"', (expiresAt, expectedBody) => {
+  const entitlement = { plan: 'free', expiresAt } as const;
+
+  expect(getReadiness({ ...READY_INPUT, entitlement }).body).toBe(expectedBody);
 });
 
 it('names the most serious of several problems', () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { selectHasNoContacts } from '../../store/contacts/contactsSlice';
 import { selectLastAlert } from '../../store/history/historySelectors';
 import { selectIsHistoryLoaded } from '../../store/history/historySlice';
 import { useStoreSelector } from '../../store/hooks';
@@ -12,7 +13,9 @@ export function LastAlertCard(): ReactElement | null {
   const navigation = useNavigation();
   const alert = useStoreSelector(selectLastAlert);
   const isHistoryLoaded = useStoreSelector(selectIsHistoryLoaded);
-  if (!alert && !isHistoryLoaded) {
+  const hasNoContacts = useStoreSelector(selectHasNoContacts);
+  const canSuggestTest = isHistoryLoaded && !hasNoContacts;
+  if (!alert && !canSuggestTest) {
     return null;
   }
 

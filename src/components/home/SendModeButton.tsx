@@ -27,5 +27,10 @@ export function SendModeButton(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  button: {
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+  },
 });

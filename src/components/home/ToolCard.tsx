@@ -6,6 +6,7 @@ import { AppText, Card, Icon, IconTile, type IconName } from '../common';
 
 /** In points at the default text size. Two cards that don't fit side by side are stacked. */
 const MIN_CARD_WIDTH = 132;
+const INLINE_ICON_SIZE = 20;
 
 interface ToolCardProps {
   icon: IconName;
@@ -32,7 +33,7 @@ export function ToolCard({ icon, tone, title, subtitle, onPress }: ToolCardProps
       {isTallWindow && <IconTile icon={icon} tone={tone} variant="surface" />}
       <View>
         <View style={styles.titleRow}>
-          {!isTallWindow && <Icon name={icon} size={20} color={tone} />}
+          {!isTallWindow && <Icon name={icon} size={INLINE_ICON_SIZE * fontScale} color={tone} />}
           <AppText variant="rowTitle" style={styles.title}>
             {title}
           </AppText>

@@ -19,7 +19,7 @@ export function ReadinessSection({
   items,
 }: ReadinessSectionProps): ReactElement | null {
   const dispatch = useStoreDispatch();
-  const fixing = useAction(async (fix: ReadinessFix) => {
+  const applyFix = useAction(async (fix: ReadinessFix) => {
     if ('screen' in fix) {
       dispatch(screenRequested(fix.screen));
     } else {
@@ -41,8 +41,10 @@ export function ReadinessSection({
             iconTone={tone}
             title={item.title}
             subtitle={item.body}
-            onPress={fix && (() => fixing.run(fix))}
-            accessory={fix ? undefined : <Icon name="check-circle" color="success" />}
+            onPress={fix && (() => applyFix.run(fix))}
+            accessory={
+              item.status === 'ok' ? <Icon name="check-circle" color="success" /> : undefined
+            }
           />
         ))}
       </ListGroup>

@@ -1,7 +1,8 @@
 import { formatDayAndTime } from '../time';
 import type { ReadinessInput, ReadinessItem } from './types';
 
-const PASS_WARNING_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
+/** How long before a pass ends, and after any plan has ended, the user is told. */
+const EXPIRY_NOTICE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
 
 export function checkSession({ isTokenRevoked }: ReadinessInput): ReadinessItem[] {
   if (!isTokenRevoked) {
@@ -27,7 +28,7 @@ export function checkPass({
     return [];
   }
   const remainingMs = Date.parse(expiresAt) - nowMs;
-  if (remainingMs > PASS_WARNING_PERIOD_MS) {
+  if (remainingMs > EXPIRY_NOTICE_PERIOD_MS) {
     return [];
   }
   const title = `Your pass ${remainingMs > 0 ? 'ends' : 'ended'} ${formatDayAndTime(expiresAt, nowMs)}`;
@@ -38,6 +39,29 @@ export function checkPass({
       icon: 'workspace-premium',
       title,
       body: 'Without it, alerts go by email only.',
+      fix: { screen: { name: 'Plan' } },
+    },
+  ];
+}
+
+export function checkEndedPlan({
+  entitlement: { plan, expiresAt },
+  nowMs,
+}: ReadinessInput): ReadinessItem[] {
+  if (
+    plan !== 'free' ||
+    expiresAt === null ||
+    nowMs - Date.parse(expiresAt) > EXPIRY_NOTICE_PERIOD_MS
+  ) {
+    return [];
+  }
+  return [
+    {
+      id: 'endedPlan',
+      status: 'optional',
+      icon: 'workspace-premium',
+      title: `Your plan ended ${formatDayAndTime(expiresAt, nowMs)}`,
+      body: 'Choose a plan to send texts and calls again.',
       fix: { screen: { name: 'Plan' } },
     },
   ];

@@ -12,10 +12,11 @@ export function checkContactList({
   contacts,
   entitlement: { plan },
 }: ReadinessInput): ReadinessItem {
-  const problem = { id: 'contacts', icon: 'people', status: 'problem' } as const;
+  const item = { id: 'contacts', icon: 'people' } as const;
   if (contacts === null) {
     return {
-      ...problem,
+      ...item,
+      status: 'problem',
       title: 'Your contacts haven’t loaded',
       body: 'Check your connection.',
       fix: { screen: { name: 'Tabs', params: { screen: 'Contacts' } } },
@@ -24,7 +25,8 @@ export function checkContactList({
   const [firstContact] = contacts;
   if (firstContact === undefined) {
     return {
-      ...problem,
+      ...item,
+      status: 'problem',
       title: 'Nobody to alert yet',
       body: 'Add someone you trust.',
       fix: { screen: { name: 'ContactForm' } },
@@ -37,14 +39,15 @@ export function checkContactList({
         ? 'Free alerts need a contact who gets email.'
         : 'Turn on a way to reach someone.';
     return {
-      ...problem,
+      ...item,
+      status: 'problem',
       title: 'No contact can be reached',
       body,
       fix: createEditFix(firstContact),
     };
   }
   return {
-    ...problem,
+    ...item,
     status: 'ok',
     title: `${formatCount(reachableCount, 'contact')} can be reached`,
   };

@@ -1,19 +1,23 @@
 import { listReachableChannels } from '../contacts/contactChannels';
 import { formatCount } from '../text';
-import { checkPass, checkSession, checkTestAlert } from './accountChecks';
+import { checkEndedPlan, checkPass, checkSession, checkTestAlert } from './accountChecks';
 import { checkButtons } from './checkButtons';
+import { checkConnection } from './checkConnection';
 import { checkPermissions } from './checkPermissions';
 import { checkContactList, checkEachContact } from './contactChecks';
 import type { Readiness, ReadinessInput } from './types';
 
 export function getReadiness(input: ReadinessInput): Readiness {
+  const endedPlanItems = checkEndedPlan(input);
   const items = [
     ...checkSession(input),
     checkContactList(input),
+    ...checkConnection(input),
     ...checkPermissions(input, ['location']),
     ...checkEachContact(input),
     ...checkButtons(input),
     ...checkPass(input),
+    ...endedPlanItems,
     ...checkPermissions(input, [
       'notifications',
       'unrestrictedBattery',
@@ -35,7 +39,7 @@ export function getReadiness(input: ReadinessInput): Readiness {
   return {
     isReady: true,
     title: isEmailOnly ? 'Ready to send by email only' : 'Ready to send',
-    body: `${formatCount(contacts.length, 'contact')} can be reached`,
+    body: endedPlanItems[0]?.title ?? `${formatCount(contacts.length, 'contact')} can be reached`,
     items,
   };
 }

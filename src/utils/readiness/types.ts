@@ -18,6 +18,7 @@ export interface ReadinessInput {
   nowMs: number;
   platform: DevicePlatform;
   isTokenRevoked: boolean;
+  isConnected: boolean;
   /** Null until they are loaded. */
   contacts: Contact[] | null;
   entitlement: Pick<Entitlement, 'plan' | 'expiresAt'>;
