@@ -2,29 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import type { AlertSummary } from '../../store/alerts/AlertSummary';
-import { ALERT_REASON_LABELS } from '../../utils/alerts/alertLabels';
-import { describeAlertOutcome } from '../../utils/alerts/alertStatus';
-import { AppText, Banner, ListGroup, ListRow } from '../common';
-import { AlertStatusChip } from './AlertStatusChip';
+import { Banner, ListGroup } from '../common';
+import { AlertSummaryRow } from './AlertSummaryRow';
 
 export function AlertOverview({ alert }: { alert: AlertSummary }): ReactElement {
   const navigation = useNavigation();
-  const { label, icon, tone } = ALERT_REASON_LABELS[alert.reason];
 
   return (
     <>
       <ListGroup>
-        <ListRow
-          title={label}
-          subtitle={format(alert.triggeredAtMs, 'EEE d MMM yyyy, HH:mm')}
-          icon={icon}
-          iconTone={tone}
-          trailing={<AlertStatusChip alert={alert} />}
-        >
-          <AppText variant="caption" color="textSecondary">
-            {describeAlertOutcome(alert)}
-          </AppText>
-        </ListRow>
+        <AlertSummaryRow
+          alert={alert}
+          timeLabel={format(alert.triggeredAtMs, 'EEE d MMM yyyy, HH:mm')}
+        />
       </ListGroup>
       {alert.phase !== 'ended' && (
         <Banner

@@ -25,7 +25,7 @@ export function LocationCard({ location }: { location: Location | null }): React
         <ListRow
           icon="location-off"
           iconTone="neutral"
-          title="No position"
+          title="No location"
           subtitle="Recorded as “location unavailable”"
         />
       </ListGroup>
