@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ErrorBoundary, ToastHost } from './components/common';
+import { RenderErrorView } from './components/navigation/RenderErrorView';
 import type { Application } from './createApplication';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ServicesProvider } from './services/ServicesContext';
@@ -15,12 +16,16 @@ interface AppProps {
   initialMetrics?: Metrics | null;
 }
 
+function renderErrorView(retryRender: () => void): ReactElement {
+  return <RenderErrorView onRetry={retryRender} />;
+}
+
 function ThemedApp(): ReactElement {
   const themePreference = useStoreSelector(selectThemePreference);
 
   return (
     <AppThemeProvider preference={themePreference}>
-      <ErrorBoundary>
+      <ErrorBoundary renderFallback={renderErrorView}>
         <AppNavigation />
       </ErrorBoundary>
       <ToastHost />

@@ -1,34 +1,16 @@
-import { Component, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Component, type ReactNode } from 'react';
 
-import { spacing, useAppTheme } from '../../theme';
-import { EmptyView } from './EmptyView';
-
-function ErrorFallback({ onRetry }: { onRetry: () => void }): ReactElement {
-  const { colors } = useAppTheme();
-
-  return (
-    <ScrollView
-      style={{ backgroundColor: colors.background }}
-      contentContainerStyle={styles.content}
-    >
-      <EmptyView
-        icon="error-outline"
-        tone="danger"
-        title="Something went wrong"
-        body="Alerts and timers that were already confirmed carry on. If you need help now, call your emergency number."
-        action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
-      />
-    </ScrollView>
-  );
+interface ErrorBoundaryProps {
+  renderFallback: (retryRender: () => void) => ReactNode;
+  children: ReactNode;
 }
 
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** Replaces `children` with a retry screen when rendering them throws. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+/** Replaces `children` with a fallback when rendering them throws. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
@@ -36,13 +18,9 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   }
 
   render(): ReactNode {
-    if (this.state.hasError) {
-      return <ErrorFallback onRetry={() => this.setState({ hasError: false })} />;
-    }
-    return this.props.children;
+    const { renderFallback, children } = this.props;
+    return this.state.hasError
+      ? renderFallback(() => this.setState({ hasError: false }))
+      : children;
   }
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingVertical: spacing.xxxl },
-});
