@@ -13,8 +13,8 @@ function renderTabBar(props: BottomTabBarProps) {
 
 jest.useFakeTimers();
 
-it('selects the pressed tab', async () => {
-  await renderAsync(
+function renderTabs() {
+  return renderAsync(
     <NavigationContainer>
       <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
         <Tab.Screen name="Home" component={Screen} />
@@ -22,6 +22,16 @@ it('selects the pressed tab', async () => {
       </Tab.Navigator>
     </NavigationContainer>,
   );
+}
+
+it('has the only tab bar role that iOS knows', async () => {
+  await renderTabs();
+
+  expect(screen.UNSAFE_getByProps({ accessibilityRole: 'tabbar' })).toBeTruthy();
+});
+
+it('selects the pressed tab', async () => {
+  await renderTabs();
 
   await fireEventAsync.press(screen.getByRole('tab', { name: 'History' }));
 

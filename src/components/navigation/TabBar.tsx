@@ -1,11 +1,17 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { fonts, PINNED_TEXT_MAX_FONT_SCALE, radii, spacing, useAppTheme } from '../../theme';
 import { AppText, Touchable } from '../common';
 
 const ICON_SIZE = 24;
+
+/** iOS maps neither `tablist` nor `tab` to a trait, and only iOS accepts `tabbar`. */
+const BAR_ROLE_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 type TabRoute = BottomTabBarProps['state']['routes'][number];
 
@@ -26,7 +32,9 @@ export function TabBar({
 
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE_PROPS}
+      // View flattening would move the tabs out of the view that has the role.
+      collapsable={false}
       style={[
         styles.bar,
         {
@@ -38,6 +46,7 @@ export function TabBar({
     >
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options;
+        const label = options?.title ?? route.name;
         const isFocused = index === state.index;
         const color = isFocused ? colors.primary : colors.textSecondary;
 
@@ -46,6 +55,9 @@ export function TabBar({
             key={route.key}
             role="tab"
             aria-selected={isFocused}
+            // The label can't grow much, so with large text iOS magnifies it on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => selectTab(route, isFocused)}
             style={styles.tab}
           >
@@ -56,7 +68,7 @@ export function TabBar({
               maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
               style={[{ color }, !isFocused && styles.inactiveLabel]}
             >
-              {options?.title ?? route.name}
+              {label}
             </AppText>
           </Touchable>
         );
