@@ -20,7 +20,7 @@ export type AppStackParamList = {
   AlertDetail: { alertId: string };
   ConfirmSos: SosRequest;
   Readiness: undefined;
-  ContactForm: { contactId: string } | undefined;
+  ContactForm: { contactId?: string; receivesCheckIn?: true } | undefined;
   Timer: undefined;
   CheckIn: undefined;
   Reminders: undefined;

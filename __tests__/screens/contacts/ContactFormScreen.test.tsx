@@ -75,6 +75,14 @@ describe('adding', () => {
     expect(screen.getByText('Add an email to reach Dad')).toBeOnTheScreen();
   });
 
+  it('starts with check-ins on when it is opened for them', async () => {
+    await renderApp({ initialScreen: { name: 'ContactForm', params: { receivesCheckIn: true } } });
+
+    await fillField('Email', 'priya@example.com');
+
+    expect(screen.getByRole('switch', { name: 'Check-ins' })).toBeChecked();
+  });
+
   it('requires a name and an address', async () => {
     await renderAddForm();
 

@@ -25,9 +25,13 @@ export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>): ReactE
   // A snapshot, so that the screen doesn't change while it closes after a save or a deletion.
   const [contacts] = useState(useStoreSelector(selectContacts));
   const contact = contacts.find(({ id }) => id === route.params?.contactId);
+  const savedValues = createContactFormValues(contact);
   const form = useForm<ContactFormValues>({
     resolver: yupResolver(createContactSchema(countryCode)),
-    defaultValues: createContactFormValues(contact),
+    defaultValues: {
+      ...savedValues,
+      receivesCheckIn: route.params?.receivesCheckIn ?? savedValues.receivesCheckIn,
+    },
   });
   const { isDirty, isSubmitting } = form.formState;
   const { discardPrompt, leaveScreen } = useDiscardPrompt(isDirty);
