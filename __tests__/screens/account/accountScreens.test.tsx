@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createAlert } from '../../support/fixtures';
+import { createAlert, createSchedule } from '../../support/fixtures';
 import { listRequestBodies } from '../../support/mockApi';
 import { createPaidEntitlement } from '../../support/purchases';
 import { fillField, pressButton, renderApp } from '../../support/renderApp';
@@ -75,6 +75,14 @@ describe('signing out', () => {
     await pressButton('Sign out');
 
     expect(screen.getByText('Sign out?')).toBeOnTheScreen();
+  });
+
+  it('warns that a missed check-in still alerts contacts', async () => {
+    await renderAccount({ schedule: createSchedule({ missedAlertEnabled: true }) });
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('A missed check-in still alerts your contacts')).toBeOnTheScreen();
   });
 });
 

@@ -201,6 +201,15 @@ describe('test alert', () => {
     expect(screen.getByText('Sam and Priya')).toBeOnTheScreen();
   });
 
+  it('shortens a long list of recipients', async () => {
+    const contacts = Array.from({ length: 5 }, (_, index) => ({ ...PRIYA, id: `id-${index}` }));
+    await renderContacts({ contacts });
+
+    await pressButton(/Send a test alert/);
+
+    expect(screen.getByText('Priya, Priya and 3 others')).toBeOnTheScreen();
+  });
+
   it('says who doesn’t get it', async () => {
     await renderContacts({ entitlement: createEntitlement() });
 

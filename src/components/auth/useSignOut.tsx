@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useConfirmation, type Confirmation } from '../../hooks/useConfirmation';
 import { selectOpenAlerts } from '../../store/alerts/alertSelectors';
 import { getAlertPhase } from '../../store/alerts/TrackedAlert';
+import { selectSchedule } from '../../store/checkIns/checkInsSlice';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectUnsentSummary } from '../../store/outbox/selectUnsentSummary';
 import { signOut } from '../../store/session/sessionThunks';
@@ -11,6 +12,7 @@ import { Banner } from '../common';
 function SignOutWarnings(): ReactElement {
   const unsentSummary = useStoreSelector(selectUnsentSummary);
   const isTimerRunning = useStoreSelector(selectIsTimerRunning);
+  const isMissedAlertOn = useStoreSelector(selectSchedule)?.missedAlertEnabled;
   const isAlertActive = useStoreSelector(selectOpenAlerts).some(
     alert => getAlertPhase(alert) === 'active',
   );
@@ -32,6 +34,13 @@ function SignOutWarnings(): ReactElement {
           tone="warning"
           title="Your timer is still running"
           body="Signing out doesn’t cancel it."
+        />
+      )}
+      {isMissedAlertOn && (
+        <Banner
+          tone="warning"
+          title="A missed check-in still alerts your contacts"
+          body="To stop that, turn it off in Check in first."
         />
       )}
     </>

@@ -23,7 +23,7 @@ export function FieldMessage({ hint, error, counter }: FieldMessageProps): React
     return null;
   }
   return (
-    <View style={styles.row}>
+    <View style={!hasLargeText && styles.row}>
       {error && !hasLargeText ? <Icon name="error" size={18} color="danger" /> : null}
       <AppText
         role={error ? 'alert' : undefined}
@@ -37,6 +37,7 @@ export function FieldMessage({ hint, error, counter }: FieldMessageProps): React
         <AppText
           variant="caption"
           color={counter.count > counter.limit ? 'danger' : 'textSecondary'}
+          align="right"
           style={styles.counter}
         >
           {`${counter.count}/${counter.limit}`}
@@ -48,6 +49,6 @@ export function FieldMessage({ hint, error, counter }: FieldMessageProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexShrink: 1 },
   counter: { marginLeft: spacing.sm, fontVariant: ['tabular-nums'] },
 });

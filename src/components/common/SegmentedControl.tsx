@@ -58,7 +58,8 @@ const styles = StyleSheet.create({
   segment: {
     flex: 1,
     justifyContent: 'center',
-    padding: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 3,
   },

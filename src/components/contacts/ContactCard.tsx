@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, type AccessibilityActionEvent } from 'react-native';
 import type { Contact, Plan } from '../../api/types';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useStoreSelector } from '../../store/hooks';
 import { shadows, useAppTheme } from '../../theme';
@@ -14,6 +13,9 @@ import { ChannelChips } from './ChannelChips';
 
 /** Lets a scroll or a swipe that starts on the handle go ahead without lifting the card. */
 const DRAG_DELAY_MS = 120;
+
+/** In a narrower window, an avatar leaves no room for three chips on a line. */
+const MIN_AVATAR_WINDOW_WIDTH_PT = 360;
 
 export interface ContactAction {
   name: string;
@@ -59,7 +61,8 @@ export function ContactCard({
 }: ContactCardProps): ReactElement {
   const { colors } = useAppTheme();
   const plan = useStoreSelector(selectPlan);
-  const isNarrow = useIsNarrowWindow();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH_PT;
   const title = position ? `${position} · ${contact.name}` : contact.name;
 
   function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -71,7 +74,7 @@ export function ContactCard({
       <ListRow
         title={title}
         subtitle={formatAddress(contact, plan)}
-        leading={!isNarrow && <Avatar name={contact.name} />}
+        leading={hasAvatar && <Avatar name={contact.name} />}
         hasChevron={!onDragStart}
         aria-label={createAccessibilityLabel(title, contact, plan)}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}

@@ -9,7 +9,7 @@ import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { useAppTheme } from '../../theme';
 import { isContactReachable, listReachableChannels } from '../../utils/contacts/contactChannels';
 import { CHANNEL_LABELS, CHANNELS } from '../../utils/labels';
-import { formatList, formatNames, getShortName } from '../../utils/text';
+import { formatNames } from '../../utils/text';
 import { Banner, ListGroup, ListRow } from '../common';
 
 interface RecipientSummaryProps {
@@ -25,18 +25,12 @@ function RecipientSummary({ contacts, plan }: RecipientSummaryProps): ReactEleme
       <ListGroup>
         {CHANNELS.map(channel => {
           const { label, icon } = CHANNEL_LABELS[channel];
-          const names = contacts
-            .filter(contact => listReachableChannels(contact, plan).includes(channel))
-            .map(contact => getShortName(contact.name));
+          const recipients = contacts.filter(contact =>
+            listReachableChannels(contact, plan).includes(channel),
+          );
           return (
-            names.length > 0 && (
-              <ListRow
-                key={channel}
-                accessible
-                icon={icon}
-                title={label}
-                subtitle={formatList(names)}
-              />
+            recipients.length > 0 && (
+              <ListRow key={channel} icon={icon} title={label} subtitle={formatNames(recipients)} />
             )
           );
         })}

@@ -7,17 +7,20 @@ import { PLAN_LABELS } from '../../utils/labels';
 import { describeExpiry } from '../../utils/plans';
 import { AppText, Gradient, Icon } from '../common';
 
-const OFFERED_BENEFITS = [
+const BENEFITS = [
   'Unlimited text alerts',
   'Unlimited automated calls',
   'See when each one arrives',
 ];
-const ACTIVE_BENEFITS = ['Unlimited texts and calls'];
+
+/** For a user who has had a paid plan. It leaves room for the banner about its end. */
+const SHORT_BENEFITS = ['Unlimited texts and calls'];
 
 export function PlanHero({ entitlement }: { entitlement: Entitlement }): ReactElement {
   const nowMs = useNow(60_000);
   const isFree = entitlement.plan === 'free';
   const expiry = isFree ? null : describeExpiry(entitlement, nowMs);
+  const benefits = isFree && entitlement.expiresAt === null ? BENEFITS : SHORT_BENEFITS;
 
   return (
     <Gradient name="brand" direction="diagonal" style={styles.hero}>
@@ -30,7 +33,7 @@ export function PlanHero({ entitlement }: { entitlement: Entitlement }): ReactEl
         </AppText>
         {expiry !== null && <AppText color="onSolid">{expiry}</AppText>}
       </View>
-      {(isFree ? OFFERED_BENEFITS : ACTIVE_BENEFITS).map(benefit => (
+      {benefits.map(benefit => (
         <View key={benefit} style={styles.benefit}>
           <Icon name="check-circle" size={20} color="onSolid" />
           <AppText color="onSolid" style={styles.benefitText}>

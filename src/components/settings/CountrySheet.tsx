@@ -28,7 +28,7 @@ export function CountrySheet({ selectedCode, onSelect, onClose }: CountrySheetPr
       <TextField
         label="Search countries"
         icon="search"
-        placeholder="Type a country’s name"
+        placeholder="Country name"
         autoFocus
         autoCorrect={false}
         enterKeyHint="search"

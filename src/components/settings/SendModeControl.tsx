@@ -20,7 +20,7 @@ function describeSendMode(mode: SendMode, waitSec: number, plan: Plan): string {
   }
   const wait =
     waitSec % 60 === 0 ? formatCount(waitSec / 60, 'minute') : formatCount(waitSec, 'second');
-  return `Texts and calls go in this order, ${wait} apart. Everyone gets the email straight away.`;
+  return `Texts and calls go down your contact list, ${wait} apart. Everyone gets the email straight away.`;
 }
 
 export function SendModeControl(): ReactElement | null {

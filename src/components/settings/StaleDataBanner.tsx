@@ -23,7 +23,7 @@ export function StaleDataBanner({ onRetry }: StaleDataBannerProps): ReactElement
         tone="neutral"
         icon="cloud-off"
         title="You’re offline"
-        body="Changes need a connection."
+        body="Most changes need a connection."
       />
     );
   }

@@ -42,7 +42,7 @@ export function ReauthenticateScreen(): ReactElement {
       )}
       <SignInForm form={form} isEmailEditable={false} />
       <PromptLink
-        prompt="Not your account?"
+        prompt="Account deleted, or not yours?"
         label="Sign out"
         isLoading={signOut.isRunning}
         onPress={signOut.requestConfirmation}

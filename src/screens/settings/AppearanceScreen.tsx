@@ -3,6 +3,7 @@ import { Footnote, ListGroup, RadioRow, Screen } from '../../components/common';
 import { THEME_LABELS } from '../../components/settings/themeLabels';
 import { ThemeThumbnail } from '../../components/settings/ThemeThumbnail';
 import { showError } from '../../hooks/showError';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectThemePreference } from '../../store/preferences/preferencesSlice';
 import { updatePreferences } from '../../store/settings/settingsThunks';
@@ -13,6 +14,7 @@ const THEMES: ThemePreference[] = ['system', 'light', 'dark'];
 export function AppearanceScreen(): ReactElement {
   const dispatch = useStoreDispatch();
   const selectedTheme = useStoreSelector(selectThemePreference);
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Screen title="Appearance">
@@ -20,7 +22,7 @@ export function AppearanceScreen(): ReactElement {
         {THEMES.map(theme => (
           <RadioRow
             key={theme}
-            leading={<ThemeThumbnail preference={theme} />}
+            leading={!isNarrow && <ThemeThumbnail preference={theme} />}
             title={THEME_LABELS[theme].label}
             subtitle={THEME_LABELS[theme].description}
             isSelected={theme === selectedTheme}
