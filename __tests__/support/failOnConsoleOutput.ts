@@ -1,10 +1,5 @@
 import { format } from 'node:util';
-
-/** react-native-draggable-flatlist 4.0.3 calls these deprecated APIs, whatever its props are. */
-const LIST_LIBRARY_WARNINGS = [
-  '[Reanimated] Dependencies should only be used on the web',
-  'InteractionManager has been deprecated',
-];
+import { LIBRARY_WARNINGS } from '../../dev/libraryWarnings';
 
 /** Fails each test that writes to the console. A test that expects output mocks the method. */
 export function failOnConsoleOutput() {
@@ -19,7 +14,7 @@ export function failOnConsoleOutput() {
   afterEach(() => {
     const unexpectedMessages = messages
       .splice(0)
-      .filter(message => !LIST_LIBRARY_WARNINGS.some(warning => message.startsWith(warning)));
+      .filter(message => !LIBRARY_WARNINGS.some(warning => message.startsWith(warning)));
     expect(unexpectedMessages).toEqual([]);
   });
 }
