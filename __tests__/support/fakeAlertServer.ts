@@ -8,16 +8,12 @@ import type {
   UserResolution,
 } from '../../src/api/types';
 import { createAlert } from './fixtures';
-import { getResourceId, parseBody } from './mockRequests';
+import { getResourceId, parseBody, subtractFromNow } from './mockRequests';
 
 const PAGE_SIZE = 20;
 const CANCEL_WINDOW_MS = 5_000;
 const IMMEDIATE_REASONS: AlertReason[] = ['timer', 'missed_checkin', 'duress'];
 const RESOLUTION_BY_PATH = { cancel: 'cancelled', stop: 'stopped', safe: 'safe' } as const;
-
-function subtractFromNow(ageMs?: number | null) {
-  return new Date(Date.now() - (ageMs ?? 0)).toISOString();
-}
 
 function createStoredLocation({ lat, lng, accuracyM, ageMs, isApproximate }: LocationInput) {
   return {

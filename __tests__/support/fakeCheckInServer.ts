@@ -2,7 +2,7 @@ import type MockAdapter from 'axios-mock-adapter';
 import type { CheckIn, CheckInInput, CheckInSchedule } from '../../src/api/types';
 import { createSchedule } from './fixtures';
 import type { ServerState } from './mockApi';
-import { parseBody } from './mockRequests';
+import { parseBody, subtractFromNow } from './mockRequests';
 
 const HOUR_MS = 3_600_000;
 
@@ -36,8 +36,8 @@ function serializeSchedule(schedule: CheckInSchedule) {
 /** A new check-in is answered as `queued`, and listed as `sent` from then on. */
 export function mockCheckInRoutes(api: MockAdapter, server: ServerState) {
   api.onPost('/checkins').reply(config => {
-    const { id, ageMs = 0 } = parseBody<CheckInInput>(config);
-    const checkedInAt = new Date(Date.now() - ageMs).toISOString();
+    const { id, ageMs } = parseBody<CheckInInput>(config);
+    const checkedInAt = subtractFromNow(ageMs);
     const checkIn: CheckIn = { id, state: 'queued', location: null, checkedInAt, sentAt: null };
     if (!server.checkIns.some(stored => stored.id === id)) {
       server.checkIns.unshift({ ...checkIn, state: 'sent', sentAt: new Date().toISOString() });

@@ -8,3 +8,8 @@ export function parseBody<Body>(config: AxiosRequestConfig) {
 export function getResourceId(config: AxiosRequestConfig) {
   return config.url?.split('/')[2] ?? '';
 }
+
+/** Converts the `ageMs` of a request to a timestamp, as the server does. */
+export function subtractFromNow(ageMs?: number | null) {
+  return new Date(Date.now() - (ageMs ?? 0)).toISOString();
+}
