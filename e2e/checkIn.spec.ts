@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { listCheckIns } from '../src/api/checkInsApi';
 import { waitForEmail } from './support/mailbox';
 import { LONDON_MAP_URL, openApp, pressButton } from './support/phone';
+import { test } from './support/test';
 import { addContact, createUser } from './support/users';
 
 test('a check-in is emailed and recorded', async ({ page }) => {

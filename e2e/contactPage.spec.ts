@@ -1,10 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { createAlert, postLocation } from '../src/api/alertsApi';
 import { updateSettings } from '../src/api/settingsApi';
 import { waitForContactLink } from './support/mailbox';
 import { openApp, pressButton, sendSos } from './support/phone';
+import { test } from './support/test';
 import { addContact, createUser, getLatestAlert, purchasePlan } from './support/users';
 
 /** Raises an alert through the API and opens the link in the contact's email. */

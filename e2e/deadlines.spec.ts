@@ -1,7 +1,8 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { updateSettings } from '../src/api/settingsApi';
 import { listEmails, waitForEmail } from './support/mailbox';
 import { openApp, pressButton, sendSos } from './support/phone';
+import { test } from './support/test';
 import {
   addContact,
   createUser,

@@ -1,6 +1,7 @@
-import { expect, test, type Browser, type Page } from '@playwright/test';
-import { listSubjects, waitForEmail } from './support/mailbox';
+import { expect, type Browser, type Page } from '@playwright/test';
+import { listSubjects } from './support/mailbox';
 import { openApp, openSetting, openTab, pressButton, returnToHome, sendSos } from './support/phone';
+import { test } from './support/test';
 import { addContact, createUser } from './support/users';
 
 const SAFETY_PIN = '2580';
@@ -52,19 +53,27 @@ async function endAlertWithPin(browser: Browser, pin: string) {
   return { contactEmail, screens: [closingScreen, homeScreen, historyScreen] };
 }
 
-test('both PINs show the same screens, while the contact gets different messages', async ({
-  browser,
-}) => {
+test('the duress PIN shows the same screens as the safety PIN', async ({ browser }) => {
   const [safety, duress] = await Promise.all([
     endAlertWithPin(browser, SAFETY_PIN),
     endAlertWithPin(browser, DURESS_PIN),
   ]);
-  await waitForEmail(safety.contactEmail, 'is safe');
-  await waitForEmail(duress.contactEmail, 'may be in danger');
 
   expect(duress.screens).toEqual(safety.screens);
-  expect(await listSubjects(duress.contactEmail)).toEqual([
-    'Maya Lindqvist needs help (SOS)',
-    'Maya Lindqvist may be in danger (SOS)',
-  ]);
+});
+
+test('the safety PIN sends the all-clear', async ({ browser }) => {
+  const { contactEmail } = await endAlertWithPin(browser, SAFETY_PIN);
+
+  await expect
+    .poll(() => listSubjects(contactEmail))
+    .toEqual(['Maya Lindqvist needs help (SOS)', expect.stringContaining('is safe')]);
+});
+
+test('the duress PIN warns the contact and sends no all-clear', async ({ browser }) => {
+  const { contactEmail } = await endAlertWithPin(browser, DURESS_PIN);
+
+  await expect
+    .poll(() => listSubjects(contactEmail))
+    .toEqual(['Maya Lindqvist needs help (SOS)', 'Maya Lindqvist may be in danger (SOS)']);
 });

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { listSubjects } from './support/mailbox';
 import { openApp, pressButton, sendSos } from './support/phone';
+import { test } from './support/test';
 import { addContact, createUser, getLatestAlert, purchasePlan } from './support/users';
 
 const EMAIL_ONLY_STATUS = 'Sam Okafor. Text: skipped (plan). Call: skipped (plan). Email: Sent';

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 import { API_URL, PORTS, PREVIEW_URL } from './support/addresses';
 
-const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel warn';
+const VITE_OPTIONS = '--config dev/preview/vite.config.mts --mode development --logLevel warn';
 
 function findChromium(): string {
   const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
@@ -48,11 +48,16 @@ export default defineConfig({
       },
     },
     {
+      // React and the libraries log their warnings only in a development build.
       command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS}`,
       cwd: '..',
       url: PREVIEW_URL,
       timeout: 300_000,
-      env: { PREVIEW_PORT: String(PORTS.preview), API_PROXY_TARGET: API_URL },
+      env: {
+        NODE_ENV: 'development',
+        PREVIEW_PORT: String(PORTS.preview),
+        API_PROXY_TARGET: API_URL,
+      },
     },
   ],
 });

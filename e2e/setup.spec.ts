@@ -1,6 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
+import { listContacts } from '../src/api/contactsApi';
 import { listEmails, waitForEmail } from './support/mailbox';
 import { LONDON_MAP_URL, openApp, openTab, pressButton, sendSos } from './support/phone';
+import { test } from './support/test';
 import {
   addContact,
   createEmailAddress,
@@ -55,4 +57,28 @@ test('a deleted contact leaves the list and is not alerted', async ({ page }) =>
   await sendSos(page);
   expect((await getLatestAlert(user)).recipients).toMatchObject([{ name: 'Sam Okafor' }]);
   expect(await listEmails(deletedEmail)).toEqual([]);
+});
+
+test('dragging a contact by its handle saves the new order', async ({ page }) => {
+  const user = await createUser();
+  await addContact(user);
+  await addContact(user, { name: 'Priya Nair' });
+  await openApp(page, user);
+  await openTab(page, 'Contacts');
+
+  // The handle is hidden from screen readers, so it has no role. It follows the row.
+  await page
+    .getByRole('button', { name: /^Sam Okafor/ })
+    .locator('+ *')
+    .hover();
+  await page.mouse.down();
+  await expect
+    .poll(() => page.evaluate(() => window.phone.services.haptics.playedPatterns))
+    .toContain('impact');
+  await page.mouse.move(350, 500, { steps: 20 });
+  await page.mouse.up();
+
+  await expect
+    .poll(() => listContacts(user.client))
+    .toMatchObject([{ name: 'Priya Nair' }, { name: 'Sam Okafor' }]);
 });

@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { updateSettings } from '../src/api/settingsApi';
 import { listEmails, waitForEmail } from './support/mailbox';
 import {
@@ -11,6 +11,7 @@ import {
   sendSos,
   updatePhone,
 } from './support/phone';
+import { test } from './support/test';
 import { addContact, createUser, listServerAlerts } from './support/users';
 
 test('SOS without contacts says "Add a contact first" and creates no alert', async ({ page }) => {

@@ -1,6 +1,7 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { ITAG_DEVICE } from '../dev/fakes/fakeBleDevices';
 import { openApp, openSetting, pressButton } from './support/phone';
+import { test } from './support/test';
 import { addContact, createUser, listServerAlerts } from './support/users';
 
 /** The app ignores presses until it has connected, and just after the press that paired. */

@@ -60,7 +60,9 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: path.join(previewDirectory, '../../build/preview'),
     emptyOutDir: true,
-    chunkSizeWarningLimit: 4_000,
+    // React Navigation warns about minified component names.
+    minify: false,
+    chunkSizeWarningLimit: 10_000,
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
       checks: { moduleLevelDirective: false, bundlerTimings: false },

@@ -6,8 +6,10 @@ export const LONDON_MAP_URL = 'https://maps.google.com/?q=51.5007%2C-0.1246';
 
 /** Opens the app on Home, with the token of `user` in its keychain. */
 export async function openApp(page: Page, user: TestUser) {
-  await page.goto('/api/health');
-  await page.evaluate(token => localStorage.setItem('keychain:sessionToken', token), user.token);
+  await page.addInitScript(
+    token => localStorage.setItem('keychain:sessionToken', token),
+    user.token,
+  );
   await page.goto('/phone.html');
   await expect(
     page.getByRole('button', { name: /^(Ready to send|Nobody to alert)/ }),
