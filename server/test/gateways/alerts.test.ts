@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { readdir } from 'node:fs/promises';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
   createDeployment,
   signUpPaidUser,
@@ -169,21 +169,22 @@ it('sends the email while Kannel is down, and the text once it is back', async (
     .toEqual({ sms: 'delivered', email: 'sent' });
 });
 
-it('leaves no process or file when the server stops during a call', async () => {
-  const { server, temporaryDirectory } = await startServerWithCallInProgress();
+describe.each(['SIGTERM', 'SIGKILL'] as const)('%s during a call', signal => {
+  it('hangs up', async () => {
+    const { server, sipp } = await startServerWithCallInProgress();
 
-  await server.stop('SIGTERM');
+    await server.stop(signal);
 
-  const fileNames = await readdir(temporaryDirectory);
-  expect(fileNames.filter(name => name.startsWith('holdfast-call'))).toEqual([]);
-  await expect.poll(() => listProcessesUsing(temporaryDirectory), POLL_OPTIONS).toBe('');
-});
+    expect(await sipp.exited).toMatchObject({ exitCode: 0 });
+  });
 
-it('hangs up and leaves no process when the server is killed during a call', async () => {
-  const { server, sipp, temporaryDirectory } = await startServerWithCallInProgress();
+  it('leaves no process or file', async () => {
+    const { server, temporaryDirectory } = await startServerWithCallInProgress();
 
-  await server.stop('SIGKILL');
+    await server.stop(signal);
 
-  await expect.poll(() => listProcessesUsing(temporaryDirectory), POLL_OPTIONS).toBe('');
-  expect(await sipp.exited).toMatchObject({ exitCode: 0 });
+    await expect.poll(() => listProcessesUsing(temporaryDirectory), POLL_OPTIONS).toBe('');
+    const fileNames = await readdir(temporaryDirectory);
+    expect(fileNames.filter(name => name.startsWith('holdfast-call'))).toEqual([]);
+  });
 });

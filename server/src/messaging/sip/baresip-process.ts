@@ -5,6 +5,17 @@ import { createInterface } from 'node:readline';
 /** How long baresip may wait for the trunk to confirm a hang-up. */
 const HANG_UP_TIMEOUT_MS = 2000;
 
+/**
+ * Has the kernel send baresip one SIGTERM if this process is killed, so that it hangs up. As a
+ * direct child it would get one for each thread of this process, and exit without hanging up.
+ * `timeout` is the single-threaded parent in between, and passes on the SIGTERM of `hangUp`.
+ */
+const SUPERVISOR_ARGUMENTS = [
+  ['--pdeathsig', 'KILL'],
+  ['timeout', '--foreground', '10m'],
+  ['setpriv', '--pdeathsig', 'TERM'],
+].flat();
+
 export type CallEvent =
   | { type: 'progress'; statusCode: number }
   | { type: 'answered' }
@@ -32,7 +43,7 @@ function parseOutputLine(line: string): CallEvent | null {
   return key === undefined ? null : { type: 'key', key };
 }
 
-export interface BaresipProcess {
+interface BaresipProcess {
   dial: (sipUri: string) => void;
   /** Plays `wavPath` from its start. baresip hangs up when the file ends. */
   playAudio: (wavPath: string) => void;
@@ -45,10 +56,13 @@ export function startBaresip(
   configDirectory: string,
   onEvent: (event: CallEvent) => void,
 ): BaresipProcess {
-  // setpriv has the kernel end baresip if this process is killed during the call.
-  const child = spawn('setpriv', ['--pdeathsig', 'TERM', 'baresip', '-4', '-f', configDirectory], {
-    stdio: ['pipe', 'pipe', 'ignore'],
-  });
+  const child = spawn(
+    'setpriv',
+    [...SUPERVISOR_ARGUMENTS, 'baresip', '-4', '-f', configDirectory],
+    {
+      stdio: ['pipe', 'pipe', 'ignore'],
+    },
+  );
   // A write fails only once baresip has exited, which `exited` reports.
   child.stdin.on('error', () => undefined);
   createInterface(child.stdout).on('line', line => {

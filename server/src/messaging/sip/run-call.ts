@@ -1,5 +1,4 @@
 import { startBaresip, type CallEvent } from './baresip-process.js';
-import { runWithCleanup } from './run-with-cleanup.js';
 
 const ACKNOWLEDGEMENT_KEY = '1';
 const SIP_STATUS_RINGING = 180;
@@ -13,7 +12,7 @@ export interface CallTimeouts {
   durationMs: number;
 }
 
-export interface CallOptions {
+interface CallOptions {
   configDirectory: string;
   sipUri: string;
   promptPath: string;
@@ -80,12 +79,6 @@ export async function runCall(options: CallOptions): Promise<CallRecord> {
   }
 
   baresip.dial(options.sipUri);
-  await runWithCleanup(
-    () => baresip.exited,
-    () => {
-      clearTimeout(hangUpTimer);
-      baresip.hangUp();
-    },
-  );
+  await baresip.exited.finally(() => clearTimeout(hangUpTimer));
   return record;
 }

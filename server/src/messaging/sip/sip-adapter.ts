@@ -1,13 +1,10 @@
-import { rmSync } from 'node:fs';
-import { mkdtemp } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { MessageGateway } from '../message-gateway.js';
 import { SendError, type SendErrorCode } from '../send-error.js';
 import { writeBaresipConfig, type SipTrunk } from './baresip-config.js';
 import { runCall, type CallRecord, type CallTimeouts } from './run-call.js';
-import { runWithCleanup } from './run-with-cleanup.js';
 import { synthesizeSpeech } from './synthesize-speech.js';
+import { runInTemporaryDirectory } from './temporary-directory.js';
 
 export const SIP_PROGRAMS = ['baresip', 'espeak-ng', 'sox', 'setpriv'];
 export const DEFAULT_CALL_TIMEOUTS: CallTimeouts = {
@@ -39,23 +36,13 @@ function classifyUnansweredCall({ statusCode, hasRung }: CallRecord): SendError 
   return new SendError(code, `SIP call failed: statusCode=${statusCode} hasRung=${hasRung}`);
 }
 
-/** `mkdtemp` gives only this user access. The files hold the SIP password and the user's message. */
-async function runInTemporaryDirectory<Result>(
-  operation: (directory: string) => Promise<Result>,
-): Promise<Result> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'holdfast-call-'));
-  return runWithCleanup(
-    () => operation(directory),
-    () => rmSync(directory, { recursive: true, force: true }),
-  );
-}
-
 /** Places each call with a baresip process of its own. */
 export function createSipAdapter(
   trunk: SipTrunk,
   timeouts = DEFAULT_CALL_TIMEOUTS,
 ): MessageGateway['placeCall'] {
   return async ({ to, speech }, onAcknowledged) => {
+    // The files hold the SIP password and the user's message.
     const record = await runInTemporaryDirectory(async configDirectory => {
       const promptPath = path.join(configDirectory, 'prompt.wav');
       const confirmationPath = path.join(configDirectory, 'confirmation.wav');
