@@ -74,13 +74,18 @@ function findLastEndedAlert(db: Database, endedAlert: AlertRow): Promise<AlertRo
     .executeTakeFirst();
 }
 
-/** Returns each attempted address of each contact once, as a recipient of `alert` if possible. */
+/**
+ * Returns each attempted address of each contact once, as a recipient of `alert` if possible. It
+ * leaves out alerts that ended long before `alert`, whose addresses may since have been replaced.
+ */
 async function listOwedDestinations(db: Database, alert: AlertRow): Promise<ContactDestination[]> {
+  const earliestEnding = new Date(alert.createdAt.getTime() - ALL_CLEAR_LIFETIME_MS);
+  const alertIds = selectAlertIds(db, alert.userId).where('resolvedAt', '>', earliestEnding);
   const attempts = await db
     .selectFrom('recipients')
     .innerJoin('deliveries', 'deliveries.recipientId', 'recipients.id')
     .select(['recipientId', 'contactId', 'channel', 'email', 'phone'])
-    .where('recipients.alertId', 'in', selectAlertIds(db, alert.userId))
+    .where('recipients.alertId', 'in', alertIds)
     .where('isAllClearOwed', '=', true)
     .where('contactId', 'is not', null)
     .where('attemptCount', '>', 0)
@@ -99,7 +104,7 @@ async function listOwedDestinations(db: Database, alert: AlertRow): Promise<Cont
 }
 
 /** Leaves out the destinations that already have this message, as after a partial withdrawal. */
-async function sendOnce(
+async function createMissingDeliveries(
   transaction: Database,
   alert: AlertRow,
   kind: DeliveryKind,
@@ -130,11 +135,16 @@ async function sendContactResolution(transaction: Database, alert: AlertRow): Pr
   const otherDestinations = destinations.filter(
     ({ contactId }) => contactId !== resolver?.contactId,
   );
-  await sendOnce(transaction, alert, 'contact_resolution', otherDestinations);
+  await createMissingDeliveries(transaction, alert, 'contact_resolution', otherDestinations);
 }
 
 async function sendAllClear(transaction: Database, alert: AlertRow): Promise<void> {
-  await sendOnce(transaction, alert, 'all_clear', await listOwedDestinations(transaction, alert));
+  await createMissingDeliveries(
+    transaction,
+    alert,
+    'all_clear',
+    await listOwedDestinations(transaction, alert),
+  );
   await transaction
     .updateTable('recipients')
     .set({ isAllClearOwed: false })

@@ -1,16 +1,51 @@
 import { describe, expect, it } from 'vitest';
+import { resolveAlertByContact } from '../../src/alerts/contact-responses.js';
 import { endAlert } from '../support/alerts.js';
 import { advanceClock } from '../support/clock.js';
-import { takeMessages } from '../support/server.js';
+import { db, takeMessages } from '../support/server.js';
 import { createContact } from '../support/users.js';
 import {
   ANA,
   createUserWithContacts,
+  getRecipientId,
+  HOUR_MS,
   MINUTE_MS,
   SAM,
   startAlert,
   takeDestinations,
 } from './fixtures.js';
+
+describe('an address that was corrected after an alert without an all-clear', () => {
+  /** Ana ends the alert, so the user sends no all-clear. */
+  async function createUserWithCorrectedAddress() {
+    const user = await createUserWithContacts({ contacts: [ANA] });
+    const contact = await createContact(user, { email: 'sma@example.com' });
+    const alert = await startAlert(user);
+    await resolveAlertByContact(db, getRecipientId(alert, ANA.name));
+    await user.api.patch(`/contacts/${contact.id}`, { email: SAM.email });
+    await advanceClock(0);
+    takeMessages();
+    return user;
+  }
+
+  it('gets the all-clear of an alert that follows within 24 hours', async () => {
+    const user = await createUserWithCorrectedAddress();
+    await advanceClock(23 * HOUR_MS);
+
+    await endAlert(user, (await startAlert(user)).id, 'safe');
+
+    expect(takeDestinations()).toContain('email sma@example.com');
+  });
+
+  it('does not get the all-clear, and so the location, of a later alert', async () => {
+    const user = await createUserWithCorrectedAddress();
+    await advanceClock(25 * HOUR_MS);
+
+    await endAlert(user, (await startAlert(user)).id, 'safe');
+
+    expect(takeDestinations()).toEqual([`email ${ANA.email}`, `email ${SAM.email}`]);
+  });
+});
 
 describe('a change of contacts during an alert', () => {
   it('sends the next round to a contact who was added', async () => {
