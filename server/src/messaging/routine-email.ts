@@ -13,7 +13,7 @@ const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
 /** Any email that is not part of an alert. */
-export interface RoutineEmail {
+interface RoutineEmail {
   userId: string;
   to: string;
   content: EmailContent;
@@ -27,6 +27,7 @@ interface QueuedEmail extends Email {
   attemptCount: number;
   expiresAt: Date;
   optedOutAt: Date | null;
+  isContactAddress: SqlBool;
   /** True for a check-in that an active alert has followed. It would read as an all-clear. */
   isOutdatedCheckIn: SqlBool;
 }
@@ -64,6 +65,17 @@ function findQueuedEmail(db: Database, emailId: string): Promise<QueuedEmail | u
       eb
         .exists(
           eb
+            .selectFrom('contacts')
+            .select('contacts.id')
+            .whereRef('contacts.userId', '=', 'email.userId')
+            .whereRef('contacts.email', '=', 'content.address'),
+        )
+        .as('isContactAddress'),
+    )
+    .select(eb =>
+      eb
+        .exists(
+          eb
             .selectFrom(['checkInEmails', 'alerts'])
             .select('alerts.id')
             .whereRef('routineEmailId', '=', 'email.id')
@@ -76,6 +88,11 @@ function findQueuedEmail(db: Database, emailId: string): Promise<QueuedEmail | u
     )
     .where('email.id', '=', emailId)
     .executeTakeFirst();
+}
+
+/** Only an email to a contact has `optOutUrl`. The user may also be their own contact. */
+function isRecipientAllowed({ optOutUrl, optedOutAt, isContactAddress }: QueuedEmail): boolean {
+  return optOutUrl === null || (Boolean(isContactAddress) && optedOutAt === null);
 }
 
 async function finishEmail(db: Database, emailId: string, state: 'sent' | 'failed'): Promise<void> {
@@ -116,9 +133,7 @@ export async function sendRoutineEmail(
   if (email === undefined) {
     return;
   }
-  // An opt-out never blocks an email to the user, who may also be their own contact.
-  const isOptedOut = email.optOutUrl !== null && email.optedOutAt !== null;
-  if (isOptedOut || email.isOutdatedCheckIn || email.expiresAt <= new Date()) {
+  if (!isRecipientAllowed(email) || email.isOutdatedCheckIn || email.expiresAt <= new Date()) {
     await finishEmail(db, emailId, 'failed');
     return;
   }

@@ -89,6 +89,18 @@ describe('recipients', () => {
     expect(await sendCheckIn(user)).toMatchObject([{ to: 'ana@example.com' }]);
   });
 
+  it('does not retry the email to a contact who has been deleted', async () => {
+    const { user, contact } = await createUserWithContact();
+    smtp.rejectRecipient('sam@example.com', 451);
+    await sendCheckIn(user);
+    smtp.acceptAllRecipients();
+
+    await user.api.delete(`/contacts/${contact.id}`);
+    await advanceClock(5000);
+
+    expect(smtp.takeEmails()).toEqual([]);
+  });
+
   it('refuses a check-in that no contact is marked for, and stores nothing', async () => {
     const user = await createUser();
     await createContact(user, { receivesCheckIn: false });
