@@ -1,20 +1,10 @@
 import type { Database } from '../db/database.js';
-import type { StoredLocation } from '../db/stored-location.js';
-import { isLocationApproximate } from '../messaging/format.js';
+import { isLocationApproximate, isNewerFix, type StoredLocation } from '../db/stored-location.js';
 import { runWithUserLock } from '../users/lock-user.js';
 import { listActiveAlerts } from './active-alerts.js';
 import { getOwnAlert } from './find-alert.js';
 import { sendFirstFreshFix } from './live-updates.js';
 import type { AlertRow } from './rows.js';
-
-/** A phone with no fresh fix posts its last known one again, and network delay shifts its time. */
-function isNewerFix(fix: StoredLocation, current: StoredLocation | null): boolean {
-  if (current === null) {
-    return true;
-  }
-  const isRepeat = fix.isApproximate && fix.lat === current.lat && fix.lng === current.lng;
-  return !isRepeat && new Date(fix.capturedAt) >= new Date(current.capturedAt);
-}
 
 function hasFreshFix({ initialLocation, createdAt }: AlertRow): boolean {
   return initialLocation !== null && !isLocationApproximate(initialLocation, createdAt);
@@ -26,11 +16,15 @@ export async function applyFix(
   alert: AlertRow,
   fix: StoredLocation | null,
 ): Promise<void> {
-  if (fix === null || !isNewerFix(fix, alert.location)) {
+  if (fix === null) {
+    return;
+  }
+  // A slow request makes the last known fix that it carried look newer than the first fresh one.
+  const isFirstFreshFix = !fix.isApproximate && !hasFreshFix(alert);
+  if (!isFirstFreshFix && !isNewerFix(fix, alert.location)) {
     return;
   }
   const isDispatched = alert.dispatchedAt !== null;
-  const isFirstFreshFix = !fix.isApproximate && !hasFreshFix(alert);
   await transaction
     .updateTable('alerts')
     .set({

@@ -51,15 +51,22 @@ export async function keepEarliestTriggerTime(
     .execute();
 }
 
-/** Returns the trigger that raised `alert` and those that were merged into it. */
-export async function listTriggers(
+/**
+ * Returns true if a trigger of `alert` came after `time`. It leaves out the trigger `triggerId`,
+ * which came before its own ending whatever network delay does to the two times.
+ */
+export async function hasLaterTrigger(
   db: Database,
   alert: AlertRow,
-): Promise<Pick<Trigger, 'id' | 'triggeredAt'>[]> {
+  triggerId: string,
+  time: Date,
+): Promise<boolean> {
   const duplicates = await db
     .selectFrom('duplicateTriggers')
     .select(['id', 'triggeredAt'])
     .where('alertId', '=', alert.id)
     .execute();
-  return [alert, ...duplicates];
+  return [alert, ...duplicates].some(
+    ({ id, triggeredAt }) => id !== triggerId && triggeredAt > time,
+  );
 }

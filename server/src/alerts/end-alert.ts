@@ -5,8 +5,8 @@ import { runWithUserLock } from '../users/lock-user.js';
 import { runWithActiveAlert } from './active-alerts.js';
 import { sendAllClearIfDue } from './all-clear.js';
 import { ENDING_KINDS } from './deliveries/kinds.js';
-import { listTriggers } from './duplicate-triggers.js';
-import { findAlert, getOwnAlert } from './find-alert.js';
+import { hasLaterTrigger } from './duplicate-triggers.js';
+import { findOwnAlert, getOwnAlert } from './find-alert.js';
 import type { AlertRow } from './rows.js';
 import type { UserResolution } from './schemas.js';
 
@@ -72,13 +72,9 @@ export async function applyUserEnding(
   if (cancelsDuplicateOnly || !canUserEnd(alert)) {
     return;
   }
-  // The named trigger came before its own ending, whatever network delay does to the two times.
-  const triggers = await listTriggers(transaction, alert);
-  if (
-    triggers.some(
-      ({ id, triggeredAt }) => id !== ending.triggerId && triggeredAt > ending.pressedAt,
-    )
-  ) {
+  // Network delay makes a press look later than it was, and a late Cancel has been delayed.
+  const pressedAt = isLateCancel ? alert.triggeredAt : ending.pressedAt;
+  if (await hasLaterTrigger(transaction, alert, ending.triggerId, pressedAt)) {
     throw new ApiError(
       409,
       'outdated_ending',
@@ -110,8 +106,8 @@ export async function endAlert(
     resolution,
   }: { userId: string; alertId: string; resolution: 'stopped' | 'checked_in' },
 ): Promise<void> {
-  const alert = await findAlert(transaction, alertId);
-  if (alert?.userId === userId && canUserEnd(alert)) {
+  const alert = await findOwnAlert(transaction, userId, alertId);
+  if (alert !== undefined && canUserEnd(alert)) {
     await recordEnding(transaction, alert, resolution);
   }
 }

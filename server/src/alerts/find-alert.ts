@@ -15,14 +15,24 @@ export function findAlert(db: Database, triggerId: string): Promise<AlertRow | u
     .executeTakeFirst();
 }
 
+/** Also returns an alert that has been deleted from the history. */
+export async function findOwnAlert(
+  db: Database,
+  userId: string,
+  triggerId: string,
+): Promise<AlertRow | undefined> {
+  const alert = await findAlert(db, triggerId);
+  return alert?.userId === userId ? alert : undefined;
+}
+
 /** Throws a 404 for an alert that is unknown, deleted or another user's. */
 export async function getOwnAlert(
   db: Database,
   userId: string,
   triggerId: string,
 ): Promise<AlertRow> {
-  const alert = await findAlert(db, triggerId);
-  if (alert?.userId !== userId || alert.deletedAt !== null) {
+  const alert = await findOwnAlert(db, userId, triggerId);
+  if (alert === undefined || alert.deletedAt !== null) {
     throw createNotFoundError('alert');
   }
   return alert;

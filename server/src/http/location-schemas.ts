@@ -1,9 +1,6 @@
 import { z } from 'zod';
-import type { StoredLocation } from '../db/stored-location.js';
+import { markOldLocation, type StoredLocation } from '../db/stored-location.js';
 import { ageMsSchema, dateTimeSchema, dropIfInvalid } from './field-schemas.js';
-
-/** An older fix is approximate, whatever the phone's provider calls it. */
-const MAX_FRESH_AGE_MS = 60_000;
 
 export const locationInputSchema = z
   .object({
@@ -16,7 +13,7 @@ export const locationInputSchema = z
   })
   .meta({ id: 'LocationInput' });
 
-export type LocationInput = z.infer<typeof locationInputSchema>;
+type LocationInput = z.infer<typeof locationInputSchema>;
 
 /** An impossible location is dropped, so that it never causes the refusal of a request. */
 export const optionalLocationInputSchema = dropIfInvalid(
@@ -35,10 +32,7 @@ export const locationSchema = z
   .meta({ id: 'Location' }) satisfies z.ZodType<StoredLocation>;
 
 export function createStoredLocation(input: LocationInput, now: Date): StoredLocation {
-  const { ageMs, isApproximate, ...position } = input;
-  return {
-    ...position,
-    capturedAt: new Date(now.getTime() - ageMs).toISOString(),
-    isApproximate: isApproximate || ageMs > MAX_FRESH_AGE_MS,
-  };
+  const { ageMs, ...fields } = input;
+  const capturedAt = new Date(now.getTime() - ageMs).toISOString();
+  return markOldLocation({ ...fields, capturedAt }, now);
 }

@@ -1,7 +1,7 @@
 import { endAlert } from '../alerts/end-alert.js';
+import { findOwnAlert } from '../alerts/find-alert.js';
 import type { Database } from '../db/database.js';
 import { runWithUserLock } from '../users/lock-user.js';
-import { findTimerAlert } from './fire-timer.js';
 import type { TimerCancellation } from './schemas.js';
 import { endTimer, findTimer, insertTimer, type TimerKey, type TimerRow } from './timer-rows.js';
 
@@ -12,7 +12,7 @@ export function cancelTimer(
   { durationSec, ageMs }: TimerCancellation,
 ): Promise<TimerRow> {
   return runWithUserLock(db, key.userId, async transaction => {
-    const alert = await findTimerAlert(transaction, key);
+    const alert = await findOwnAlert(transaction, key.userId, key.id);
     if (alert !== undefined) {
       await endAlert(transaction, { userId: key.userId, alertId: alert.id, resolution: 'stopped' });
     }

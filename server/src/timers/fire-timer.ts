@@ -1,12 +1,11 @@
 import { applyFix } from '../alerts/apply-fix.js';
-import { findAlert } from '../alerts/find-alert.js';
+import { findOwnAlert } from '../alerts/find-alert.js';
 import { raiseAlert } from '../alerts/raise-alert.js';
-import type { AlertRow } from '../alerts/rows.js';
 import type { Database } from '../db/database.js';
-import { isLocationApproximate } from '../messaging/format.js';
+import { markOldLocation } from '../db/stored-location.js';
 import { enqueueJobs } from '../queue/jobs.js';
 import { runWithUserLock } from '../users/lock-user.js';
-import { endTimer, findTimer, type TimerKey, type TimerRow } from './timer-rows.js';
+import { endTimer, findTimer, type TimerRow } from './timer-rows.js';
 
 export const FIRE_TIMER_TASK = 'fire_timer';
 
@@ -16,24 +15,15 @@ export async function scheduleFiring(transaction: Database, timer: TimerRow): Pr
   ]);
 }
 
-/** Returns the timer's alert, whether the server raised it or the phone posted it. */
-export async function findTimerAlert(db: Database, key: TimerKey): Promise<AlertRow | undefined> {
-  const alert = await findAlert(db, key.id);
-  return alert?.userId === key.userId ? alert : undefined;
-}
-
 /** Fires a running timer that has reached its deadline or that the phone has fired. */
 export async function fireTimerIfDue(transaction: Database, timer: TimerRow): Promise<TimerRow> {
   const { id, userId, note, endsAt } = timer;
   const now = new Date();
-  const alert = await findTimerAlert(transaction, timer);
+  const alert = await findOwnAlert(transaction, userId, id);
   if (alert === undefined && endsAt > now) {
     return timer;
   }
-  const location = timer.location && {
-    ...timer.location,
-    isApproximate: isLocationApproximate(timer.location, now),
-  };
+  const location = timer.location && markOldLocation(timer.location, now);
   if (alert === undefined) {
     await raiseAlert(transaction, {
       id,

@@ -2,7 +2,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { assertWithinAlertLimit } from '../alerts/plan-limits.js';
 import { assertHasContact } from '../alerts/receive-alert.js';
 import type { Database } from '../db/database.js';
-import type { StoredLocation } from '../db/stored-location.js';
+import { isNewerFix } from '../db/stored-location.js';
 import { ApiError } from '../http/api-error.js';
 import { createStoredLocation } from '../http/location-schemas.js';
 import { runWithUserLock } from '../users/lock-user.js';
@@ -42,25 +42,15 @@ async function startTimer(
   });
 }
 
-function selectNewerLocation(
-  stored: StoredLocation | null,
-  posted: StoredLocation | null,
-): StoredLocation | null {
-  if (stored === null || posted === null) {
-    return stored ?? posted;
-  }
-  return posted.capturedAt >= stored.capturedAt ? posted : stored;
-}
-
 /** Keeps the first start time, the longest duration and the newest fix, in any order of arrival. */
 function mergeTimer(transaction: Database, timer: TimerRow, input: TimerInput): Promise<TimerRow> {
   const durationSec = Math.max(timer.durationSec, input.durationSec);
-  const postedLocation = input.location && createStoredLocation(input.location, new Date());
+  const fix = input.location && createStoredLocation(input.location, new Date());
   return updateTimer(transaction, timer.id, {
     durationSec,
     endsAt: addSeconds(timer.endsAt, durationSec - timer.durationSec),
     note: input.note,
-    location: selectNewerLocation(timer.location, postedLocation),
+    location: fix !== null && isNewerFix(fix, timer.location) ? fix : timer.location,
   });
 }
 

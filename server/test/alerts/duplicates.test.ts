@@ -191,6 +191,17 @@ describe('ending an alert that has a duplicate', () => {
     expect(alert).toMatchObject({ id, state: 'sent', resolvedAt: null });
   });
 
+  it('refuses a Cancel that the network delayed past the duplicate and the dispatch', async () => {
+    const { user, alertId } = await triggerTwice();
+    await advanceClock(4000);
+
+    const response = await user.api.post(`/alerts/${alertId}/cancel`, { ageMs: 0 });
+    await advanceClock(0);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'outdated_ending' } });
+    expect(takeSubjects()).toEqual([SOS_SUBJECT]);
+  });
+
   it('sends nothing when the duplicate is retried after the ending', async () => {
     const { user, alertId, duplicateId } = await triggerTwice();
     await endAlert(user, alertId, 'cancel');

@@ -103,6 +103,16 @@ describe('the first fresh fix', () => {
     },
   );
 
+  it('is sent when network delay has made the last known fix look newer', async () => {
+    const user = await createUserWithContacts();
+    const location = { ...LOCATION, ageMs: 2000, isApproximate: true };
+    const { id } = await startAlert(user, { location, ageMs: 5000 });
+
+    await postFix(user, id, { ...NEW_LOCATION, ageMs: 7000 });
+
+    expect(smtp.takeEmails()[0]?.text).toContain('51.5101%2C-0.1342');
+  });
+
   it('is the only fix that is sent at once', async () => {
     const user = await createUserWithContacts();
     const { id } = await startAlert(user, { location: null });

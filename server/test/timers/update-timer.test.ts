@@ -69,6 +69,17 @@ describe('posting a fix', () => {
     expect(smtp.takeEmails()[0]?.text).toContain(`?q=${expectedLat}%2C`);
   });
 
+  it('keeps the age of a fix that is posted again as the last known one', async () => {
+    const { user, timer } = await createUserWithTimer({ location: CAMDEN });
+    await advanceClock(2 * MINUTE_MS);
+
+    const location = { ...CAMDEN, ageMs: 110_000 };
+    await putTimer(user, timer.id, { location });
+    await advanceClock(8 * MINUTE_MS);
+
+    expect(smtp.takeEmails()[0]?.text).toContain('approximate, 10 minutes old');
+  });
+
   it('keeps the note when the request has none', async () => {
     const { user, timer } = await createUserWithTimer({ note: 'On the roof' });
 
