@@ -1,13 +1,8 @@
 import { z } from 'zod';
-import {
-  ageMsSchema,
-  cleanText,
-  dropIfInvalid,
-  idSchema,
-  MAX_MESSAGE_LENGTH,
-} from '../http/field-schemas.js';
+import { ageMsSchema, dropIfInvalid, idSchema, MAX_MESSAGE_LENGTH } from '../http/field-schemas.js';
 import { locationInputSchema, optionalLocationInputSchema } from '../http/location-schemas.js';
 import { describeRoute } from '../http/openapi.js';
+import { cleanText } from '../http/typed-text.js';
 import { alertPageSchema, alertReasonSchema, alertSchema } from './response-schemas.js';
 
 const userResolutionSchema = z

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createNotFoundError } from './api-error.js';
+import { cleanText } from './typed-text.js';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_MESSAGE_LENGTH = 300;
@@ -19,15 +20,6 @@ export const ageMsSchema = z
   .overwrite(ageMs => Math.min(Math.max(ageMs, 0), MAX_AGE_MS))
   .default(0)
   .describe('How long ago it happened. The server subtracts this from its own clock.');
-
-/** Trims `text` and removes what PostgreSQL cannot store and no reader can see. */
-export function cleanText(text: string): string {
-  return text
-    .replace(/\r\n?/g, '\n')
-    .replace(/\t/g, ' ')
-    .replace(/(?!\n)[\p{Cc}\p{Cs}\p{Bidi_Control}\u200B\u2060\uFEFF]/gu, '')
-    .trim();
-}
 
 /** Returns a schema for users' text, with `maxLength` counted in Unicode code points. */
 export function createTextSchema(maxLength: number): z.ZodString {

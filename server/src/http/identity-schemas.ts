@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { cleanText, createTextSchema, MAX_NAME_LENGTH } from './field-schemas.js';
-import { normalizeTypedEmail } from './typed-text.js';
+import { createTextSchema, MAX_NAME_LENGTH } from './field-schemas.js';
+import { cleanText, normalizeTypedEmail } from './typed-text.js';
 
 const MAX_EMAIL_LENGTH = 254;
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';

@@ -3,17 +3,24 @@ import { createFieldError } from './api-error.js';
 import { normalizeTypedNumber } from './typed-text.js';
 
 const E164_PATTERN = /^\+[1-9]\d{7,14}$/;
+const MIN_WHOLE_NUMBER_LENGTH = 10;
+
+/** A slash may follow an area code. After a whole number it starts a second: `07700 900123/4`. */
+function hasSecondNumber(text: string): boolean {
+  const [beforeSlash = '', afterSlash] = text.split('/').map(normalizeTypedNumber);
+  return Boolean(afterSlash) && beforeSlash.replace('+', '').length >= MIN_WHOLE_NUMBER_LENGTH;
+}
 
 /**
  * Returns `text` as E.164, reading a national number in `countryCode`, or null if `text` is blank.
  * Throws a 400 for the field `phone` if it is not a phone number.
  */
 export function parsePhoneField(text: string | null, countryCode: string | null): string | null {
-  const number = normalizeTypedNumber(text ?? '').replace(/^tel:/i, '');
+  const number = normalizeTypedNumber(text ?? '').replace(/^(tel:|['"])|['",;]+$/gi, '');
   if (number === '') {
     return null;
   }
-  if (!/^\+?\d+$/.test(number)) {
+  if (!/^\+?\d+$/.test(number) || hasSecondNumber(text ?? '')) {
     throw createFieldError('phone', 'Enter one phone number, without letters or an extension.');
   }
   const country = countryCode !== null && isSupportedCountry(countryCode) ? countryCode : undefined;

@@ -10,6 +10,15 @@ function getDigitValue(digit: string): number {
   return (codePoint - rangeStart) % 10;
 }
 
+/** Trims `text` and removes what PostgreSQL cannot store and no reader can see. */
+export function cleanText(text: string): string {
+  return text
+    .replace(/\r\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(/\t/g, ' ')
+    .replace(/(?!\n)[\p{Cc}\p{Cs}\p{Bidi_Control}\u200B\u2060\uFEFF]/gu, '')
+    .trim();
+}
+
 /** Converts full-width characters and removes the invisible ones that come with pasted text. */
 function normalizeTypedText(text: string): string {
   return text

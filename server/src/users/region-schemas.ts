@@ -30,7 +30,8 @@ export const timeZoneSchema = z
   .trim()
   .refine(isTimeZoneName, 'We don’t recognise that time zone. Use a name like Europe/London.');
 
+/** A slash stays and is refused, because `112/999` is two numbers. */
 export const emergencyNumberSchema = z
   .string('Enter an emergency number.')
-  .overwrite(normalizeTypedNumber)
+  .overwrite(text => text.split('/').map(normalizeTypedNumber).join('/'))
   .regex(/^\+?\d{2,15}$/, 'Enter an emergency number with 2 to 15 digits, like 112.');

@@ -9,6 +9,8 @@ it.each([
   '+44 (0)7700 900123',
   '0044 7700 900123',
   '447700900123',
+  "'+447700900123",
+  '"07700 900123",',
   'tel:+44-7700-900123',
   '\u202A+44 7700 900123\u202C',
   '٠٧٧٠٠٩٠٠١٢٣',
@@ -23,6 +25,7 @@ it.each([
   ['011 44 7700 900123', 'US', '+447700900123'],
   ['0044 7700 900123', 'US', '+447700900123'],
   ['0011 44 7700 900123', 'AU', '+447700900123'],
+  ['030/123 45678', 'DE', '+493012345678'],
   ['02 1234 5678', 'IT', '+390212345678'],
   ['0044 7700 900123', null, '+447700900123'],
   ['+44 7700 900123', 'AQ', '+447700900123'],
@@ -42,11 +45,14 @@ it.each(['+2905123', '+4912345678901234', '999'])('refuses %s for its length', i
   expect(() => parsePhoneField(input, 'GB')).toThrow('Enter a phone number with 8 to 15 digits.');
 });
 
-it.each(['07700 900123 ext 4', 'call me', '07700 900123, 07700 900124'])('refuses %j', input => {
-  expect(() => parsePhoneField(input, 'GB')).toThrow(
-    'Enter one phone number, without letters or an extension.',
-  );
-});
+it.each(['07700 900123 ext 4', 'call me', '07700 900123, 07700 900124', '07700 900123/4'])(
+  'refuses %j',
+  input => {
+    expect(() => parsePhoneField(input, 'GB')).toThrow(
+      'Enter one phone number, without letters or an extension.',
+    );
+  },
+);
 
 it('asks for the calling code when the user has no country', () => {
   expect(() => parsePhoneField('07700 900123', null)).toThrow(

@@ -35,6 +35,7 @@ it.each([
   ['emergencyNumber', '+44 20 7946 0000', '+442079460000'],
   ['timeZone', 'Asia/Kolkata', 'Asia/Kolkata'],
   ['homeAddress', '12 Elm Road\r\nLondon\u0000', '12 Elm Road\nLondon'],
+  ['homeAddress', 'Flat 4\v12 Elm Road\u2028London', 'Flat 4\n12 Elm Road\nLondon'],
 ])('stores the %s %j as %j', async (field, input, expected) => {
   const user = await createUser();
 
@@ -48,6 +49,7 @@ it.each([
   ['phone', '123', 'Enter a phone number with 8 to 15 digits.'],
   ['countryCode', 'UK', 'We don’t recognise that country. Use a two-letter code like GB.'],
   ['emergencyNumber', 'SOS', 'Enter an emergency number with 2 to 15 digits, like 112.'],
+  ['emergencyNumber', '112/999', 'Enter an emergency number with 2 to 15 digits, like 112.'],
   ['emergencyNumber', '*#06#', 'Enter an emergency number with 2 to 15 digits, like 112.'],
   ['timeZone', 'Mars/Base', 'We don’t recognise that time zone. Use a name like Europe/London.'],
   ['timeZone', '+01:00', 'We don’t recognise that time zone. Use a name like Europe/London.'],
