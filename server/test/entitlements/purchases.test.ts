@@ -71,7 +71,9 @@ describe('purchase', () => {
   it('is refused when the server has no verifier', async () => {
     const user = await createUser();
 
-    const response = await supertest(createApp({ context, purchaseVerifier: null }))
+    const response = await supertest(
+      createApp({ context, purchaseVerifier: null, isQueueStalled: () => false }),
+    )
       .post('/entitlement')
       .auth(user.token, { type: 'bearer' })
       .send({ receipt: JSON.stringify({ plan: 'annual', purchasedAt: new Date() }) });

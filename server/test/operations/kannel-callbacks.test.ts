@@ -10,7 +10,12 @@ import { createContact, createUser } from '../support/users.js';
 const SECRET = '0123456789abcdef0123456789abcdef';
 const PHONE = '+447700900123';
 
-const app = createApp({ context, purchaseVerifier: null, kannelCallbackSecret: SECRET });
+const app = createApp({
+  context,
+  purchaseVerifier: null,
+  isQueueStalled: () => false,
+  kannelCallbackSecret: SECRET,
+});
 
 function sendReport(messageId: string | undefined, type: number) {
   return supertest(app).get('/kannel/delivery-reports').query({ secret: SECRET, messageId, type });
