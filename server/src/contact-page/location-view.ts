@@ -1,10 +1,9 @@
+import { getLocationAgeMs, isLocationApproximate } from '../db/stored-location.js';
 import {
   formatCoordinates,
   formatDistance,
   formatDuration,
   formatMapUrl,
-  getLocationAgeMs,
-  isLocationApproximate,
 } from '../messaging/format.js';
 import type { AlertLink } from './alert-link.js';
 import { describeMovement } from './movement.js';

@@ -5,13 +5,14 @@ import {
   millisecondsInSecond,
 } from 'date-fns/constants';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import type { StoredLocation } from '../db/stored-location.js';
+import {
+  getLocationAgeMs,
+  isLocationApproximate,
+  type StoredLocation,
+} from '../db/stored-location.js';
 
 /** Five decimals are about one metre. */
 const COORDINATE_DECIMAL_COUNT = 5;
-
-/** A fix that was exact when it arrived is approximate once it is older than this. */
-const MAX_EXACT_LOCATION_AGE_MS = millisecondsInMinute;
 
 const TITLE_OR_INITIAL_PATTERN =
   /^(aunt|auntie|dr|miss|mr|mrs|ms|mx|my|prof|rev|sir|the|uncle|.|.*\.)$/iu;
@@ -98,14 +99,6 @@ export function formatCoordinates({ lat, lng }: Position): string {
 export function formatMapUrl({ lat, lng }: Position): string {
   const query = [lat, lng].map(degrees => Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT)));
   return `https://maps.google.com/?q=${query.join('%2C')}`;
-}
-
-export function getLocationAgeMs(location: StoredLocation, now: Date): number {
-  return now.getTime() - Date.parse(location.capturedAt);
-}
-
-export function isLocationApproximate(location: StoredLocation, now: Date): boolean {
-  return location.isApproximate || getLocationAgeMs(location, now) > MAX_EXACT_LOCATION_AGE_MS;
 }
 
 /** Returns, for example, "accurate to 8 m" or "approximate, 3 hours old". */

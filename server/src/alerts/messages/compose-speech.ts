@@ -1,9 +1,5 @@
-import {
-  formatDuration,
-  formatShortName,
-  getLocationAgeMs,
-  isLocationApproximate,
-} from '../../messaging/format.js';
+import { getLocationAgeMs, isLocationApproximate } from '../../db/stored-location.js';
+import { formatDuration, formatShortName } from '../../messaging/format.js';
 import {
   EMERGENCY_SERVICES_DISCLAIMER,
   isCallingUnsafe,
