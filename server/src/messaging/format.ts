@@ -17,7 +17,7 @@ const COORDINATE_DECIMAL_COUNT = 5;
 const TITLE_OR_INITIAL_PATTERN =
   /^(aunt|auntie|dr|miss|mr|mrs|ms|mx|my|prof|rev|sir|the|uncle|.|.*\.)$/iu;
 
-export interface NamedUser {
+interface NamedUser {
   name: string | null;
   email: string;
 }

@@ -15,7 +15,7 @@ export interface Notice {
 }
 
 /** While calling the user may be unsafe, all of their real alerts give the advice for duress. */
-export function getAdviceReason({ alert, hasOtherDuressAlert }: AlertSnapshot): AlertReason {
+function getAdviceReason({ alert, hasOtherDuressAlert }: AlertSnapshot): AlertReason {
   return hasOtherDuressAlert && alert.reason !== 'test' ? 'duress' : alert.reason;
 }
 
