@@ -100,6 +100,7 @@ describe('createPhoneSchema', () => {
     '+44 (0)7700 900123',
     '0044 7700 900123',
     '447700900123',
+    '07700/900123',
     "'+447700900123",
     '"07700 900123",',
     'tel:+44-7700-900123',
@@ -129,11 +130,14 @@ describe('createPhoneSchema', () => {
     );
   });
 
-  it.each(['07700 900123 ext 4', 'call me', '07700 900123, 07700 900124'])('rejects %j', text => {
-    expect(() => createPhoneSchema('GB').validateSync(text)).toThrow(
-      'Enter one phone number, without letters or an extension.',
-    );
-  });
+  it.each(['07700 900123 ext 4', 'call me', '07700 900123/4', '07700 900123, 07700 900124'])(
+    'rejects %j',
+    text => {
+      expect(() => createPhoneSchema('GB').validateSync(text)).toThrow(
+        'Enter one phone number, without letters or an extension.',
+      );
+    },
+  );
 
   it('asks for the calling code when the country is unknown', () => {
     expect(() => createPhoneSchema(null).validateSync('07700 900123')).toThrow(

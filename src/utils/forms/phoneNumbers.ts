@@ -8,11 +8,18 @@ import { getCountryName } from '../region/countries';
 import { normalizeTypedNumber } from './typedText';
 
 const E164_PATTERN = /^\+[1-9]\d{7,14}$/;
+const MIN_WHOLE_NUMBER_LENGTH = 10;
 
 interface ParsedPhone {
   /** E.164. Null when the text is blank or invalid. */
   phone: string | null;
   errorMessage?: string;
+}
+
+/** A slash may follow an area code. After a whole number it starts a second: `07700 900123/4`. */
+function hasSecondNumber(text: string): boolean {
+  const [beforeSlash = '', afterSlash] = text.split('/').map(normalizeTypedNumber);
+  return Boolean(afterSlash) && beforeSlash.replace('+', '').length >= MIN_WHOLE_NUMBER_LENGTH;
 }
 
 /** Reads `text` as the server does: a national number belongs to `countryCode`. */
@@ -21,7 +28,7 @@ export function parsePhone(text: string, countryCode: string | null): ParsedPhon
   if (number === '') {
     return { phone: null };
   }
-  if (!/^\+?\d+$/.test(number)) {
+  if (!/^\+?\d+$/.test(number) || hasSecondNumber(text)) {
     return {
       phone: null,
       errorMessage: 'Enter one phone number, without letters or an extension.',
