@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import { formatCount } from './text';
 
 /** A `Date`, an ISO 8601 string or milliseconds since the epoch. */
 export type Time = Date | string | number;
@@ -41,4 +42,14 @@ export function formatShortDuration(durationSec: number): string {
   const hours = Math.floor(durationSec / 3600);
   const minutes = Math.floor(durationSec / 60) % 60;
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}
+
+/** Returns, for example, `30 minutes`, `2 hours` or `1 hour 30 minutes`. */
+export function formatLongDuration(durationMin: number): string {
+  const hours = formatCount(Math.floor(durationMin / 60), 'hour');
+  const minutes = formatCount(durationMin % 60, 'minute');
+  if (durationMin < 60) {
+    return minutes;
+  }
+  return durationMin % 60 === 0 ? hours : `${hours} ${minutes}`;
 }
