@@ -144,6 +144,15 @@ describe('the saved photo', () => {
     });
   });
 
+  it('tells a screen reader that it is loading', async () => {
+    const { api } = await renderPhotoScreen();
+    api.onGet(PHOTO.url).reply(replyAfter(5_000, 502));
+
+    await takeAndUsePhoto();
+
+    expect(screen.getByRole('progressbar', { name: 'Loading the photo' })).toBeOnTheScreen();
+  });
+
   it('can be downloaded again after a failure', async () => {
     const app = await renderPhotoScreen();
     app.api.onGet(PHOTO.url).networkError();

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsPast } from '../../hooks/useIsPast';
-import { useIsTallWindow } from '../../hooks/useIsTallWindow';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { selectLastCheckIn } from '../../store/checkIns/checkInSelectors';
 import { selectCheckInRefusal } from '../../store/checkIns/checkInsSlice';
 import { checkIn } from '../../store/checkIns/checkInsThunks';
@@ -14,13 +15,28 @@ import { CHECK_IN_STATE_LABELS } from './checkInStateLabels';
 
 /** The result replaces the button for this long, so that a repeated tap sends no second email. */
 const RESULT_DURATION_MS = 8_000;
-const BUTTON_SIZE = 192;
-const COMPACT_BUTTON_SIZE = 152;
 const ICON_SIZE = 56;
 const SENDING_LABEL = { label: 'Sending', icon: 'send', tone: 'info' } as const;
 
-function CheckInResult({ sizeStyle }: { sizeStyle: ViewStyle }): ReactElement {
+/** Each font scale is the largest at which the label fits inside the circle. */
+const CIRCLES = {
+  compact: { size: 152, buttonFontScale: 1.2, resultFontScale: 1 },
+  regular: { size: 192, buttonFontScale: 1.5, resultFontScale: 1.25 },
+  large: { size: 232, buttonFontScale: 2, resultFontScale: 1.6 },
+};
+
+function useCircle(): (typeof CIRCLES)['regular'] {
+  const hasLargeText = useHasLargeText();
+  const isShortWindow = useIsShortWindow();
+  if (isShortWindow) {
+    return CIRCLES.compact;
+  }
+  return hasLargeText ? CIRCLES.large : CIRCLES.regular;
+}
+
+function CheckInResult(): ReactElement {
   const { colors } = useAppTheme();
+  const { size, resultFontScale } = useCircle();
   const lastCheckIn = useStoreSelector(selectLastCheckIn);
   const state = lastCheckIn?.state ?? 'queued';
   const isSending = useStoreSelector(selectIsConnected) && state === 'queued';
@@ -29,10 +45,12 @@ function CheckInResult({ sizeStyle }: { sizeStyle: ViewStyle }): ReactElement {
 
   return (
     <View style={[styles.halo, { backgroundColor: colors[tone].border }]}>
-      <View style={[styles.circle, sizeStyle, { backgroundColor: colors[tone].fill }]}>
+      <View
+        style={[styles.circle, { width: size, height: size, backgroundColor: colors[tone].fill }]}
+      >
         <FadeInView key={label} accessible style={styles.circle}>
           <Icon name={icon} size={ICON_SIZE} color={tone} />
-          <AppText variant="title" color={tone} maxFontSizeMultiplier={1}>
+          <AppText variant="title" role="none" color={tone} maxFontSizeMultiplier={resultFontScale}>
             {label}
           </AppText>
         </FadeInView>
@@ -44,8 +62,7 @@ function CheckInResult({ sizeStyle }: { sizeStyle: ViewStyle }): ReactElement {
 export function CheckInButton(): ReactElement {
   const dispatch = useStoreDispatch();
   const { colors } = useAppTheme();
-  const size = useIsTallWindow() ? BUTTON_SIZE : COMPACT_BUTTON_SIZE;
-  const sizeStyle = { width: size, height: size };
+  const { size, buttonFontScale } = useCircle();
   const [resultEndMs, setResultEndMs] = useState(0);
   const isRefused = useStoreSelector(selectCheckInRefusal)?.isRetryable === false;
   const isResultVisible = !useIsPast(resultEndMs) && !isRefused;
@@ -55,7 +72,7 @@ export function CheckInButton(): ReactElement {
   });
 
   if (isResultVisible) {
-    return <CheckInResult sizeStyle={sizeStyle} />;
+    return <CheckInResult />;
   }
   return (
     <View style={styles.halo}>
@@ -67,7 +84,7 @@ export function CheckInButton(): ReactElement {
         onPress={action.run}
         style={styles.button}
       >
-        <Gradient name="success" style={[styles.circle, sizeStyle]}>
+        <Gradient name="success" style={[styles.circle, { width: size, height: size }]}>
           {action.isRunning ? (
             <ActivityIndicator
               aria-hidden
@@ -78,7 +95,12 @@ export function CheckInButton(): ReactElement {
           ) : (
             <Icon name="check" size={ICON_SIZE} color="onSolid" />
           )}
-          <AppText variant="title" role="none" color="onSolid" maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="title"
+            role="none"
+            color="onSolid"
+            maxFontSizeMultiplier={buttonFontScale}
+          >
             I'm OK
           </AppText>
         </Gradient>

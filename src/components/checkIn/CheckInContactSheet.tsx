@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Contact } from '../../api/types';
 import { showError } from '../../hooks/showError';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { updateContact } from '../../store/contacts/contactsThunks';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
@@ -18,6 +19,7 @@ export function CheckInContactSheet({
 }: CheckInContactSheetProps): ReactElement {
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const candidates = useStoreSelector(selectContacts).filter(
     contact => !contact.optedOutChannels.includes('email'),
   );
@@ -25,7 +27,7 @@ export function CheckInContactSheet({
   function chooseContact({ id, name, email }: Contact): void {
     onClose();
     if (email === null) {
-      navigation.navigate('ContactForm', { contactId: id });
+      navigation.navigate('ContactForm', { contactId: id, receivesCheckIn: true });
     } else {
       dispatch(updateContact(id, { name, receivesCheckIn: true })).catch(showError);
     }
@@ -33,7 +35,7 @@ export function CheckInContactSheet({
 
   function addContact(): void {
     onClose();
-    navigation.navigate('ContactForm');
+    navigation.navigate('ContactForm', { receivesCheckIn: true });
   }
 
   return (
@@ -44,9 +46,10 @@ export function CheckInContactSheet({
           {candidates.map(contact => (
             <ListRow
               key={contact.id}
-              leading={<Avatar name={contact.name} />}
+              leading={!isNarrowWindow && <Avatar name={contact.name} />}
               title={contact.name}
               subtitle={contact.email ?? 'Needs an email address'}
+              hasChevron={contact.email === null}
               onPress={() => chooseContact(contact)}
             />
           ))}

@@ -30,7 +30,7 @@ export function CheckInSummary(): ReactElement {
         {lastCheckIn && <Chip {...CHECK_IN_STATE_LABELS[lastCheckIn.state]} />}
       </View>
       {contacts.length > 0 && (
-        <AppText variant="bodyLarge" color="textSecondary" align="center">
+        <AppText color="textSecondary" align="center">
           {`Emails ${formatNames(contacts)} ${location === 'granted' ? 'with' : 'without'} your location`}
         </AppText>
       )}
@@ -39,7 +39,7 @@ export function CheckInSummary(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { alignSelf: 'stretch', gap: spacing.xs },
+  summary: { alignSelf: 'stretch', gap: spacing.xs, paddingBottom: spacing.sm },
   lastCheckIn: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { getWarningLeadMin } from '../../utils/checkIns/checkInNotifications';
-import { formatGracePeriod } from '../../utils/checkIns/scheduleText';
+import { formatLongDuration } from '../../utils/time';
 import { AppText, ChoiceChipGroup, SectionHeader } from '../common';
 
 const OPTIONS = [15, 30, 60, 120, 180, 240].map(graceMin => ({
   value: graceMin,
-  label: graceMin < 60 ? `${graceMin} min` : formatGracePeriod(graceMin),
+  label: graceMin < 60 ? `${graceMin} min` : formatLongDuration(graceMin),
 }));
 
 interface GracePeriodPickerProps {
@@ -24,7 +24,7 @@ export function GracePeriodPicker({ graceMin, onChange }: GracePeriodPickerProps
         onChange={onChange}
       />
       <AppText color="textSecondary">
-        {`If you’re ${formatGracePeriod(graceMin)} late, all your contacts are alerted, even if your phone is off. ` +
+        {`If you’re ${formatLongDuration(graceMin)} late, all your contacts are alerted, even if your phone is off. ` +
           `You get a warning ${getWarningLeadMin(graceMin)} minutes before.`}
       </AppText>
     </>

@@ -5,7 +5,8 @@ import { useAction } from '../../hooks/useAction';
 import { selectHasNoCheckInContacts } from '../../store/checkIns/checkInSelectors';
 import { updateSchedule } from '../../store/checkIns/checkInsThunks';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
-import { formatGracePeriod, formatSchedule } from '../../utils/checkIns/scheduleText';
+import { formatSchedule } from '../../utils/checkIns/scheduleText';
+import { formatLongDuration } from '../../utils/time';
 import { Banner, ConfirmSheet, SwitchRow } from '../common';
 import { GracePeriodPicker } from './GracePeriodPicker';
 
@@ -34,11 +35,6 @@ export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProp
     }
   }
 
-  function openReminders(): void {
-    setIsConfirming(false);
-    navigation.navigate('Reminders');
-  }
-
   function enableAlert(): void {
     setIsConfirming(false);
     void saving.run({ missedAlertEnabled: true, remindersEnabled: true, graceMin });
@@ -50,7 +46,7 @@ export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProp
         icon="notification-important"
         iconTone="warning"
         title="Tell contacts if I miss one"
-        subtitle={`Once I’m ${formatGracePeriod(schedule.graceMin)} late`}
+        subtitle={`Once I’m ${formatLongDuration(schedule.graceMin)} late`}
         value={schedule.missedAlertEnabled}
         isDisabled={saving.isRunning}
         onValueChange={toggleAlert}
@@ -63,11 +59,12 @@ export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProp
         onConfirm={enableAlert}
         onCancel={() => setIsConfirming(false)}
       >
+        {/* The sheet hides while Reminders is open, and asks again on return. */}
         <Banner
           icon="notifications"
           title={formatSchedule(schedule)}
           body="Change the times"
-          onPress={openReminders}
+          onPress={() => navigation.navigate('Reminders')}
         />
         <GracePeriodPicker graceMin={graceMin} onChange={setGraceMin} />
       </ConfirmSheet>

@@ -10,7 +10,15 @@ import { updateSchedule } from '../../store/checkIns/checkInsThunks';
 import { useStoreDispatch } from '../../store/hooks';
 import { scheduleFormSchema, type ScheduleFormValues } from '../../utils/checkIns/scheduleForm';
 import { formatSchedule, formatTimeZone } from '../../utils/checkIns/scheduleText';
-import { Button, FieldMessage, ListGroup, Screen, SectionHeader, SwitchRow } from '../common';
+import {
+  Banner,
+  Button,
+  FieldMessage,
+  ListGroup,
+  Screen,
+  SectionHeader,
+  SwitchRow,
+} from '../common';
 import { GracePeriodPicker } from './GracePeriodPicker';
 import { ReminderNotice } from './ReminderNotice';
 import { TimeList } from './TimeList';
@@ -69,6 +77,14 @@ export function ScheduleForm({ schedule }: { schedule: CheckInSchedule }): React
         />
       </ListGroup>
       {remindersEnabled.value && <ReminderNotice />}
+      {!remindersEnabled.value && schedule.missedAlertEnabled && (
+        <Banner
+          isAnnounced
+          tone="warning"
+          title="You still need to check in"
+          body="“Tell contacts if I miss one” is on, for the times below."
+        />
+      )}
       <SectionHeader title="At what times?" />
       <TimeList times={times.value} onChange={changeTimes} />
       <FieldMessage

@@ -3,10 +3,11 @@ import { set } from 'date-fns/set';
 import { startOfToday } from 'date-fns/startOfToday';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useServices } from '../../services/ServicesContext';
 import { spacing, useAppTheme } from '../../theme';
 import { insertTime, MAX_TIMES_PER_DAY } from '../../utils/checkIns/scheduleForm';
-import { AppText, IconButton, IconTile, ListGroup, ListRow, Touchable } from '../common';
+import { AppText, Button, IconButton, IconTile, ListGroup, Touchable } from '../common';
 
 const SUGGESTED_TIME = '18:00';
 
@@ -24,6 +25,7 @@ function parseTimeOfDay(time: string): Date {
 export function TimeList({ times, onChange }: TimeListProps): ReactElement {
   const { isDark } = useAppTheme();
   const { DateTimePicker } = useServices().views;
+  const isNarrowWindow = useIsNarrowWindow();
   const [isPicking, setIsPicking] = useState(false);
   const [replacedTime, setReplacedTime] = useState<string | null>(null);
 
@@ -47,7 +49,7 @@ export function TimeList({ times, onChange }: TimeListProps): ReactElement {
               onPress={() => openPicker(time)}
               style={styles.timeButton}
             >
-              <IconTile icon="schedule" />
+              {!isNarrowWindow && <IconTile icon="schedule" />}
               <AppText variant="titleSmall" role="none" style={styles.time}>
                 {time}
               </AppText>
@@ -66,12 +68,12 @@ export function TimeList({ times, onChange }: TimeListProps): ReactElement {
           </View>
         ))}
         {times.length < MAX_TIMES_PER_DAY && (
-          <ListRow
+          <Button
+            variant="link"
             icon="add"
-            iconTone="neutral"
-            title="Add a time"
-            hasChevron={false}
+            label="Add a time"
             onPress={() => openPicker(null)}
+            style={styles.addButton}
           />
         )}
       </ListGroup>
@@ -98,5 +100,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingLeft: spacing.lg,
   },
+  addButton: { marginVertical: spacing.xs },
   time: { flexGrow: 1, fontVariant: ['tabular-nums'] },
 });

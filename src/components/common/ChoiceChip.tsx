@@ -16,13 +16,11 @@ export interface ChoiceOption<Value> {
 interface ChoiceChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   isSelected: boolean;
-  role?: 'radio' | 'checkbox';
 }
 
-export function ChoiceChip({
+function ChoiceChip({
   label,
   isSelected,
-  role = 'radio',
   style,
   ...touchableProps
 }: ChoiceChipProps): ReactElement {
@@ -33,7 +31,7 @@ export function ChoiceChip({
 
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-checked={isSelected}
       style={[styles.chip, colorStyle, style]}
       {...touchableProps}

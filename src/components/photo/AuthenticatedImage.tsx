@@ -1,16 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import {
-  ActivityIndicator,
-  Image,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStoreDispatch } from '../../store/hooks';
 import { downloadPhoto } from '../../store/photo/photoThunks';
 import { spacing, useAppTheme } from '../../theme';
-import { AppText, Button, Icon } from '../common';
+import { AppText, Button, Icon, Spinner } from '../common';
 
 type Download = { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; uri: string };
 
@@ -27,7 +20,6 @@ interface AuthenticatedImageProps extends ImageContentProps {
 
 function ImageContent({ path, 'aria-label': label }: ImageContentProps): ReactElement {
   const dispatch = useStoreDispatch();
-  const { colors } = useAppTheme();
   const [download, setDownload] = useState<Download>({ status: 'loading' });
 
   useEffect(() => {
@@ -40,7 +32,7 @@ function ImageContent({ path, 'aria-label': label }: ImageContentProps): ReactEl
   }, [dispatch, download.status, path]);
 
   if (download.status === 'loading') {
-    return <ActivityIndicator aria-label="Loading the photo" color={colors.textSecondary} />;
+    return <Spinner label="Loading the photo" />;
   }
   if (download.status === 'failed') {
     return (

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { usePermissionRequest } from '../../hooks/usePermissionRequest';
-import { EmptyView, PermissionNotice } from '../common';
+import { EmptyView } from '../common';
 
 export function CameraPermissionRequest(): ReactElement {
   const { status, isRequesting, requestAccess, openSettings } = usePermissionRequest('camera');
 
   if (status === 'blocked') {
     return (
-      <PermissionNotice
-        variant="screen"
+      <EmptyView
+        tone="warning"
         icon="no-photography"
         title="Camera access is off"
         body="Allow it in your phone’s Settings to take a photo. Your SOS works without one."
-        onOpenSettings={openSettings}
+        action={{ label: 'Open Settings', onPress: openSettings }}
       />
     );
   }

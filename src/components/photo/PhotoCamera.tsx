@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServices } from '../../services/ServicesContext';
 import type { CameraFacing, CameraHandle } from '../../services/views/DeviceViews';
 import { selectIsForeground, selectPermissions } from '../../store/device/deviceSlice';
@@ -16,6 +17,8 @@ export function PhotoCamera({ onCapture }: { onCapture: (uri: string) => void })
   const isPermitted = useStoreSelector(selectPermissions).camera === 'granted';
   const isForeground = useStoreSelector(selectIsForeground);
   const isFocused = useIsFocused();
+  // With large text, the suggestion would leave the viewfinder no room.
+  const hasLargeText = useHasLargeText();
   const cameraRef = useRef<CameraHandle>(null);
   const [facing, setFacing] = useState<CameraFacing>('back');
   const [status, setStatus] = useState<'ready' | 'capturing' | 'failed'>('ready');
@@ -50,7 +53,8 @@ export function PhotoCamera({ onCapture }: { onCapture: (uri: string) => void })
         />
       </View>
       <AppText variant="caption" color="textSecondary" align="center">
-        Show a number plate, a door or what you’re wearing. Nobody sees it until your next SOS.
+        {!hasLargeText && 'Show a number plate, a door or what you’re wearing. '}
+        Nobody sees it until your next SOS.
       </AppText>
       <CameraControls
         isCapturing={status === 'capturing'}

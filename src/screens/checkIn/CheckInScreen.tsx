@@ -4,20 +4,19 @@ import { CheckInButton } from '../../components/checkIn/CheckInButton';
 import { CheckInContactSheet } from '../../components/checkIn/CheckInContactSheet';
 import { CheckInProblemBanner } from '../../components/checkIn/CheckInProblemBanner';
 import { CheckInSummary } from '../../components/checkIn/CheckInSummary';
-import { DueTimeBanner } from '../../components/checkIn/DueTimeBanner';
+import {
+  OverdueCheckInBanner,
+  UpcomingCheckInBanner,
+} from '../../components/checkIn/DueTimeBanners';
 import { ScheduleOverview } from '../../components/checkIn/ScheduleOverview';
-import { PermissionNotice, Screen } from '../../components/common';
+import { Screen } from '../../components/common';
+import { LocationNotice } from '../../components/readiness/LocationNotice';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { selectPermissions } from '../../store/device/deviceSlice';
-import { enablePermission } from '../../store/device/permissionThunks';
-import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { locateDevice } from '../../store/location/locationThunks';
 import { spacing } from '../../theme';
 
 export function CheckInScreen(): ReactElement {
-  const dispatch = useStoreDispatch();
-  const { location = 'granted' } = useStoreSelector(selectPermissions);
   const [isChoosingContact, setIsChoosingContact] = useState(false);
   const openContactSheet = (): void => setIsChoosingContact(true);
   // With large text, the summary would push a warning off the screen.
@@ -32,17 +31,11 @@ export function CheckInScreen(): ReactElement {
         {!hasLargeText && <CheckInSummary />}
       </View>
       <CheckInProblemBanner onChooseContact={openContactSheet} />
-      <DueTimeBanner />
+      <OverdueCheckInBanner />
       {hasLargeText && <CheckInSummary />}
+      <UpcomingCheckInBanner />
       <ScheduleOverview onChooseContact={openContactSheet} />
-      {location !== 'granted' && (
-        <PermissionNotice
-          icon="location-off"
-          title="Location is off"
-          body="Your check-ins won’t say where you are."
-          onOpenSettings={() => dispatch(enablePermission('location'))}
-        />
-      )}
+      <LocationNotice body="Your check-ins won’t say where you are." />
       <CheckInContactSheet
         isVisible={isChoosingContact}
         onClose={() => setIsChoosingContact(false)}
@@ -57,6 +50,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    paddingBottom: spacing.sm,
   },
 });

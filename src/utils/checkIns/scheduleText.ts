@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { CheckInSchedule } from '../../api/types';
-import { formatCount, formatList } from '../text';
+import { formatList } from '../text';
 
 /** In ISO order: weekday 1 is Monday. */
 export const WEEKDAYS = [
@@ -33,11 +33,6 @@ export function formatSchedule({
   times,
 }: Pick<CheckInSchedule, 'weekdays' | 'times'>): string {
   return `${formatWeekdays(weekdays)} at ${formatList(times)}`;
-}
-
-/** Returns, for example, `30 minutes` or `2 hours`. */
-export function formatGracePeriod(graceMin: number): string {
-  return graceMin % 60 === 0 ? formatCount(graceMin / 60, 'hour') : formatCount(graceMin, 'minute');
 }
 
 /** Returns, for example, `Monday 18 January` for `2027-01-18`. */
