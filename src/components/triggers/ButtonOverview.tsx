@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useNow } from '../../hooks/useNow';
 import type { PairedButton } from '../../store/triggers/PairedButton';
 import { spacing, useAppTheme } from '../../theme';
@@ -8,7 +9,7 @@ import { AppText, Card, Chip, HaloIcon, useAnnouncement } from '../common';
 
 function Reading({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <View accessible style={styles.reading}>
+    <View accessible>
       <AppText variant="caption" color="textSecondary" align="center">
         {label}
       </AppText>
@@ -21,6 +22,7 @@ function Reading({ label, value }: { label: string; value: string }): ReactEleme
 
 export function ButtonOverview({ button }: { button: PairedButton }): ReactElement {
   const { colors } = useAppTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const nowMs = useNow(30_000);
   const { name, batteryPercent, isDisconnected } = button;
   const lastSeen = formatLastSeen(button, nowMs);
@@ -31,17 +33,25 @@ export function ButtonOverview({ button }: { button: PairedButton }): ReactEleme
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
-        <HaloIcon
-          icon={isDisconnected ? 'bluetooth-disabled' : 'bluetooth'}
-          tone={isDisconnected ? 'neutral' : 'info'}
-          size={64}
-        />
+        {!isNarrowWindow && (
+          <HaloIcon
+            icon={isDisconnected ? 'bluetooth-disabled' : 'bluetooth'}
+            tone={isDisconnected ? 'neutral' : 'info'}
+            size={64}
+          />
+        )}
         <AppText variant="titleSmall" align="center" style={styles.name}>
           {name}
         </AppText>
         <Chip {...status} />
       </View>
-      <View style={[styles.readings, { borderColor: colors.border }]}>
+      <View
+        style={[
+          styles.readings,
+          !isNarrowWindow && styles.readingRow,
+          { borderColor: colors.border },
+        ]}
+      >
         <Reading
           label="Battery"
           value={batteryPercent === null ? 'Unknown' : `${batteryPercent}%`}
@@ -56,6 +66,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   identity: { alignItems: 'center', gap: spacing.sm },
   name: { alignSelf: 'stretch' },
-  readings: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1 },
-  reading: { flex: 1 },
+  readings: { gap: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1 },
+  readingRow: { flexDirection: 'row', justifyContent: 'space-around' },
 });

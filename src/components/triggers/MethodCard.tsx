@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing, useAppTheme } from '../../theme';
 import type { TriggerStatus } from '../../utils/triggers/buttonStatus';
 import type { LockedSupport, TriggerMethod } from '../../utils/triggers/TriggerGuide';
 import { AppText, Card, Chip } from '../common';
+
+/** At the default text size. */
+const STEP_NUMBER_SIZE_PT = 24;
 
 const LOCKED_SUPPORT_LABELS: Record<LockedSupport, TriggerStatus> = {
   yes: { label: 'Works while locked', tone: 'success', icon: 'lock' },
@@ -13,6 +16,7 @@ const LOCKED_SUPPORT_LABELS: Record<LockedSupport, TriggerStatus> = {
 
 export function MethodCard({ method }: { method: TriggerMethod }): ReactElement {
   const { colors } = useAppTheme();
+  const size = STEP_NUMBER_SIZE_PT * useWindowDimensions().fontScale;
 
   return (
     <Card style={styles.card}>
@@ -24,7 +28,12 @@ export function MethodCard({ method }: { method: TriggerMethod }): ReactElement 
       </View>
       {method.steps.map((step, index) => (
         <View key={step} accessible style={styles.step}>
-          <View style={[styles.stepNumber, { backgroundColor: colors.info.fill }]}>
+          <View
+            style={[
+              styles.stepNumber,
+              { width: size, height: size, backgroundColor: colors.info.fill },
+            ]}
+          >
             <AppText variant="chip" color="info">
               {index + 1}
             </AppText>
@@ -42,8 +51,6 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1 },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   stepNumber: {
-    minWidth: 24,
-    minHeight: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

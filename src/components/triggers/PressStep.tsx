@@ -22,9 +22,9 @@ function getPairingMessage(status: PairingStatus, name: string): PairingMessage 
       body: `Keep ${name} next to your phone.`,
     },
     connected: {
-      icon: 'touch-app',
-      title: 'Press the button once',
-      body: `This won’t send an SOS. It checks that Holdfast can hear ${name}.`,
+      icon: 'settings-remote',
+      title: `Press ${name} once`,
+      body: 'This won’t send an SOS. It checks that Holdfast can hear your button.',
     },
     saving: {
       icon: 'bluetooth-connected',
@@ -66,7 +66,7 @@ export function PressStep({ device, onChooseAnother }: PressStepProps): ReactEle
     <PairingLayout
       footer={
         <Button
-          label="Choose another device"
+          label="Choose another"
           variant={status === 'unsupported' ? 'primary' : 'secondary'}
           isDisabled={status === 'saving'}
           onPress={onChooseAnother}
@@ -76,11 +76,7 @@ export function PressStep({ device, onChooseAnother }: PressStepProps): ReactEle
       {isProblem ? (
         <StatusMessage icon={icon} tone="warning" title={title} body={body} />
       ) : (
-        <StatusMessage
-          illustration={<PulsingIcon icon={icon} size={96} />}
-          title={title}
-          body={body}
-        />
+        <StatusMessage illustration={<PulsingIcon icon={icon} />} title={title} body={body} />
       )}
     </PairingLayout>
   );

@@ -6,6 +6,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { radii, useAppTheme } from '../../theme';
 import { HaloIcon, type IconName } from '../common';
 
@@ -13,12 +14,13 @@ const PULSE_DURATION_MS = 1_600;
 
 interface PulsingIconProps {
   icon: IconName;
-  size: number;
+  size?: number;
 }
 
 /** Shows that the app is waiting for a signal. Reanimated skips the pulse with reduced motion. */
 export function PulsingIcon({ icon, size }: PulsingIconProps): ReactElement {
   const { colors } = useAppTheme();
+  const defaultSize = useIsTallWindow() ? 96 : 64;
   const progress = useSharedValue(0);
   const pulseStyle = useAnimatedStyle(() => ({
     opacity: 0.35 * (1 - progress.get()),
@@ -32,7 +34,7 @@ export function PulsingIcon({ icon, size }: PulsingIconProps): ReactElement {
   return (
     <View style={styles.container}>
       <Animated.View style={[styles.pulse, { backgroundColor: colors.primary }, pulseStyle]} />
-      <HaloIcon icon={icon} size={size} />
+      <HaloIcon icon={icon} variant="tinted" size={size ?? defaultSize} />
     </View>
   );
 }

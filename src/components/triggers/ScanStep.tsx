@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
 import { useServices } from '../../services/ServicesContext';
-import { useAppTheme } from '../../theme';
 import { doesScanNeedLocation } from '../../utils/triggers/bluetoothPermission';
 import { describeProximity, getDeviceName } from '../../utils/triggers/discoveredDevices';
-import { Banner, Button, FadeInView, Footnote, ListGroup, ListRow, SectionHeader } from '../common';
+import {
+  Banner,
+  Button,
+  FadeInView,
+  Footnote,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+  Spinner,
+} from '../common';
 import { PairingLayout } from './PairingLayout';
 import { PulsingIcon } from './PulsingIcon';
 import { StatusMessage } from './StatusMessage';
@@ -24,8 +31,6 @@ interface DeviceListProps extends ScanStepProps {
 }
 
 function DeviceList({ devices, isScanning, onSelect }: DeviceListProps): ReactElement {
-  const { colors } = useAppTheme();
-
   return (
     <>
       <Banner
@@ -36,7 +41,7 @@ function DeviceList({ devices, isScanning, onSelect }: DeviceListProps): ReactEl
       />
       <SectionHeader
         title="Devices near you"
-        trailing={isScanning && <ActivityIndicator aria-label="Searching" color={colors.primary} />}
+        trailing={isScanning && <Spinner label="Searching" />}
       />
       <ListGroup>
         {devices.map(device => (
@@ -57,7 +62,7 @@ function DeviceList({ devices, isScanning, onSelect }: DeviceListProps): ReactEl
 export function SearchingMessage(): ReactElement {
   return (
     <StatusMessage
-      illustration={<PulsingIcon icon="bluetooth-searching" size={96} />}
+      illustration={<PulsingIcon icon="bluetooth-searching" />}
       title="Looking for your button"
       body={WAKE_UP_HINT}
     />
@@ -68,7 +73,7 @@ function NothingFoundMessage({ hasFailed }: { hasFailed: boolean }): ReactElemen
   const { device } = useServices();
   const advice = hasFailed
     ? 'Turn Bluetooth off and on, then search again.'
-    : 'Check that it’s switched on, close by and not connected to another phone or app.';
+    : 'Check that yours is switched on, close by and not connected to another phone or app.';
 
   return (
     <StatusMessage

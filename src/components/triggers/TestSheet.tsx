@@ -22,7 +22,11 @@ import { PulsingIcon } from './PulsingIcon';
 import { VolumeNotice } from './VolumeNotice';
 
 const PROMPTS: Record<TestableTrigger, { icon: IconName; title: string; body: string }> = {
-  bluetooth: { icon: 'touch-app', title: 'Press your button', body: 'One short press is enough.' },
+  bluetooth: {
+    icon: 'settings-remote',
+    title: 'Press your button',
+    body: 'One short press is enough.',
+  },
   earphone: {
     icon: 'headphones',
     title: 'Press volume three times',

@@ -54,6 +54,7 @@ function SosConfirmation({ reason, text }: SosRequest): ReactElement {
         </>
       }
     >
+      <SendBlockerBanner />
       <StatusMessage
         illustration={hasRoomForIcon && <HaloIcon icon="sos" tone="danger" variant="tinted" />}
         title="Send an SOS?"
@@ -76,7 +77,6 @@ function SosConfirmation({ reason, text }: SosRequest): ReactElement {
           />
         </ListGroup>
       )}
-      <SendBlockerBanner />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, Footnote, ListGroup, Screen } from '../../components/common';
+import { Banner, Button, ListGroup, Screen } from '../../components/common';
 import { BackgroundNotices } from '../../components/triggers/BackgroundNotices';
 import { EarphoneSwitchRow } from '../../components/triggers/EarphoneSwitchRow';
 import { GuideIllustration } from '../../components/triggers/GuideIllustration';
@@ -31,23 +31,19 @@ export function TriggerGuideScreen({ route }: ScreenProps<'TriggerGuide'>): Reac
       <GuideIllustration trigger={trigger} phrase={phrase} />
       <SendBlockerBanner />
       {!isForegroundOnly && <BackgroundNotices />}
-      {isEarphone && (
+      {isEarphone ? (
         <>
           <ListGroup>
             <EarphoneSwitchRow />
           </ListGroup>
           <VolumeNotice />
         </>
+      ) : (
+        <Banner title="Practising sends a real SOS" body="Tell your contacts before you try it." />
       )}
       {methods.map(method => (
         <MethodCard key={method.title} method={method} />
       ))}
-      {!isEarphone && (
-        <Footnote
-          icon="warning-amber"
-          text="This sends a real SOS, so tell your contacts before you practise."
-        />
-      )}
       <LimitList limits={limits} />
       {testSheet}
     </Screen>
