@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { recordAnnouncements } from '../../support/announcements';
+import { DAD } from '../../support/contacts';
 import { createTimer, TIMER_PATH_PATTERN } from '../../support/fakeTimerServer';
+import { createEntitlement } from '../../support/fixtures';
 import { fillField, pressButton, pressControl, renderApp } from '../../support/renderApp';
 import { advanceTime, type StartOptions } from '../../support/startApplication';
+import { mockWindow } from '../../support/window';
 
 /** Opens the screen and waits until its buttons accept a press. */
 async function renderTimerScreen(options?: StartOptions) {
@@ -82,12 +86,59 @@ it('asks for a contact first', async () => {
   expect(screen.getByText('Add a contact first')).toBeOnTheScreen();
 });
 
-it('counts down', async () => {
+it.each([
+  ['before the start', []],
+  ['while it runs', [createTimer()]],
+])('warns %s that no contact can be reached', async (_description, timers) => {
+  const entitlement = createEntitlement({ plan: 'free' });
+
+  await renderTimerScreen({ contacts: [DAD], entitlement, timers });
+
+  expect(screen.getByText('No contact can be reached')).toBeOnTheScreen();
+});
+
+it('offers Settings when location is blocked', async () => {
+  const services = createFakeServices();
+  services.permissions.setStatus('location', 'blocked');
+  await renderTimerScreen({ services });
+
+  await pressButton('Open Settings');
+
+  expect(services.permissions.openedSettings).toEqual(['location']);
+});
+
+it.each([1, 2])('counts down at a font scale of %i', async fontScale => {
+  mockWindow({ fontScale });
   await renderTimerScreen({ timers: [createTimer()] });
 
   await advanceTime(2_500);
 
   expect(screen.getByText('9:57')).toBeOnTheScreen();
+});
+
+it('gives a screen reader the time left in hours and minutes', async () => {
+  await renderTimerScreen({ timers: [createTimer({ durationSec: 5_400 })] });
+
+  expect(screen.getByRole('timer')).toHaveAccessibleName(
+    '1 hour 30 minutes left. SOS goes out at 22:30',
+  );
+});
+
+it('announces the new deadline after an extension', async () => {
+  await renderTimerScreen({ timers: [createTimer()] });
+  const announcements = recordAnnouncements();
+
+  await pressButton('Add 15 minutes');
+
+  expect(announcements).toContain('SOS goes out at 21:25');
+});
+
+it('warns in the last 2 minutes', async () => {
+  await renderTimerScreen({ timers: [createTimer({ durationSec: 180 })] });
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('Your timer is about to run out')).toBeOnTheScreen();
 });
 
 it.each(['Add 15 minutes', 'Cancel timer'])(

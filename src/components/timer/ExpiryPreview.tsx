@@ -3,17 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { useNow } from '../../hooks/useNow';
-import { PINNED_TEXT_MAX_FONT_SCALE, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { formatClockTime } from '../../utils/time';
 import { getDurationError } from '../../utils/timer/timerForm';
 import { AppText, Gradient } from '../common';
 
 const TICK_INTERVAL_MS = 1_000;
-const CAPTION_PROPS = {
-  color: 'onSolid',
-  align: 'center',
-  maxFontSizeMultiplier: PINNED_TEXT_MAX_FONT_SCALE,
-} as const;
 
 /** Shows the clock time at which a timer that starts now would run out. */
 export function ExpiryPreview({ durationSec }: { durationSec: number }): ReactElement {
@@ -29,13 +24,15 @@ export function ExpiryPreview({ durationSec }: { durationSec: number }): ReactEl
       direction="diagonal"
       style={[styles.card, isTallWindow && styles.tallCard]}
     >
-      <AppText variant="overline" {...CAPTION_PROPS}>
+      <AppText variant="overline" color="onSolid" align="center">
         {isTomorrow ? 'SOS would go out tomorrow at' : 'SOS would go out at'}
       </AppText>
       <AppText variant="display" color="onSolid" align="center">
         {endsAtMs === null ? '--:--' : formatClockTime(endsAtMs)}
       </AppText>
-      <AppText {...CAPTION_PROPS}>if you start now and don’t cancel</AppText>
+      <AppText color="onSolid" align="center">
+        if you start now and don’t cancel
+      </AppText>
     </Gradient>
   );
 }

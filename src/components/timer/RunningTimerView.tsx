@@ -6,19 +6,22 @@ import { useStoreDispatch } from '../../store/hooks';
 import type { TrackedTimer } from '../../store/timer/timerSelectors';
 import { cancelTimer, extendTimer } from '../../store/timer/timerThunks';
 import { formatCount } from '../../utils/text';
-import { getExtensionSec } from '../../utils/timer/timerDuration';
+import { getExtensionSec, getWarningTimeMs } from '../../utils/timer/timerDuration';
 import { describeRunningTimer } from '../../utils/timer/timerMessages';
 import { Banner, Button, FadeInView, ListGroup, ListRow, Screen } from '../common';
-import { TimerRequestNotices, TimerWarningNotice } from './TimerNotices';
-import { TimerRing } from './TimerRing';
+import { SendBlockerBanner } from '../triggers/SendBlockerBanner';
+import { TimerCountdown } from './TimerCountdown';
+import { TimerPermissionNotices } from './TimerPermissionNotices';
+import { TimerRequestNotices } from './TimerRequestNotices';
 import { UnconfirmedBanner } from './UnconfirmedBanner';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export function RunningTimerView({ timer }: { timer: TrackedTimer }): ReactElement {
   const dispatch = useStoreDispatch();
   const isOverdue = useIsPast(timer.alertsAtMs);
+  const isEndingSoon = useIsPast(getWarningTimeMs(timer));
   const isGuarded = useDoubleTapGuard();
-  const message = describeRunningTimer(timer, { isOverdue });
+  const message = describeRunningTimer(timer, { isEndingSoon, isOverdue });
   const extensionMin = Math.floor(getExtensionSec(timer.durationSec) / 60);
 
   const footer = (
@@ -43,15 +46,16 @@ export function RunningTimerView({ timer }: { timer: TrackedTimer }): ReactEleme
   return (
     <Screen title="Timer" footer={footer}>
       <TimerRequestNotices />
-      <FadeInView style={styles.ring}>
-        <TimerRing timer={timer} />
+      <SendBlockerBanner />
+      <FadeInView style={styles.countdown}>
+        <TimerCountdown timer={timer} />
       </FadeInView>
       {timer.status === 'confirmed' ? (
         <Banner isAnnounced {...message} />
       ) : (
         <UnconfirmedBanner message={message} />
       )}
-      <TimerWarningNotice />
+      <TimerPermissionNotices />
       {timer.note !== '' && (
         <ListGroup>
           <ListRow icon="notes" iconTone="neutral" title="Your note" subtitle={timer.note} />
@@ -62,5 +66,5 @@ export function RunningTimerView({ timer }: { timer: TrackedTimer }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  ring: { flexGrow: 1, justifyContent: 'center' },
+  countdown: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectCancellingTimer } from '../../store/timer/timerSelectors';
 import { selectTimerNotice } from '../../store/timer/timerSlice';
@@ -15,9 +16,11 @@ import {
   timerFormSchema,
 } from '../../utils/timer/timerForm';
 import { AppText, Button, FormTextField, Screen } from '../common';
+import { SendBlockerBanner } from '../triggers/SendBlockerBanner';
 import { DurationPicker } from './DurationPicker';
 import { ExpiryPreview } from './ExpiryPreview';
-import { TimerRequestNotices, TimerWarningNotice } from './TimerNotices';
+import { TimerPermissionNotices } from './TimerPermissionNotices';
+import { TimerRequestNotices } from './TimerRequestNotices';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const DEFAULT_TIMER = { durationSec: 30 * 60, note: '' };
@@ -34,6 +37,10 @@ export function TimerSetupView(): ReactElement {
   const [duration, note] = useWatch({ control, name: ['duration', 'note'] });
   const { discardPrompt } = useDiscardPrompt(note !== initial.note);
   const isGuarded = useDoubleTapGuard();
+  // With large text, the preview would push the durations off the screen.
+  const hasLargeText = useHasLargeText();
+  // A second clock time would distract from the deadline that still applies.
+  const preview = !isCancelling && <ExpiryPreview durationSec={parseDurationSec(duration)} />;
 
   const submitForm = handleSubmit(values =>
     dispatch(startTimer(parseDurationSec(values.duration), values.note)),
@@ -47,18 +54,19 @@ export function TimerSetupView(): ReactElement {
       }
     >
       <TimerRequestNotices />
-      {/* A second clock time would distract from the deadline that still applies. */}
-      {!isCancelling && <ExpiryPreview durationSec={parseDurationSec(duration)} />}
+      <SendBlockerBanner />
+      {!hasLargeText && preview}
       <AppText variant="label" color="textSecondary" style={styles.field}>
         How long do you need?
       </AppText>
       <DurationPicker control={control} />
-      <TimerWarningNotice />
+      {hasLargeText && preview}
+      <TimerPermissionNotices />
       <FormTextField
         control={control}
         name="note"
         label="Note (optional)"
-        placeholder="Where you’re going, and who with"
+        placeholder="Where are you going?"
         hint="Contacts see it only if the timer runs out."
         characterLimit={MAX_TEXT_LENGTH}
         multiline

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyView, Screen } from '../../components/common';
 import { RunningTimerView } from '../../components/timer/RunningTimerView';
-import { TimerRequestNotices } from '../../components/timer/TimerNotices';
+import { TimerRequestNotices } from '../../components/timer/TimerRequestNotices';
 import { TimerSetupView } from '../../components/timer/TimerSetupView';
 import type { ScreenProps } from '../../navigation/types';
 import { selectHasNoContacts } from '../../store/contacts/contactsSlice';

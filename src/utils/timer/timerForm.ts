@@ -1,7 +1,7 @@
 import { object, string, type InferType } from 'yup';
 import { textSchema } from '../forms/fieldSchemas';
-import { MAX_TIMER_DURATION_SEC, MIN_TIMER_DURATION_SEC } from './timerDuration';
 import { normalizeTypedNumber } from '../forms/typedText';
+import { MAX_TIMER_DURATION_SEC, MIN_TIMER_DURATION_SEC } from './timerDuration';
 
 interface DurationFields {
   hours: string;

@@ -6,7 +6,7 @@ import { formatClockTime } from '../time';
 /** Says what the server has confirmed, and what happens if it hears nothing more. */
 export function describeRunningTimer(
   { status, alertsAtMs, isLocal }: TrackedTimer,
-  { isOverdue }: { isOverdue: boolean },
+  { isEndingSoon, isOverdue }: { isEndingSoon?: boolean; isOverdue: boolean },
 ): Notice {
   const time = formatClockTime(alertsAtMs);
   if (status === 'starting') {
@@ -31,6 +31,14 @@ export function describeRunningTimer(
       icon: 'sync',
       title: 'Extra time isn’t confirmed yet',
       body: `Your contacts will still be alerted at ${time} unless you get a connection first.`,
+    };
+  }
+  if (isEndingSoon) {
+    return {
+      tone: 'warning',
+      icon: 'notification-important',
+      title: 'Your timer is about to run out',
+      body: 'If you’re safe, cancel it or add time.',
     };
   }
   return {

@@ -6,7 +6,6 @@ import { selectTimerNotice, timerNoticeDismissed } from '../../store/timer/timer
 import { describeTimerNotice, describeUnconfirmedCancel } from '../../utils/timer/timerMessages';
 import { useTelephony } from '../alert/useTelephony';
 import { Banner } from '../common';
-import { NotificationNotice } from '../readiness/NotificationNotice';
 import { UnconfirmedBanner } from './UnconfirmedBanner';
 
 /** Offers a text, which often gets through on a signal that is too weak for data. */
@@ -43,14 +42,5 @@ export function TimerRequestNotices(): ReactElement {
         />
       )}
     </>
-  );
-}
-
-export function TimerWarningNotice(): ReactElement {
-  return (
-    <NotificationNotice
-      disabledBody="You won’t get a warning before the SOS goes out."
-      inexactBody="Your warning may be late. The SOS still goes out on time."
-    />
   );
 }
