@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { PIN_LENGTH } from '../../store/pin/pinRecord';
 import { radii, spacing, useAppTheme } from '../../theme';
+import { useAnnouncement } from '../common';
 
 const DOT_SIZE = 16;
 const SHAKE_OFFSETS_PT = [-12, 12, -8, 8, 0];
@@ -25,6 +26,9 @@ export function PinDots({ digitCount, isRefused }: PinDotsProps): ReactElement {
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const emptyStyle = { borderColor: isRefused ? colors.danger.text : colors.controlBorder };
   const filledStyle = { borderColor: colors.text, backgroundColor: colors.text };
+  const label = `${digitCount} of ${PIN_LENGTH} digits entered`;
+  // The last digit is followed by the result.
+  useAnnouncement(digitCount > 0 && digitCount < PIN_LENGTH ? label : null);
 
   useEffect(() => {
     if (isRefused) {
@@ -37,12 +41,7 @@ export function PinDots({ digitCount, isRefused }: PinDotsProps): ReactElement {
   }, [isRefused, offset]);
 
   return (
-    <Animated.View
-      accessible
-      role="img"
-      aria-label={`${digitCount} of ${PIN_LENGTH} digits entered`}
-      style={[styles.dots, shakeStyle]}
-    >
+    <Animated.View accessible role="img" aria-label={label} style={[styles.dots, shakeStyle]}>
       {Array.from({ length: PIN_LENGTH }, (_, index) => (
         <View key={index} style={[styles.dot, index < digitCount ? filledStyle : emptyStyle]} />
       ))}

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../hooks/showError';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
+import { useMaxFontScale } from '../../hooks/useMaxFontScale';
 import { useServices } from '../../services/ServicesContext';
 import { PIN_LENGTH } from '../../store/pin/pinRecord';
 import { PINNED_TEXT_MAX_FONT_SCALE, spacing } from '../../theme';
@@ -12,6 +13,9 @@ import { PinKeypad } from './PinKeypad';
 /** Two lines, so that the dots don't move when the message changes. */
 const MESSAGE_MIN_HEIGHT = 44;
 
+/** A title then stays on one line. */
+const MAX_TITLE_FONT_SCALE = 1.6;
+
 interface PinEntryProps {
   title: string;
   hint: string;
@@ -21,9 +25,11 @@ interface PinEntryProps {
   onSubmit: (pin: string) => Promise<string | null>;
 }
 
+/** Fills its parent, which must not scroll: the keys then stay in place when the message changes. */
 export function PinEntry({ title, hint, lockoutMessage, onSubmit }: PinEntryProps): ReactElement {
   const { haptics } = useServices();
   const isTallWindow = useIsTallWindow();
+  const maxFontScale = useMaxFontScale(PINNED_TEXT_MAX_FONT_SCALE);
   const [digits, setDigits] = useState('');
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
   const errorMessage = lockoutMessage ?? refusalMessage;
@@ -50,12 +56,15 @@ export function PinEntry({ title, hint, lockoutMessage, onSubmit }: PinEntryProp
 
   return (
     <View style={styles.container}>
-      <View style={[styles.prompt, isTallWindow && styles.spaciousPrompt]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.prompt, isTallWindow && styles.spaciousPrompt]}
+      >
         {isTallWindow && <HaloIcon icon="lock" variant="tinted" size={56} />}
         <AppText
           variant="titleSmall"
           align="center"
-          maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={Math.min(maxFontScale, MAX_TITLE_FONT_SCALE)}
         >
           {title}
         </AppText>
@@ -63,12 +72,12 @@ export function PinEntry({ title, hint, lockoutMessage, onSubmit }: PinEntryProp
         <AppText
           color={errorMessage ? 'danger' : 'textSecondary'}
           align="center"
-          maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}
-          style={styles.message}
+          maxFontSizeMultiplier={maxFontScale}
+          style={[styles.message, isTallWindow && styles.narrowMessage]}
         >
           {errorMessage ?? hint}
         </AppText>
-      </View>
+      </ScrollView>
       <PinKeypad
         isDisabled={lockoutMessage !== undefined}
         onDigit={appendDigit}
@@ -79,8 +88,9 @@ export function PinEntry({ title, hint, lockoutMessage, onSubmit }: PinEntryProp
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, gap: spacing.lg },
+  container: { flex: 1, gap: spacing.lg },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   spaciousPrompt: { gap: spacing.lg },
-  message: { maxWidth: 310, minHeight: MESSAGE_MIN_HEIGHT },
+  message: { minHeight: MESSAGE_MIN_HEIGHT },
+  narrowMessage: { maxWidth: 310 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsTallWindow } from '../../hooks/useIsTallWindow';
-import { PINNED_TEXT_MAX_FONT_SCALE, radii, sizes, spacing, useAppTheme } from '../../theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { radii, sizes, spacing, useAppTheme } from '../../theme';
 import { AppText, Icon, Touchable } from '../common';
 
 const DIGIT_ROWS = [
@@ -11,6 +11,9 @@ const DIGIT_ROWS = [
 ];
 const KEY_WIDTH = 76;
 
+/** The largest at which a digit's line fits inside its key. */
+const MAX_DIGIT_FONT_SCALES = { short: 1.4, round: 2 };
+
 interface PinKeypadProps {
   isDisabled: boolean;
   onDigit: (digit: string) => void;
@@ -19,8 +22,9 @@ interface PinKeypadProps {
 
 export function PinKeypad({ isDisabled, onDigit, onDelete }: PinKeypadProps): ReactElement {
   const { colors } = useAppTheme();
-  const isTallWindow = useIsTallWindow();
-  const keyStyle = [styles.key, isTallWindow && styles.roundKey];
+  const isShortWindow = useIsShortWindow();
+  const keyStyle = [styles.key, !isShortWindow && styles.roundKey];
+  const maxFontScale = MAX_DIGIT_FONT_SCALES[isShortWindow ? 'short' : 'round'];
 
   function renderDigitKey(digit: string): ReactElement {
     return (
@@ -34,7 +38,7 @@ export function PinKeypad({ isDisabled, onDigit, onDelete }: PinKeypadProps): Re
           { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
-        <AppText variant="title" role="none" maxFontSizeMultiplier={PINNED_TEXT_MAX_FONT_SCALE}>
+        <AppText variant="title" role="none" maxFontSizeMultiplier={maxFontScale}>
           {digit}
         </AppText>
       </Touchable>
@@ -42,7 +46,7 @@ export function PinKeypad({ isDisabled, onDigit, onDelete }: PinKeypadProps): Re
   }
 
   return (
-    <View style={isTallWindow ? styles.spaciousKeypad : styles.keypad}>
+    <View style={isShortWindow ? styles.keypad : styles.spaciousKeypad}>
       {DIGIT_ROWS.map(digits => (
         <View key={digits[0]} style={styles.row}>
           {digits.map(renderDigitKey)}
@@ -57,7 +61,7 @@ export function PinKeypad({ isDisabled, onDigit, onDelete }: PinKeypadProps): Re
           onPress={onDelete}
           style={keyStyle}
         >
-          <Icon name="backspace" />
+          <Icon name="backspace" size={28} />
         </Touchable>
       </View>
     </View>

@@ -1,23 +1,33 @@
 import { useCallback, useEffect, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform, ScrollView, StatusBar, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, Platform, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useNow } from '../../hooks/useNow';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { pinPromptClosed, selectLockedUntilMs } from '../../store/pin/pinSlice';
 import { submitPin } from '../../store/pin/pinThunks';
 import { useAppTheme } from '../../theme';
-import { formatStopwatch } from '../../utils/time';
+import { formatCount } from '../../utils/text';
+import { formatLongDuration } from '../../utils/time';
 import { Button, screenContentStyle, useAnnouncement } from '../common';
 import { PinEntry } from './PinEntry';
 
 const TITLE = 'Enter your PIN';
 
+function describeLockout(remainingMs: number): string {
+  const remainingSec = Math.max(1, Math.floor(remainingMs / 1000));
+  const duration =
+    remainingSec < 60
+      ? formatCount(remainingSec, 'second')
+      : formatLongDuration(Math.ceil(remainingSec / 60));
+  return `Too many tries. Try again in ${duration}.`;
+}
+
 export function PinPrompt(): ReactElement {
   const dispatch = useStoreDispatch();
   const { colors, isDark } = useAppTheme();
   const lockedUntilMs = useStoreSelector(selectLockedUntilMs);
-  const lockoutSec = (lockedUntilMs - useNow(1_000)) / 1000;
-  const isLockedOut = lockoutSec > 0;
+  const lockoutMs = lockedUntilMs - useNow(1_000);
+  const isLockedOut = lockoutMs > 0;
   const closePrompt = useCallback(
     () => dispatch(pinPromptClosed({ isAccepted: false })),
     [dispatch],
@@ -48,17 +58,19 @@ export function PinPrompt(): ReactElement {
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <ScrollView contentContainerStyle={screenContentStyle}>
+      <View style={[screenContentStyle, styles.content]}>
         <PinEntry
           title={TITLE}
           hint="This confirms that it’s you."
-          lockoutMessage={
-            isLockedOut ? `Too many tries. Try again in ${formatStopwatch(lockoutSec)}.` : undefined
-          }
+          lockoutMessage={isLockedOut ? describeLockout(lockoutMs) : undefined}
           onSubmit={checkPin}
         />
         <Button label="Go back" variant="ghost" onPress={closePrompt} />
-      </ScrollView>
+      </View>
     </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingBottom: 0 },
+});

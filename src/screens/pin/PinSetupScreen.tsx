@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import Toast from 'react-native-toast-message';
-import { Button, Screen } from '../../components/common';
+import { Button, Screen, screenContentStyle } from '../../components/common';
 import { PinEntry } from '../../components/pin/PinEntry';
 import { useAction } from '../../hooks/useAction';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -65,9 +65,9 @@ export function PinSetupScreen({ route }: ScreenProps<'PinSetup'>): ReactElement
   return (
     <Screen
       title={name}
-      headerAction={
-        canRemove && <Button label="Remove" variant="link" size="small" onPress={removal.run} />
-      }
+      isScrollable={false}
+      contentStyle={screenContentStyle}
+      headerAction={canRemove && <Button label="Remove" variant="ghost" onPress={removal.run} />}
     >
       <PinEntry
         title={firstEntry === null ? title : 'Enter it again'}
