@@ -18,14 +18,14 @@ const DATABASE_CONNECTION_COUNT = 10;
 /** Longer than a provider timeout but shorter than a call, which would delay a restart too much. */
 const DRAIN_TIMEOUT_MS = 15_000;
 
-export interface ServerDependencies {
+interface ServerDependencies {
   config: Config;
   logger: Logger;
   gateway: MessageGateway;
   purchaseVerifier: PurchaseVerifier | null;
 }
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Resolves when the requests and jobs in progress have finished. */
   stop: () => Promise<void>;

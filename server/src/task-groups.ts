@@ -15,7 +15,7 @@ import { createRoutineEmailTasks } from './messaging/tasks.js';
 import type { TaskGroup } from './queue/tasks.js';
 import { createTimerTasks } from './timers/tasks.js';
 
-export interface Senders {
+interface Senders {
   alertMailer: Mailer;
   /** Has its own SMTP connections, so that a backlog of check-ins never delays an alert. */
   routineMailer: Mailer;
@@ -23,7 +23,7 @@ export interface Senders {
 }
 
 /** How many alert emails and calls one instance has in progress at most. */
-export interface SendLimits {
+interface SendLimits {
   maxEmails: number;
   maxCalls: number;
 }

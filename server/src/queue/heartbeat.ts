@@ -40,7 +40,7 @@ async function unlockOrphanedJobs(pool: Pool, logger: Logger): Promise<void> {
   }
 }
 
-export interface Heartbeat {
+interface Heartbeat {
   /** The worker pools of this instance. Their jobs stay locked for as long as they are listed. */
   workerPoolIds: Set<string>;
   stop: () => Promise<void>;

@@ -22,7 +22,7 @@ export interface RunnerOptions {
   stallDetector: StallDetector;
 }
 
-export interface GroupRunner {
+interface GroupRunner {
   /** False once it is stopping. graphile-worker stops it when it cannot record a job's result. */
   isTakingJobs: () => boolean;
   /** Resolves when the jobs in progress have finished. */

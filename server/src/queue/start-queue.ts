@@ -55,7 +55,7 @@ function logRunnerRejection(reason: unknown, logger: Logger): void {
   logger.error({ err: reason }, 'Job runner failed to stop');
 }
 
-export interface Queue {
+interface Queue {
   /** True if any task group of this instance has stopped taking jobs. */
   isStalled: () => boolean;
   /** Stops taking jobs. Resolves when the jobs in progress have finished. */
