@@ -7,7 +7,7 @@ import { StartupError } from './startup-error.js';
 const KEEP_ALIVE_TIMEOUT_MS = 130_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Refuses new connections. Resolves when the requests in progress have been answered. */
   stop: () => Promise<void>;

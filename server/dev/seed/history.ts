@@ -3,13 +3,13 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
 import type { Selectable } from 'kysely';
+import { selectChannels } from '../../src/contacts/channels.js';
 import { listContacts } from '../../src/contacts/list-contacts.js';
 import type { Database } from '../../src/db/database.js';
-import type { Alerts, Channel, Contacts, Deliveries } from '../../src/db/schema.generated.js';
+import type { Alerts, Channel, Deliveries } from '../../src/db/schema.generated.js';
 import type { StoredLocation } from '../../src/db/stored-location.js';
 import type { Coordinates, SeedAccount, SeedAlert } from './accounts.js';
 
-type Contact = Selectable<Contacts>;
 type DeliveryResult = Pick<Selectable<Deliveries>, 'state' | 'error'>;
 
 function createLocation(coordinates: Coordinates, capturedAt: Date): StoredLocation {
@@ -20,11 +20,6 @@ function createLocation(coordinates: Coordinates, capturedAt: Date): StoredLocat
     isApproximate: false,
     batteryPercent: 64,
   };
-}
-
-function listChannels({ useSms, useCall, useEmail }: Contact): Channel[] {
-  const isUsedByChannel = { sms: useSms, call: useCall, email: useEmail };
-  return (['sms', 'call', 'email'] as const).filter(channel => isUsedByChannel[channel]);
 }
 
 function getDeliveryResult(channel: Channel, isPaid: boolean, isReached: boolean): DeliveryResult {
@@ -85,7 +80,12 @@ async function insertRecipients(
       .values({ alertId, contactId, sortOrder, name, phone, email, respondedAt })
       .returning('id')
       .executeTakeFirstOrThrow();
-    const deliveries = listChannels(contact).map(channel => {
+    const channels = selectChannels({
+      sms: contact.useSms,
+      call: contact.useCall,
+      email: contact.useEmail,
+    });
+    const deliveries = channels.map(channel => {
       const result = getDeliveryResult(channel, isPaid, name !== seedAlert.unreachedName);
       const attemptedAt = result.state === 'skipped' ? null : dispatchedAt;
       return {

@@ -2,6 +2,7 @@ import { hashPassword } from '../../src/auth/passwords.js';
 import { addContact } from '../../src/contacts/add-contact.js';
 import type { Database } from '../../src/db/database.js';
 import { grantPlan } from '../../src/entitlements/grant-plan.js';
+import { updateAlertSettings } from '../../src/settings/alert-settings.js';
 import { findUserByEmail } from '../../src/users/get-user.js';
 import { insertUser } from '../../src/users/insert-user.js';
 import { SEED_ACCOUNTS, SEED_PASSWORD, type SeedAccount } from './accounts.js';
@@ -13,7 +14,7 @@ async function insertAccount(db: Database, account: SeedAccount): Promise<void> 
   const { id: userId } = await db
     .transaction()
     .execute(transaction => insertUser(transaction, { ...profile, passwordHash }));
-  await db.updateTable('alertSettings').set({ message }).where('userId', '=', userId).execute();
+  await updateAlertSettings(db, userId, { message });
   if (plan !== 'free') {
     await grantPlan(db, userId, plan);
   }

@@ -1,9 +1,10 @@
 import { Router } from 'express';
 import type { Context } from '../context.js';
 import { requireSession, revokeOtherSessions } from '../http/sessions.js';
-import { changePassword, requirePassword } from './change-password.js';
+import { changePassword } from './change-password.js';
 import { deleteAccount } from './delete-account.js';
 import { createDeletionPageRouter } from './deletion-page.js';
+import { requirePassword } from './require-password.js';
 import { passwordChangeSchema, passwordInputSchema } from './schemas.js';
 
 export function createAccountRouter(context: Context): Router {

@@ -1,6 +1,6 @@
+import { excludeDestinations } from './deliveries/create-deliveries.js';
 import type { Alert, Delivery } from './response-schemas.js';
 import type { AlertRow } from './rows.js';
-import { excludeDestinations } from './deliveries/create-deliveries.js';
 
 /** `deliveries` are the alert's SOS deliveries. */
 export function getAlertState(alert: AlertRow, deliveries: Delivery[]): Alert['state'] {

@@ -3,6 +3,7 @@
  * alert, a `contact_resolution` when a contact did, and nothing when it expired. It waits until
  * no real alert is active, and then covers the recipients of all the alerts that have ended.
  */
+import { millisecondsInDay } from 'date-fns/constants';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../db/database.js';
 import type { DB, DeliveryKind } from '../db/schema.generated.js';
@@ -16,7 +17,7 @@ import { ENDING_KINDS } from './deliveries/kinds.js';
 import type { AlertRow } from './rows.js';
 
 /** No attempt at an all-clear starts this long after the ending that it reports. */
-export const ALL_CLEAR_LIFETIME_MS = 24 * 60 * 60 * 1000;
+export const ALL_CLEAR_LIFETIME_MS = millisecondsInDay;
 
 interface ContactDestination extends Destination {
   contactId: string | null;
@@ -55,7 +56,7 @@ export async function withdrawAllClear(transaction: Database, userId: string): P
     )
     .updateTable('recipients')
     .set({ isAllClearOwed: true })
-    .where('id', 'in', eb => eb.selectFrom('withdrawn').select('recipientId'))
+    .where('id', 'in', builder => builder.selectFrom('withdrawn').select('recipientId'))
     .execute();
 }
 
@@ -68,7 +69,7 @@ function findLastEndedAlert(db: Database, endedAlert: AlertRow): Promise<AlertRo
     .where('reason', '!=', 'test')
     .where('dispatchedAt', 'is not', null)
     .where('resolvedAt', '>', new Date(Date.now() - ALL_CLEAR_LIFETIME_MS))
-    .orderBy(eb => eb('id', '=', endedAlert.id), 'desc')
+    .orderBy(builder => builder('id', '=', endedAlert.id), 'desc')
     .orderBy('resolvedAt', 'desc')
     .limit(1)
     .executeTakeFirst();
@@ -89,7 +90,7 @@ async function listOwedDestinations(db: Database, alert: AlertRow): Promise<Cont
     .where('isAllClearOwed', '=', true)
     .where('contactId', 'is not', null)
     .where('attemptCount', '>', 0)
-    .orderBy(eb => eb('recipients.alertId', '=', alert.id))
+    .orderBy(builder => builder('recipients.alertId', '=', alert.id))
     .orderBy('sortOrder')
     .orderBy('recipientId')
     .execute();

@@ -32,7 +32,7 @@ export async function recordTextResponse(db: Database, phone: string): Promise<v
     .where('channel', '!=', 'email')
     .where('attemptCount', '>', 0)
     .groupBy(['recipients.id', 'alerts.userId'])
-    .orderBy(eb => eb.fn.max('attemptedAt'), 'desc')
+    .orderBy(builder => builder.fn.max('attemptedAt'), 'desc')
     .execute();
   const userId = recipients[0]?.userId;
   for (const recipient of recipients.filter(candidate => candidate.userId === userId)) {

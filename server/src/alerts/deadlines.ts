@@ -1,4 +1,5 @@
 /** What falls due after dispatch: the next round, the next live update and the expiry. */
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { Database } from '../db/database.js';
 import { enqueueJobs } from '../queue/jobs.js';
 import type { AlertSettings } from '../settings/schemas.js';
@@ -6,10 +7,10 @@ import type { AlertRow } from './rows.js';
 import { ESCALATE_ALERT_TASK, EXPIRE_ALERT_TASK, SEND_LIVE_UPDATE_TASK } from './task-names.js';
 
 const MAX_ROUND_COUNT = 3;
-const ESCALATION_DELAY_MS = 5 * 60 * 1000;
-const LIVE_UPDATE_DURATION_MS = 2 * 60 * 60 * 1000;
-const ALERT_LIFETIME_MS = 24 * 60 * 60 * 1000;
-const TEST_ALERT_LIFETIME_MS = 10 * 60 * 1000;
+const ESCALATION_DELAY_MS = 5 * millisecondsInMinute;
+const LIVE_UPDATE_DURATION_MS = 2 * millisecondsInHour;
+const ALERT_LIFETIME_MS = millisecondsInDay;
+const TEST_ALERT_LIFETIME_MS = 10 * millisecondsInMinute;
 
 /** Counts from now, when the last contact of `alert.round` is tried. Null if no round follows. */
 export function getNextRoundTime({ reason, round }: AlertRow): Date | null {
@@ -19,7 +20,7 @@ export function getNextRoundTime({ reason, round }: AlertRow): Date | null {
 }
 
 /**
- * Returns null once the updates have run their course. It ignores `settings.liveUpdates`, which is
+ * Returns null after `LIVE_UPDATE_DURATION_MS`. It ignores `settings.liveUpdates`, which is
  * read when each update is due, so that turning it on applies to an active alert.
  */
 export function getNextUpdateTime(alert: AlertRow, settings: AlertSettings): Date | null {
@@ -27,7 +28,7 @@ export function getNextUpdateTime(alert: AlertRow, settings: AlertSettings): Dat
   const stopTimeMs = (alert.dispatchedAt?.getTime() ?? nowMs) + LIVE_UPDATE_DURATION_MS;
   return alert.reason === 'test' || nowMs >= stopTimeMs
     ? null
-    : new Date(Math.min(nowMs + settings.updateIntervalMin * 60_000, stopTimeMs));
+    : new Date(Math.min(nowMs + settings.updateIntervalMin * millisecondsInMinute, stopTimeMs));
 }
 
 export function getExpiryTime({ reason, createdAt }: AlertRow): Date {

@@ -3,6 +3,7 @@
  * for a day, so that it still counts towards the alert limits, a late retry of its request sends
  * nothing, and its all-clear can go out.
  */
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { Database } from '../db/database.js';
 import { ApiError } from '../http/api-error.js';
 import { enqueueJobs } from '../queue/jobs.js';
@@ -12,8 +13,8 @@ import { hasUnsentAllClear } from './all-clear.js';
 import { getOwnAlert } from './find-alert.js';
 import { PURGE_DELETED_ALERTS_TASK } from './task-names.js';
 
-const DELETED_ROW_LIFETIME_MS = 24 * 60 * 60 * 1000;
-const PURGE_RETRY_DELAY_MS = 60 * 60 * 1000;
+const DELETED_ROW_LIFETIME_MS = millisecondsInDay;
+const PURGE_RETRY_DELAY_MS = millisecondsInHour;
 
 async function isAllClearOutstanding(db: Database, userId: string): Promise<boolean> {
   return (await hasActiveRealAlert(db, userId)) || hasUnsentAllClear(db, userId);

@@ -11,7 +11,7 @@ export function findAlert(db: Database, triggerId: string): Promise<AlertRow | u
   return db
     .selectFrom('alerts')
     .selectAll()
-    .where('id', '=', eb => eb.fn.coalesce(mergedAlertId, eb.val(triggerId)))
+    .where('id', '=', builder => builder.fn.coalesce(mergedAlertId, builder.val(triggerId)))
     .executeTakeFirst();
 }
 

@@ -40,7 +40,9 @@ export async function listAlerts(
     .limit(PAGE_SIZE + 1);
   if (cursor !== undefined) {
     const { createdAt, id } = parseCursor(cursor);
-    query = query.where(eb => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(createdAt, id)));
+    query = query.where(builder =>
+      builder(builder.refTuple('createdAt', 'id'), '<', builder.tuple(createdAt, id)),
+    );
   }
   const rows = await query.execute();
   const page = rows.slice(0, PAGE_SIZE);

@@ -6,8 +6,8 @@ import { getAlertSettings } from '../settings/alert-settings.js';
 import type { AlertSettings } from '../settings/schemas.js';
 import { getCancelWindowRemainingMs } from './cancel-window.js';
 import { dispatchAlert } from './dispatch-alert.js';
-import type { AlertRow } from './rows.js';
 import type { UserEnding } from './end-alert.js';
+import type { AlertRow } from './rows.js';
 import { DISPATCH_ALERT_TASK } from './task-names.js';
 
 export interface NewAlert {

@@ -1,5 +1,6 @@
+import { assertHasContact } from '../contacts/assert-has-contact.js';
 import type { Database } from '../db/database.js';
-import { ApiError, createNotFoundError } from '../http/api-error.js';
+import { createNotFoundError } from '../http/api-error.js';
 import { createStoredLocation } from '../http/location-schemas.js';
 import { runWithUserLock } from '../users/lock-user.js';
 import { applyFix } from './apply-fix.js';
@@ -10,18 +11,6 @@ import { assertWithinAlertLimit } from './plan-limits.js';
 import { raiseAlert, storeEndedAlert, type NewAlert } from './raise-alert.js';
 import type { AlertRow } from './rows.js';
 import type { AlertInput } from './schemas.js';
-
-export async function assertHasContact(db: Database, userId: string): Promise<void> {
-  const contact = await db
-    .selectFrom('contacts')
-    .select('id')
-    .where('userId', '=', userId)
-    .limit(1)
-    .executeTakeFirst();
-  if (contact === undefined) {
-    throw new ApiError(409, 'no_contacts', 'Add a contact first');
-  }
-}
 
 /** A timer's alert has the timer's id, and its request can be overtaken by the cancel. */
 async function isTimerCancelled(db: Database, { id, userId }: NewAlert): Promise<boolean> {

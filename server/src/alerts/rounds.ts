@@ -1,7 +1,7 @@
+import { selectChannels } from '../contacts/channels.js';
 import { listContacts, type ListedContact } from '../contacts/list-contacts.js';
 import type { Database } from '../db/database.js';
 import type { Channel, DeliveryError } from '../db/schema.generated.js';
-import { channelSchema } from '../http/field-schemas.js';
 import { runWithActiveAlert } from './active-alerts.js';
 import { addRecipients } from './add-recipients.js';
 import { getNextRoundTime, updateAndScheduleAlert } from './deadlines.js';
@@ -22,12 +22,11 @@ interface RoundInput {
 }
 
 function listChannels(recipient: RecipientRow, contact: ListedContact): Channel[] {
-  const isEnabled = {
+  return selectChannels({
     sms: contact.useSms && recipient.phone !== null,
     call: contact.useCall && recipient.phone !== null,
     email: contact.useEmail && recipient.email !== null,
-  };
-  return channelSchema.options.filter(channel => isEnabled[channel]);
+  });
 }
 
 function getSkipReason(

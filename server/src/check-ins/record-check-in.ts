@@ -5,6 +5,7 @@ import type { Context } from '../context.js';
 import type { Database } from '../db/database.js';
 import { createNotFoundError, RateLimitError } from '../http/api-error.js';
 import { createStoredLocation } from '../http/location-schemas.js';
+import { getRetryAfterMs } from '../http/rolling-limit.js';
 import { enqueueJobs } from '../queue/jobs.js';
 import { runWithUserLock } from '../users/lock-user.js';
 import { enqueueCheckInEmails } from './check-in-email.js';
@@ -15,24 +16,14 @@ import { createDeadlineJobs, getSchedule } from './schedule-rows.js';
 import { listAwaitedDueTimes, type Schedule } from './schedule.js';
 import type { CheckIn, CheckInInput } from './schemas.js';
 
-const MAX_CHECK_INS_PER_HOUR = 30;
+const HOURLY_LIMIT = { maxCount: 30, windowMs: millisecondsInHour };
 
-async function assertWithinHourlyLimit(db: Database, userId: string, now: Date): Promise<void> {
-  const hourAgo = subMilliseconds(now, millisecondsInHour);
-  const oldestAtLimit = await db
-    .selectFrom('checkIns')
-    .select('createdAt')
-    .where('userId', '=', userId)
-    .where('createdAt', '>', hourAgo)
-    .orderBy('createdAt', 'desc')
-    .offset(MAX_CHECK_INS_PER_HOUR - 1)
-    .limit(1)
-    .executeTakeFirst();
-  if (oldestAtLimit !== undefined) {
-    throw new RateLimitError(
-      `You can check in up to ${MAX_CHECK_INS_PER_HOUR} times an hour.`,
-      oldestAtLimit.createdAt.getTime() - hourAgo.getTime(),
-    );
+async function assertWithinHourlyLimit(db: Database, userId: string): Promise<void> {
+  const checkIns = db.selectFrom('checkIns').select('createdAt').where('userId', '=', userId);
+  const retryAfterMs = await getRetryAfterMs(db, checkIns, HOURLY_LIMIT);
+  if (retryAfterMs > 0) {
+    const message = `You can check in up to ${HOURLY_LIMIT.maxCount} times an hour.`;
+    throw new RateLimitError(message, retryAfterMs);
   }
 }
 
@@ -74,7 +65,7 @@ async function createCheckIn(
   // A check-in that ends or prevents an alert is never refused.
   if (endedAlertCount === 0 && !isAwaited) {
     assertHasCheckInRecipient(contacts);
-    await assertWithinHourlyLimit(transaction, userId, now);
+    await assertWithinHourlyLimit(transaction, userId);
   }
   await insertCheckIn(transaction, checkIn);
   if (isAwaited) {

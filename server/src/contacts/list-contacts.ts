@@ -1,7 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { Database } from '../db/database.js';
 import type { Channel, Contacts } from '../db/schema.generated.js';
-import { channelSchema } from '../http/field-schemas.js';
+import { selectChannels } from './channels.js';
 
 export interface ListedContact extends Selectable<Contacts> {
   optedOutChannels: Channel[];
@@ -9,10 +9,6 @@ export interface ListedContact extends Selectable<Contacts> {
   failedChannels: Channel[];
   /** Null for a contact without an email address. Only the contact may see it. */
   optOutToken: string | null;
-}
-
-function selectChannels(isSelected: Record<Channel, boolean | null>): Channel[] {
-  return channelSchema.options.filter(channel => isSelected[channel]);
 }
 
 /** Returns the user's contacts in the order in which a sequential alert tries them. */

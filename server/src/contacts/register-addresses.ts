@@ -2,23 +2,22 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Database } from '../db/database.js';
 import { createRandomToken } from '../db/random-token.js';
 import { RateLimitError } from '../http/api-error.js';
+import { getRetryAfterMs } from '../http/rolling-limit.js';
 
 const MAX_NEW_ADDRESSES_PER_DAY = 60;
 
-async function enforceDailyLimit(transaction: Database, userId: string, now: Date): Promise<void> {
-  const windowStart = new Date(now.getTime() - millisecondsInDay);
-  const firstExcessAddress = await transaction
+/** Runs after the insert, so a count equal to the limit is still allowed. */
+async function assertWithinDailyLimit(db: Database, userId: string): Promise<void> {
+  const addresses = db
     .selectFrom('contactAddresses')
     .select('createdAt')
-    .where('userId', '=', userId)
-    .where('createdAt', '>', windowStart)
-    .orderBy('createdAt', 'desc')
-    .offset(MAX_NEW_ADDRESSES_PER_DAY)
-    .executeTakeFirst();
-  if (firstExcessAddress !== undefined) {
+    .where('userId', '=', userId);
+  const limit = { maxCount: MAX_NEW_ADDRESSES_PER_DAY + 1, windowMs: millisecondsInDay };
+  const retryAfterMs = await getRetryAfterMs(db, addresses, limit);
+  if (retryAfterMs > 0) {
     throw new RateLimitError(
       `You can add ${MAX_NEW_ADDRESSES_PER_DAY} new phone numbers and email addresses a day.`,
-      firstExcessAddress.createdAt.getTime() - windowStart.getTime(),
+      retryAfterMs,
     );
   }
 }
@@ -43,6 +42,6 @@ export async function registerAddresses(
     .returning('address')
     .execute();
   if (insertedRows.length > 0) {
-    await enforceDailyLimit(transaction, userId, now);
+    await assertWithinDailyLimit(transaction, userId);
   }
 }

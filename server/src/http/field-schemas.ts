@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { createNotFoundError } from './api-error.js';
 import { cleanText } from './typed-text.js';
@@ -5,7 +6,7 @@ import { cleanText } from './typed-text.js';
 export const MAX_NAME_LENGTH = 100;
 export const MAX_MESSAGE_LENGTH = 300;
 
-const MAX_AGE_MS = 365 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 365 * millisecondsInDay;
 
 /** Swift prints UUIDs in upper case and PostgreSQL in lower case. */
 export const idSchema = z.guid().toLowerCase();

@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { SqlBool } from 'kysely';
 import type { Context } from '../context.js';
 import type { Database } from '../db/database.js';
@@ -8,9 +9,9 @@ import { SendError } from './send-error.js';
 
 export const SEND_ROUTINE_EMAIL_TASK = 'send_routine_email';
 
-const DEFAULT_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const DEFAULT_LIFETIME_MS = millisecondsInDay;
 const FIRST_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+const MAX_RETRY_DELAY_MS = 5 * millisecondsInMinute;
 
 /** Any email that is not part of an alert. */
 interface RoutineEmail {
@@ -61,10 +62,10 @@ function findQueuedEmail(db: Database, emailId: string): Promise<QueuedEmail | u
     )
     .select(['email.id', 'email.userId', 'attemptCount', 'expiresAt', 'optedOutAt'])
     .select(['content.address as to', 'subject', 'text', 'html', 'optOutUrl'])
-    .select(eb =>
-      eb
+    .select(builder =>
+      builder
         .exists(
-          eb
+          builder
             .selectFrom('contacts')
             .select('contacts.id')
             .whereRef('contacts.userId', '=', 'email.userId')
@@ -72,10 +73,10 @@ function findQueuedEmail(db: Database, emailId: string): Promise<QueuedEmail | u
         )
         .as('isContactAddress'),
     )
-    .select(eb =>
-      eb
+    .select(builder =>
+      builder
         .exists(
-          eb
+          builder
             .selectFrom(['checkInEmails', 'alerts'])
             .select('alerts.id')
             .whereRef('routineEmailId', '=', 'email.id')

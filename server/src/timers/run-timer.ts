@@ -1,6 +1,6 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { assertWithinAlertLimit } from '../alerts/plan-limits.js';
-import { assertHasContact } from '../alerts/receive-alert.js';
+import { assertHasContact } from '../contacts/assert-has-contact.js';
 import type { Database } from '../db/database.js';
 import { isNewerFix } from '../db/stored-location.js';
 import { ApiError } from '../http/api-error.js';

@@ -6,7 +6,7 @@ const GSM_BASIC_CHARACTERS = new Set(
 /** Each of these takes two septets. */
 const GSM_EXTENSION_CHARACTERS = new Set('^{}\\[~]|€');
 
-export type TextEncoding = 'gsm' | 'ucs2';
+type TextEncoding = 'gsm' | 'ucs2';
 
 /** In septets or UTF-16 code units. A part of a longer text loses some to its header. */
 const CAPACITY_BY_ENCODING = {
