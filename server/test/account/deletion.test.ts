@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { endAlert, sendAlert } from '../support/alerts.js';
 import { anonymousApi } from '../support/api-client.js';
-import { advanceClock, advanceClockWithoutJobs, runDueJobs } from '../support/clock.js';
+import { advanceClock, advanceClockWithoutJobs, DAY_MS, runDueJobs } from '../support/clock.js';
 import { listDatabaseRows } from '../support/database-rows.js';
 import { findPagePath } from '../support/pages.js';
 import { createPopulatedUser } from '../support/populated-user.js';
@@ -95,7 +95,7 @@ describe('during an alert', () => {
     await user.api.patch('/checkins/schedule', { missedAlertEnabled: true });
     await deleteAccount(user);
 
-    advanceClockWithoutJobs(24 * 3_600_000);
+    advanceClockWithoutJobs(DAY_MS);
     await advanceClock(10_000);
 
     takeMessages();
@@ -157,7 +157,7 @@ describe('during a duress alert', () => {
     const { user } = await createUserWithAlert('duress');
     await deleteAccount(user);
 
-    advanceClockWithoutJobs(24 * 3_600_000);
+    advanceClockWithoutJobs(DAY_MS);
     await advanceClock(10_000);
 
     takeMessages();

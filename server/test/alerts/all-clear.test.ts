@@ -2,15 +2,19 @@ import { describe, expect, it } from 'vitest';
 import { hasUnsentAllClear } from '../../src/alerts/all-clear.js';
 import { setSmsOptOut } from '../../src/contacts/opt-outs.js';
 import { endAlert, triggerAlert } from '../support/alerts.js';
-import { advanceClock, advanceClockWithoutJobs, runDueJobs } from '../support/clock.js';
+import {
+  advanceClock,
+  advanceClockWithoutJobs,
+  HOUR_MS,
+  MINUTE_MS,
+  runDueJobs,
+} from '../support/clock.js';
 import { db, gateway, smtp } from '../support/server.js';
 import type { TestUser } from '../support/users.js';
 import {
   ANA,
   createUserWithContacts,
   holdEmailInFlight,
-  HOUR_MS,
-  MINUTE_MS,
   SAFE_SUBJECT,
   SAM,
   SOS_SUBJECT,

@@ -1,15 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { resolveAlertByContact } from '../../src/alerts/contact-responses.js';
 import { endAlert } from '../support/alerts.js';
-import { advanceClock } from '../support/clock.js';
+import { advanceClock, HOUR_MS, MINUTE_MS } from '../support/clock.js';
 import { db, takeMessages } from '../support/server.js';
 import { createContact } from '../support/users.js';
 import {
   ANA,
   createUserWithContacts,
   getRecipientId,
-  HOUR_MS,
-  MINUTE_MS,
   SAM,
   startAlert,
   takeDestinations,

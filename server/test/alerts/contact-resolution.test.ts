@@ -2,13 +2,12 @@ import { expect, it } from 'vitest';
 import { resolveAlertByContact } from '../../src/alerts/contact-responses.js';
 import type { Alert } from '../../src/alerts/response-schemas.js';
 import { endAlert, getAlert, sendAlert, triggerAlert } from '../support/alerts.js';
-import { advanceClock, runDueJobs } from '../support/clock.js';
+import { advanceClock, MINUTE_MS, runDueJobs } from '../support/clock.js';
 import { db, smtp } from '../support/server.js';
 import {
   ANA,
   createUserWithContacts,
   getRecipientId,
-  MINUTE_MS,
   SAFE_SUBJECT,
   SAM,
   SOS_SUBJECT,

@@ -2,14 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { setSmsOptOut } from '../../src/contacts/opt-outs.js';
 import { enqueueJobs } from '../../src/queue/jobs.js';
 import { endAlert, findDelivery, getAlert, sendAlert, triggerAlert } from '../support/alerts.js';
-import { advanceClock, runDueJobs } from '../support/clock.js';
+import { advanceClock, MINUTE_MS, runDueJobs } from '../support/clock.js';
 import { db, smtp } from '../support/server.js';
 import { createContact, createUser } from '../support/users.js';
 import {
   ANA,
   createUserWithContacts,
   insertPendingPhoto,
-  MINUTE_MS,
   SAM,
   SOS_SUBJECT,
   takeDestinations,

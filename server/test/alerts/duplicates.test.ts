@@ -8,20 +8,15 @@ import {
   sendAlert,
   triggerAlert,
 } from '../support/alerts.js';
-import { advanceClock, advanceClockWithoutJobs } from '../support/clock.js';
-import {
-  createUserWithContacts,
-  HOUR_MS,
-  SOS_SUBJECT,
-  startAlert,
-  takeSubjects,
-} from './fixtures.js';
+import { advanceClock, advanceClockWithoutJobs, HOUR_MS } from '../support/clock.js';
+import { sendConcurrently } from '../support/concurrent-requests.js';
+import { createUserWithContacts, SOS_SUBJECT, startAlert, takeSubjects } from './fixtures.js';
 
 describe('the 30 s rule', () => {
   it('makes one alert from 20 concurrent triggers', async () => {
     const user = await createUserWithContacts();
 
-    const alerts = await Promise.all(Array.from({ length: 20 }, () => triggerAlert(user)));
+    const alerts = await sendConcurrently(20, () => triggerAlert(user));
     await advanceClock(5000);
 
     expect(new Set(alerts.map(alert => alert.id)).size).toBe(1);

@@ -1,14 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { recordResponse } from '../../src/alerts/contact-responses.js';
 import { endAlert, getAlert, sendAlert, triggerAlert } from '../support/alerts.js';
-import { advanceClock, advanceClockWithoutJobs, runDueJobs } from '../support/clock.js';
+import {
+  advanceClock,
+  advanceClockWithoutJobs,
+  HOUR_MS,
+  MINUTE_MS,
+  runDueJobs,
+} from '../support/clock.js';
 import { db, smtp } from '../support/server.js';
 import {
   createUserWithContacts,
   FALSE_ALARM_SUBJECT,
   getRecipientId,
-  HOUR_MS,
-  MINUTE_MS,
   SAFE_SUBJECT,
   SAM,
   SOS_SUBJECT,

@@ -4,14 +4,12 @@ import { sendDelivery } from '../../src/alerts/deliveries/send-delivery.js';
 import { createCallSender } from '../../src/alerts/deliveries/senders.js';
 import { enqueueJobs } from '../../src/queue/jobs.js';
 import { endAlert, findDelivery, getAlert, sendAlert, triggerAlert } from '../support/alerts.js';
-import { advanceClock, runDueJobs } from '../support/clock.js';
+import { advanceClock, HOUR_MS, MINUTE_MS, runDueJobs } from '../support/clock.js';
 import { context, db, gateway, takeMessages } from '../support/server.js';
 import {
   ANA,
   createUserWithContacts,
   getRecipientId,
-  HOUR_MS,
-  MINUTE_MS,
   SAM,
   startAlert,
   takeDestinations,

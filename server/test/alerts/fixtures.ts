@@ -5,9 +5,6 @@ import { runDueJobs } from '../support/clock.js';
 import { db, smtp, takeMessages } from '../support/server.js';
 import { createContact, createUser, type TestUser } from '../support/users.js';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-
 export const SAM = { name: 'Sam Okafor', email: 'sam@example.com', phone: '+447700900101' };
 export const ANA = { name: 'Ana Reyes', email: 'ana@example.com', phone: '+447700900102' };
 export const BEN = { name: 'Ben Cohen', email: 'ben@example.com', phone: '+447700900103' };

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { endAlert, postAlert, triggerAlert } from '../support/alerts.js';
-import { advanceClock, advanceClockWithoutJobs } from '../support/clock.js';
+import { advanceClock, advanceClockWithoutJobs, HOUR_MS } from '../support/clock.js';
+import { countStatuses, sendConcurrently } from '../support/concurrent-requests.js';
 import type { TestUser } from '../support/users.js';
-import { createUserWithContacts, HOUR_MS } from './fixtures.js';
+import { createUserWithContacts } from './fixtures.js';
 
 /** No job runs between a dispatch and its Stop, so no message is sent. */
 async function dispatchAndStopAlerts(user: TestUser, count: number, reason = 'button') {
@@ -62,13 +63,9 @@ describe('test alerts', () => {
   it('accepts 5 of 8 concurrent requests', async () => {
     const user = await createUserWithContacts({ plan: 'annual' });
 
-    const responses = await Promise.all(
-      Array.from({ length: 8 }, () => postAlert(user, { reason: 'test' })),
-    );
+    const responses = await sendConcurrently(8, () => postAlert(user, { reason: 'test' }));
 
-    expect(responses.map(response => response.status).sort()).toEqual([
-      200, 200, 200, 200, 200, 429, 429, 429,
-    ]);
+    expect(countStatuses(responses)).toEqual({ 200: 5, 429: 3 });
   });
 
   it('stays at the limit for a day, even after the history is deleted', async () => {

@@ -2,15 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { recordResponse } from '../../src/alerts/contact-responses.js';
 import type { Alert } from '../../src/alerts/response-schemas.js';
 import { endAlert, getAlert, LOCATION, sendAlert, triggerAlert } from '../support/alerts.js';
-import { advanceClock, runDueJobs } from '../support/clock.js';
+import { advanceClock, HOUR_MS, MINUTE_MS, runDueJobs } from '../support/clock.js';
 import { db, gateway, smtp } from '../support/server.js';
 import type { TestUser } from '../support/users.js';
 import {
   ANA,
   createUserWithContacts,
   getRecipientId,
-  HOUR_MS,
-  MINUTE_MS,
   SAFE_SUBJECT,
   SAM,
   startAlert,

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { LOCATION, triggerAlert } from '../support/alerts.js';
-import { advanceClock } from '../support/clock.js';
+import { advanceClock, MINUTE_MS } from '../support/clock.js';
 import { db, gateway, resetServer, takeMessages } from '../support/server.js';
 import type { TestUser } from '../support/users.js';
-import { ANA, createUserWithContacts, MINUTE_MS, SAFE_SUBJECT, SAM } from './fixtures.js';
+import { ANA, createUserWithContacts, SAFE_SUBJECT, SAM } from './fixtures.js';
 
 const TRIGGER_COUNT = 6;
 const CONTACTS = [SAM, ANA].map(contact => ({ ...contact, email: null }));

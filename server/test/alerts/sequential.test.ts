@@ -3,15 +3,13 @@ import { recordResponse, resolveAlertByContact } from '../../src/alerts/contact-
 import type { Alert } from '../../src/alerts/response-schemas.js';
 import { applyTextReport } from '../../src/alerts/text-reports.js';
 import { endAlert, findDelivery, getAlert, sendAlert } from '../support/alerts.js';
-import { advanceClock, runDueJobs } from '../support/clock.js';
+import { advanceClock, HOUR_MS, MINUTE_MS, runDueJobs } from '../support/clock.js';
 import { context, db, gateway } from '../support/server.js';
 import {
   ANA,
   BEN,
   createUserWithContacts,
   getRecipientId,
-  HOUR_MS,
-  MINUTE_MS,
   SAM,
   startAlert,
   takeDestinations,

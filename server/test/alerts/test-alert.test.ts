@@ -1,15 +1,8 @@
 import { expect, it } from 'vitest';
 import { endAlert, getAlert, LOCATION, sendAlert, triggerAlert } from '../support/alerts.js';
-import { advanceClock } from '../support/clock.js';
+import { advanceClock, HOUR_MS, MINUTE_MS } from '../support/clock.js';
 import { gateway, takeMessages } from '../support/server.js';
-import {
-  createUserWithContacts,
-  HOUR_MS,
-  MINUTE_MS,
-  SAM,
-  startAlert,
-  takeDestinations,
-} from './fixtures.js';
+import { createUserWithContacts, SAM, startAlert, takeDestinations } from './fixtures.js';
 
 it('has a cancel window', async () => {
   const alert = await triggerAlert(await createUserWithContacts(), { reason: 'test' });

@@ -7,9 +7,9 @@ import {
   sendAlert,
   triggerAlert,
 } from '../support/alerts.js';
-import { advanceClock, advanceClockWithoutJobs, runDueJobs } from '../support/clock.js';
+import { advanceClock, advanceClockWithoutJobs, HOUR_MS, runDueJobs } from '../support/clock.js';
 import { db } from '../support/server.js';
-import { createUserWithContacts, HOUR_MS, SOS_SUBJECT, takeSubjects } from './fixtures.js';
+import { createUserWithContacts, SOS_SUBJECT, takeSubjects } from './fixtures.js';
 
 describe('the cancel window', () => {
   it('holds a new alert as pending for 5 s', async () => {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { Session } from '../../src/auth/schemas.js';
 import { anonymousApi, createApiClient } from '../support/api-client.js';
-import { advanceClock, runDueJobs } from '../support/clock.js';
+import { advanceClock, HOUR_MS, MINUTE_MS, runDueJobs } from '../support/clock.js';
 import { countStatuses, sendConcurrently } from '../support/concurrent-requests.js';
 import { smtp } from '../support/server.js';
 import { createUser, PASSWORD } from '../support/users.js';
@@ -107,7 +107,7 @@ describe('reset confirmation', () => {
     const wrongCode = createWrongCode(await receiveCode(email));
 
     const responses = await sendConcurrently(12, () => confirmReset(email, wrongCode));
-    await advanceClock(23 * 3_600_000);
+    await advanceClock(23 * HOUR_MS);
 
     expect(countStatuses(responses)).toEqual({ 400: 10, 429: 2 });
     expect(await confirmReset(email, await receiveCode(email))).toMatchObject({ status: 429 });
@@ -133,8 +133,8 @@ describe('reset code', () => {
   });
 
   it.each([
-    [15 * 60_000 - 1, 200],
-    [15 * 60_000, 400],
+    [15 * MINUTE_MS - 1, 200],
+    [15 * MINUTE_MS, 400],
   ])('used after %i ms gets a %i', async (ageMs, status) => {
     const { email } = await createUser();
     const code = await receiveCode(email);

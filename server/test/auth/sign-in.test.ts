@@ -3,7 +3,7 @@ import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import type { Session } from '../../src/auth/schemas.js';
 import { anonymousApi, createApiClient } from '../support/api-client.js';
-import { advanceClock } from '../support/clock.js';
+import { advanceClock, DAY_MS, MINUTE_MS } from '../support/clock.js';
 import { countStatuses, sendConcurrently } from '../support/concurrent-requests.js';
 import { db, httpServer } from '../support/server.js';
 import { createUser, PASSWORD } from '../support/users.js';
@@ -84,7 +84,7 @@ describe('failed sign-in limit', () => {
   it('refuses the correct password and says how long to wait', async () => {
     const user = await createUser();
     await sendConcurrently(10, () => signIn(user.email, 'wrong password'));
-    await advanceClock(5 * 60_000);
+    await advanceClock(5 * MINUTE_MS);
 
     const response = await signIn(user.email, PASSWORD);
 
@@ -99,7 +99,7 @@ describe('failed sign-in limit', () => {
     const user = await createUser();
     await sendConcurrently(10, () => signIn(user.email, 'wrong password'));
 
-    await advanceClock(15 * 60_000);
+    await advanceClock(15 * MINUTE_MS);
 
     expect(await signIn(user.email, PASSWORD)).toMatchObject({ status: 200 });
   });
@@ -137,7 +137,7 @@ describe('token', () => {
   it('does not expire with time', async () => {
     const user = await createUser();
 
-    await advanceClock(1000 * 24 * 3_600_000);
+    await advanceClock(1000 * DAY_MS);
 
     expect(await user.api.get('/me')).toMatchObject({ status: 200 });
   });

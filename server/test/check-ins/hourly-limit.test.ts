@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { HOUR_MS } from '../support/clock.js';
+import { countStatuses, sendConcurrently } from '../support/concurrent-requests.js';
 import { db } from '../support/server.js';
 import type { TestUser } from '../support/users.js';
 import {
   advanceClockTo,
   createUserWithContact,
   createUserWithSchedule,
-  HOUR_MS,
   listAlerts,
   listCheckIns,
   postCheckIn,
@@ -30,9 +31,9 @@ it('accepts the 30th check-in in an hour, but not a concurrent 31st', async () =
   const { user } = await createUserWithContact();
   await insertCheckIns(user, 29);
 
-  const responses = await Promise.all([postCheckIn(user), postCheckIn(user)]);
+  const responses = await sendConcurrently(2, () => postCheckIn(user));
 
-  expect(responses.map(response => response.status).sort()).toEqual([200, 429]);
+  expect(countStatuses(responses)).toEqual({ 200: 1, 429: 1 });
 });
 
 it('names the limit and the wait', async () => {

@@ -1,13 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { detectMissedCheckIn } from '../../src/check-ins/missed-check-ins.js';
 import { sendAlert } from '../support/alerts.js';
-import { advanceClockWithoutJobs } from '../support/clock.js';
+import { advanceClockWithoutJobs, HOUR_MS } from '../support/clock.js';
 import { db, smtp } from '../support/server.js';
 import { createContact, createUser, PASSWORD } from '../support/users.js';
 import {
   advanceClockTo,
   createUserWithSchedule,
-  HOUR_MS,
   listAlerts,
   listAlertTimes,
   postCheckIn,

@@ -11,8 +11,6 @@ import { advanceClock, runDueJobs } from '../support/clock.js';
 import { smtp } from '../support/server.js';
 import { createContact, createUser, type TestUser } from '../support/users.js';
 
-export const HOUR_MS = 3_600_000;
-
 /** Creates a user in London, where January is on UTC, whose one contact gets check-ins. */
 export async function createUserWithContact() {
   const user = await createUser();

@@ -1,7 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { expect, it } from 'vitest';
 import { sendPassReminder } from '../../src/entitlements/pass-reminder.js';
-import { advanceClock, runDueJobs } from '../support/clock.js';
+import { advanceClock, DAY_MS, runDueJobs } from '../support/clock.js';
 import { postReceipt } from '../support/purchases.js';
 import { db, smtp } from '../support/server.js';
 import { createUser } from '../support/users.js';
@@ -9,7 +8,7 @@ import { createUser } from '../support/users.js';
 it('is emailed 3 days before the pass ends', async () => {
   const user = await createUser({ email: 'maya@example.com' });
   await postReceipt(user, 'pass');
-  await advanceClock(28 * millisecondsInDay - 1);
+  await advanceClock(28 * DAY_MS - 1);
   expect(smtp.takeEmails()).toEqual([]);
 
   await advanceClock(1);
@@ -22,7 +21,7 @@ it('is emailed 3 days before the pass ends', async () => {
 it('is not repeated by a restore', async () => {
   const user = await createUser();
   await postReceipt(user, 'pass', '2027-01-15T21:00Z');
-  await advanceClock(29 * millisecondsInDay);
+  await advanceClock(29 * DAY_MS);
 
   await postReceipt(user, 'pass', '2027-01-15T21:00Z');
   await runDueJobs();
@@ -33,7 +32,7 @@ it('is not repeated by a restore', async () => {
 it('is not repeated when its job runs again', async () => {
   const user = await createUser();
   await postReceipt(user, 'pass');
-  await advanceClock(28 * millisecondsInDay);
+  await advanceClock(28 * DAY_MS);
 
   await sendPassReminder(db, user.id);
   await runDueJobs();
@@ -46,7 +45,7 @@ it('concerns only the later of two passes', async () => {
   await postReceipt(user, 'pass', '2027-01-05T21:00Z');
   await postReceipt(user, 'pass', '2027-01-15T21:00Z');
 
-  await advanceClock(31 * millisecondsInDay);
+  await advanceClock(31 * DAY_MS);
 
   expect(smtp.takeEmails()).toMatchObject([{ subject: 'Your Holdfast pass ends on 15 February' }]);
 });
@@ -56,7 +55,7 @@ it('is not sent after the user subscribes', async () => {
   await postReceipt(user, 'pass');
   await postReceipt(user, 'monthly');
 
-  await advanceClock(31 * millisecondsInDay);
+  await advanceClock(31 * DAY_MS);
 
   expect(smtp.takeEmails()).toEqual([]);
 });

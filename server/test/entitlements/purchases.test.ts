@@ -1,8 +1,7 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import supertest from 'supertest';
 import { describe, expect, it, vi } from 'vitest';
 import { createApp } from '../../src/app.js';
-import { advanceClock } from '../support/clock.js';
+import { advanceClock, DAY_MS } from '../support/clock.js';
 import { postReceipt } from '../support/purchases.js';
 import { context } from '../support/server.js';
 import { createUser } from '../support/users.js';
@@ -86,7 +85,7 @@ describe('restored receipt', () => {
   it('does not extend the plan that it bought', async () => {
     const user = await createUser();
     await postReceipt(user, 'monthly', '2027-01-15T21:00Z');
-    await advanceClock(20 * millisecondsInDay);
+    await advanceClock(20 * DAY_MS);
 
     const response = await postReceipt(user, 'monthly', '2027-01-15T21:00Z');
 

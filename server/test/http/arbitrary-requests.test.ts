@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { LOCATION } from '../support/alerts.js';
-import { advanceClockWithoutJobs } from '../support/clock.js';
+import { advanceClockWithoutJobs, MINUTE_MS } from '../support/clock.js';
 import {
   createValidBody,
   listFieldNames,
@@ -17,7 +17,7 @@ import { createUser } from '../support/users.js';
 const PROPERTY_OPTIONS = { seed: 20270115, numRuns: 60 };
 
 /** Outlasts the duplicate rule and keeps under the hourly limits, which would hide a request. */
-const REQUEST_INTERVAL_MS = 3 * 60_000;
+const REQUEST_INTERVAL_MS = 3 * MINUTE_MS;
 
 /** Values that JSON allows and that PostgreSQL, `Date` or `Intl` reject. */
 const BOUNDARY_NUMBERS = [0, -1, 0.5, 2 ** 31, 2 ** 63, -1e308, 1e308, 5e-324];

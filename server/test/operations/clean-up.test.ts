@@ -4,12 +4,9 @@ import { cleanUpDatabase } from '../../src/clean-up.js';
 import type { DB } from '../../src/db/schema.generated.js';
 import { sendAlert } from '../support/alerts.js';
 import { anonymousApi } from '../support/api-client.js';
-import { advanceClockWithoutJobs, runDueJobs } from '../support/clock.js';
+import { advanceClockWithoutJobs, DAY_MS, MINUTE_MS, runDueJobs } from '../support/clock.js';
 import { context, db, smtp } from '../support/server.js';
 import { createContact, createUser, type TestUser } from '../support/users.js';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 async function countRows(table: keyof DB) {
   return (await db.selectFrom(table).selectAll().execute()).length;

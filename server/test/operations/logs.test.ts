@@ -43,7 +43,7 @@ it('logs an alert without its token, coordinates, addresses or message', async (
   takeMessages();
   expect(logLines.join()).toContain('address_rejected');
   expect(logLines.join()).not.toContain(user.token);
-  expect(logLines.join()).not.toMatch(/51\.5007|sam@example|7700900|Walking home|Maya/);
+  expect(logLines.join()).not.toMatch(/51\.5007|sam@example|7700900|Walking home|Maya|Okafor/);
 });
 
 it('logs a constraint violation without the failing row', async () => {

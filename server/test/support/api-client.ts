@@ -1,7 +1,7 @@
 import supertest from 'supertest';
 import { httpServer } from './server.js';
 
-export interface ErrorBody {
+interface ErrorBody {
   code: string;
   message: string;
   fieldErrors?: Record<string, string>;

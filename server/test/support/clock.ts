@@ -5,6 +5,10 @@ import { vi } from 'vitest';
 import { createTaskList } from '../../src/queue/tasks.js';
 import { context, db, taskGroups } from './server.js';
 
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
 const taskList = createTaskList(
   Object.fromEntries(taskGroups.flatMap(group => Object.entries(group.handlers))),
 );

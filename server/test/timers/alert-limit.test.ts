@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { advanceClock } from '../support/clock.js';
+import { advanceClock, MINUTE_MS } from '../support/clock.js';
 import { db, smtp } from '../support/server.js';
 import { createContact, createUser, type TestUser } from '../support/users.js';
-import { createUserWithTimer, MINUTE_MS, putTimer } from './support.js';
+import { createUserWithTimer, putTimer } from './support.js';
 
 /** Stores the 30 dispatched alerts that the free plan allows in an hour. */
 async function exhaustAlertLimit(user: TestUser) {

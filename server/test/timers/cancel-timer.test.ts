@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { getAlert, sendAlert } from '../support/alerts.js';
-import { advanceClock, advanceClockWithoutJobs, runDueJobs } from '../support/clock.js';
+import { advanceClock, advanceClockWithoutJobs, MINUTE_MS, runDueJobs } from '../support/clock.js';
 import { db, smtp } from '../support/server.js';
 import { createContact, createUser } from '../support/users.js';
-import { createUserWithTimer, MINUTE_MS, putTimer } from './support.js';
+import { createUserWithTimer, putTimer } from './support.js';
 
 describe('before firing', () => {
   it('sends nothing at the deadline', async () => {

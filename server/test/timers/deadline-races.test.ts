@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { expect, it, vi } from 'vitest';
 import { handleTimerDeadline } from '../../src/timers/fire-timer.js';
 import { runWithUserLock } from '../../src/users/lock-user.js';
-import { advanceClockWithoutJobs } from '../support/clock.js';
+import { advanceClockWithoutJobs, MINUTE_MS } from '../support/clock.js';
 import { db } from '../support/server.js';
-import { createUserWithTimer, listTimers, MINUTE_MS, putTimer } from './support.js';
+import { createUserWithTimer, listTimers, putTimer } from './support.js';
 
 async function countBlockedQueries() {
   const { rows } = await sql`

@@ -1,9 +1,15 @@
 import { expect, it } from 'vitest';
 import { handleTimerDeadline } from '../../src/timers/fire-timer.js';
 import { getAlert, triggerAlert } from '../support/alerts.js';
-import { advanceClock, advanceClockWithoutJobs, runDueJobs } from '../support/clock.js';
+import {
+  advanceClock,
+  advanceClockWithoutJobs,
+  DAY_MS,
+  MINUTE_MS,
+  runDueJobs,
+} from '../support/clock.js';
 import { db, smtp } from '../support/server.js';
-import { createUserWithTimer, listTimers, MINUTE_MS, putTimer } from './support.js';
+import { createUserWithTimer, listTimers, putTimer } from './support.js';
 
 it('alerts the contacts at the deadline, with no cancel window', async () => {
   await createUserWithTimer({ durationSec: 60 });
@@ -62,7 +68,7 @@ it('fires at once when the start arrives after the deadline', async () => {
 
 it('fires once when the server was down at the deadline', async () => {
   const { user, timer } = await createUserWithTimer();
-  advanceClockWithoutJobs(48 * 60 * MINUTE_MS);
+  advanceClockWithoutJobs(2 * DAY_MS);
 
   await runDueJobs();
 

@@ -4,8 +4,6 @@ import type { Timer } from '../../src/timers/schemas.js';
 import { LOCATION } from '../support/alerts.js';
 import { createContact, createUser, type TestUser } from '../support/users.js';
 
-export const MINUTE_MS = 60_000;
-
 /** Puts a running 10 minute timer at `LOCATION`, unless `fields` says otherwise. */
 export function putTimer(user: TestUser, id: string, fields: object = {}) {
   const body = { state: 'running', durationSec: 600, location: LOCATION, ...fields };

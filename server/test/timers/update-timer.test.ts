@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { getAlert } from '../support/alerts.js';
-import { advanceClock, advanceClockWithoutJobs, runDueJobs } from '../support/clock.js';
+import { advanceClock, advanceClockWithoutJobs, MINUTE_MS, runDueJobs } from '../support/clock.js';
 import { db, smtp } from '../support/server.js';
-import { createUserWithTimer, MINUTE_MS, putTimer } from './support.js';
+import { createUserWithTimer, putTimer } from './support.js';
 
 const CAMDEN = { lat: 51.539, lng: -0.1426, accuracyM: 8 };
 

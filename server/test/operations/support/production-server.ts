@@ -41,7 +41,7 @@ export async function createDeployment() {
   return { url: `http://127.0.0.1:${port}`, settings, smtp };
 }
 
-export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
+type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 
 export async function startProductionServer(deployment: Deployment, extraSettings: Settings = {}) {
   const server = startEntry('src/main.ts', { ...deployment.settings, ...extraSettings });
