@@ -1,9 +1,11 @@
 import type { Database } from '../db/database.js';
 import { isLocationApproximate, isNewerFix, type StoredLocation } from '../db/stored-location.js';
+import type { AuthenticatedSession } from '../http/sessions.js';
 import { runWithUserLock } from '../users/lock-user.js';
 import { listActiveAlerts } from './active-alerts.js';
 import { getOwnAlert } from './find-alert.js';
 import { sendFirstFreshFix } from './live-updates.js';
+import { canLocateAlerts } from './location-source.js';
 import type { AlertRow } from './rows.js';
 
 function hasFreshFix({ initialLocation, createdAt }: AlertRow): boolean {
@@ -45,11 +47,15 @@ export async function applyFix(
  */
 export async function receiveFix(
   db: Database,
-  userId: string,
+  session: AuthenticatedSession,
   alertId: string,
   fix: StoredLocation,
 ): Promise<AlertRow> {
+  const { userId } = session;
   await runWithUserLock(db, userId, async transaction => {
+    if (!(await canLocateAlerts(transaction, session))) {
+      return;
+    }
     for (const alert of await listActiveAlerts(transaction, userId)) {
       await applyFix(transaction, alert, fix);
     }

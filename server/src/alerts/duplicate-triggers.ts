@@ -1,15 +1,14 @@
 import type { Database } from '../db/database.js';
 import type { AlertReason } from '../db/schema.generated.js';
 import { listActiveAlerts } from './active-alerts.js';
+import type { NewAlert } from './raise-alert.js';
 import type { AlertRow } from './rows.js';
 
 const DUPLICATE_WINDOW_MS = 30_000;
 const REASONS_NEVER_MERGED: AlertReason[] = ['timer', 'missed_checkin', 'test', 'duress'];
 
-type Trigger = Pick<AlertRow, 'id' | 'userId' | 'reason' | 'triggeredAt'>;
-
 /** Compares trigger times, not arrival times, because either request can arrive late. */
-function isDuplicate(trigger: Trigger, alert: AlertRow): boolean {
+function isDuplicate(trigger: NewAlert, alert: AlertRow): boolean {
   const intervalMs = Math.abs(trigger.triggeredAt.getTime() - alert.triggeredAt.getTime());
   return (
     intervalMs < DUPLICATE_WINDOW_MS &&
@@ -21,7 +20,7 @@ function isDuplicate(trigger: Trigger, alert: AlertRow): boolean {
 /** Returns the active alert that `trigger` was merged into, or undefined if it is no duplicate. */
 export async function mergeDuplicateTrigger(
   transaction: Database,
-  trigger: Trigger,
+  trigger: NewAlert,
 ): Promise<AlertRow | undefined> {
   const activeAlerts = await listActiveAlerts(transaction, trigger.userId);
   const alert = activeAlerts.findLast(activeAlert => isDuplicate(trigger, activeAlert));
@@ -30,6 +29,12 @@ export async function mergeDuplicateTrigger(
       .insertInto('duplicateTriggers')
       .values({ id: trigger.id, alertId: alert.id, triggeredAt: trigger.triggeredAt })
       .onConflict(conflict => conflict.column('id').doNothing())
+      .execute();
+    // The user is with the device that triggered last.
+    await transaction
+      .updateTable('alerts')
+      .set({ sourceTokenHash: trigger.sourceTokenHash })
+      .where('id', '=', alert.id)
       .execute();
   }
   return alert;
@@ -41,7 +46,7 @@ export async function mergeDuplicateTrigger(
  */
 export async function keepEarliestTriggerTime(
   transaction: Database,
-  trigger: Trigger,
+  trigger: NewAlert,
 ): Promise<void> {
   await transaction
     .updateTable('duplicateTriggers')

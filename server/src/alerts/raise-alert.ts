@@ -16,6 +16,8 @@ export interface NewAlert {
   reason: AlertReason;
   triggeredAt: Date;
   location: StoredLocation | null;
+  /** Absent if no device raised the alert. */
+  sourceTokenHash?: string | null;
   /** If absent or empty, the message in the alert settings is used. */
   message?: string;
   note?: string;
@@ -24,7 +26,7 @@ export interface NewAlert {
 /** Returns undefined if an alert with that id exists. */
 function insertAlert(
   transaction: Database,
-  { id, userId, reason, triggeredAt, location, message, note }: NewAlert,
+  { id, userId, reason, triggeredAt, location, sourceTokenHash, message, note }: NewAlert,
   settings: AlertSettings,
   ending?: UserEnding,
 ): Promise<AlertRow | undefined> {
@@ -39,6 +41,7 @@ function insertAlert(
       note,
       initialLocation: location,
       location,
+      sourceTokenHash,
       triggeredAt,
       createdAt: new Date(),
       resolution: ending?.resolution,

@@ -34,8 +34,8 @@ export function createAlertRouter({ db }: Context): Router {
   const router = Router();
 
   router.post('/alerts', async (request, response) => {
-    const { userId } = await requireSession(db, request);
-    const alert = await receiveAlert(db, userId, alertInputSchema.parse(request.body));
+    const session = await requireSession(db, request);
+    const alert = await receiveAlert(db, session, alertInputSchema.parse(request.body));
     response.json(await serializeAlert(db, alert));
   });
 
@@ -44,10 +44,15 @@ export function createAlertRouter({ db }: Context): Router {
   router.post('/alerts/:id/safe', createEndingHandler(db, 'safe'));
 
   router.post('/alerts/:id/location', async (request, response) => {
-    const { userId } = await requireSession(db, request);
+    const session = await requireSession(db, request);
     const alertId = parseResourceId(request.params.id, 'alert');
     const { location } = locationUpdateSchema.parse(request.body);
-    const alert = await receiveFix(db, userId, alertId, createStoredLocation(location, new Date()));
+    const alert = await receiveFix(
+      db,
+      session,
+      alertId,
+      createStoredLocation(location, new Date()),
+    );
     response.json(await serializeAlert(db, alert));
   });
 

@@ -107,7 +107,7 @@ export const alertRoutes = [
   describeRoute({
     method: 'post',
     path: '/alerts/{id}/location',
-    summary: 'Post a fix. It applies to all of the user’s active alerts.',
+    summary: 'Post a fix for all active alerts. It is ignored if other devices raised them.',
     body: locationUpdateSchema,
     response: alertSchema,
   }),

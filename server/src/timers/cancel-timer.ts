@@ -27,6 +27,7 @@ export function cancelTimer(
         ageMs,
         note: '',
         location: null,
+        sourceTokenHash: null,
       });
     }
     return timer.state === 'running' ? endTimer(transaction, timer.id, state) : timer;

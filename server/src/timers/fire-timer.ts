@@ -17,7 +17,7 @@ export async function scheduleFiring(transaction: Database, timer: TimerRow): Pr
 
 /** Fires a running timer that has reached its deadline or that the phone has fired. */
 export async function fireTimerIfDue(transaction: Database, timer: TimerRow): Promise<TimerRow> {
-  const { id, userId, note, endsAt } = timer;
+  const { id, userId, note, endsAt, sourceTokenHash } = timer;
   const now = new Date();
   const alert = await findOwnAlert(transaction, userId, id);
   if (alert === undefined && endsAt > now) {
@@ -31,6 +31,7 @@ export async function fireTimerIfDue(transaction: Database, timer: TimerRow): Pr
       reason: 'timer',
       triggeredAt: endsAt,
       location,
+      sourceTokenHash,
       note,
     });
   } else if (alert.resolvedAt === null) {

@@ -17,12 +17,12 @@ export function createTimerRouter({ db }: Context): Router {
   });
 
   router.put('/timers/:id', async (request, response) => {
-    const { userId } = await requireSession(db, request);
-    const key = { id: parseResourceId(request.params.id, 'timer'), userId };
+    const session = await requireSession(db, request);
+    const id = parseResourceId(request.params.id, 'timer');
     const cancellation = timerCancellationSchema.safeParse(request.body);
     const timer = cancellation.success
-      ? await cancelTimer(db, key, cancellation.data)
-      : await runTimer(db, key, timerInputSchema.parse(request.body));
+      ? await cancelTimer(db, { id, userId: session.userId }, cancellation.data)
+      : await runTimer(db, session, id, timerInputSchema.parse(request.body));
     response.json(serializeTimer(timer));
   });
 

@@ -1,14 +1,16 @@
 import { addSeconds } from 'date-fns/addSeconds';
+import { isLocationSource } from '../alerts/location-source.js';
 import { assertWithinAlertLimit } from '../alerts/plan-limits.js';
 import { assertHasContact } from '../contacts/assert-has-contact.js';
 import type { Database } from '../db/database.js';
 import { isNewerFix } from '../db/stored-location.js';
 import { ApiError } from '../http/api-error.js';
 import { createStoredLocation } from '../http/location-schemas.js';
+import type { AuthenticatedSession } from '../http/sessions.js';
 import { runWithUserLock } from '../users/lock-user.js';
 import { fireTimerIfDue, scheduleFiring } from './fire-timer.js';
 import type { TimerInput } from './schemas.js';
-import { findTimer, insertTimer, updateTimer, type TimerKey, type TimerRow } from './timer-rows.js';
+import { findTimer, insertTimer, updateTimer, type TimerRow } from './timer-rows.js';
 
 async function assertNoTimerRunning(transaction: Database, userId: string): Promise<void> {
   const previous = await transaction
@@ -25,15 +27,18 @@ async function assertNoTimerRunning(transaction: Database, userId: string): Prom
 
 async function startTimer(
   transaction: Database,
-  key: TimerKey,
+  { userId, tokenHash }: AuthenticatedSession,
+  id: string,
   { durationSec, ageMs, location, note = '' }: TimerInput,
 ): Promise<TimerRow> {
-  await assertHasContact(transaction, key.userId);
+  await assertHasContact(transaction, userId);
   // The limit applies to the start, so that a timer that was accepted always fires.
-  await assertWithinAlertLimit(transaction, key.userId, 'timer');
-  await assertNoTimerRunning(transaction, key.userId);
+  await assertWithinAlertLimit(transaction, userId, 'timer');
+  await assertNoTimerRunning(transaction, userId);
   return insertTimer(transaction, {
-    ...key,
+    id,
+    userId,
+    sourceTokenHash: tokenHash,
     state: 'running',
     durationSec,
     ageMs,
@@ -43,28 +48,42 @@ async function startTimer(
 }
 
 /** Keeps the first start time, the longest duration and the newest fix, in any order of arrival. */
-function mergeTimer(transaction: Database, timer: TimerRow, input: TimerInput): Promise<TimerRow> {
-  const durationSec = Math.max(timer.durationSec, input.durationSec);
-  const fix = input.location && createStoredLocation(input.location, new Date());
+async function mergeTimer(
+  transaction: Database,
+  session: AuthenticatedSession,
+  timer: TimerRow,
+  input: TimerInput,
+): Promise<TimerRow> {
+  const extensionSec = Math.max(input.durationSec - timer.durationSec, 0);
+  // The user is with the device that extends the timer.
+  const isSource = extensionSec > 0 || (await isLocationSource(transaction, session, [timer]));
+  const fix = isSource && input.location ? createStoredLocation(input.location, new Date()) : null;
   return updateTimer(transaction, timer.id, {
-    durationSec,
-    endsAt: addSeconds(timer.endsAt, durationSec - timer.durationSec),
+    durationSec: timer.durationSec + extensionSec,
+    endsAt: addSeconds(timer.endsAt, extensionSec),
     note: input.note,
     location: fix !== null && isNewerFix(fix, timer.location) ? fix : timer.location,
+    sourceTokenHash: extensionSec > 0 ? session.tokenHash : timer.sourceTokenHash,
   });
 }
 
 /** Starts the timer, or merges `input` into it. A timer that has ended stays as it is. */
-export function runTimer(db: Database, key: TimerKey, input: TimerInput): Promise<TimerRow> {
-  return runWithUserLock(db, key.userId, async transaction => {
-    const stored = await findTimer(transaction, key);
+export function runTimer(
+  db: Database,
+  session: AuthenticatedSession,
+  id: string,
+  input: TimerInput,
+): Promise<TimerRow> {
+  const { userId } = session;
+  return runWithUserLock(db, userId, async transaction => {
+    const stored = await findTimer(transaction, { id, userId });
     if (stored !== undefined && stored.state !== 'running') {
       return stored;
     }
     const saved =
       stored === undefined
-        ? await startTimer(transaction, key, input)
-        : await mergeTimer(transaction, stored, input);
+        ? await startTimer(transaction, session, id, input)
+        : await mergeTimer(transaction, session, stored, input);
     const timer = await fireTimerIfDue(transaction, saved);
     if (timer.state === 'running' && timer.durationSec !== stored?.durationSec) {
       await scheduleFiring(transaction, timer);

@@ -61,13 +61,13 @@ export function updateTimer(
     .executeTakeFirstOrThrow();
 }
 
-/** Moves a running timer to a final state, and erases its note and location. */
+/** Moves a running timer to a final state, and erases its note, location and source. */
 export function endTimer(
   db: Database,
   timerId: string,
   state: 'cancelled' | 'fired',
 ): Promise<TimerRow> {
-  return updateTimer(db, timerId, { state, note: '', location: null });
+  return updateTimer(db, timerId, { state, note: '', location: null, sourceTokenHash: null });
 }
 
 export function serializeTimer(timer: TimerRow): Timer {
