@@ -154,6 +154,14 @@ it('leads back to an unconfirmed ending', async () => {
   expect(screen.getByRole('heading', { name: 'Not ended yet' })).toBeOnTheScreen();
 });
 
+it('does not show an active discreet alert as the last alert', async () => {
+  await sendSos(await renderApp(), 'earphone');
+
+  await pressButton('Hide this screen');
+
+  expect(screen.queryByText('Last alert')).toBeNull();
+});
+
 it('does not name a discreet alert in its banner', async () => {
   const app = await renderApp();
   await sendSos(app, 'earphone');

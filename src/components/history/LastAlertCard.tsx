@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { selectHasDiscreetAlert } from '../../store/alerts/alertSelectors';
 import { selectHasNoContacts } from '../../store/contacts/contactsSlice';
 import { selectLastAlert } from '../../store/history/historySelectors';
 import { selectIsHistoryLoaded } from '../../store/history/historySlice';
@@ -15,7 +16,9 @@ export function LastAlertCard(): ReactElement | null {
   const isHistoryLoaded = useStoreSelector(selectIsHistoryLoaded);
   const hasNoContacts = useStoreSelector(selectHasNoContacts);
   const canSuggestTest = isHistoryLoaded && !hasNoContacts;
-  if (!alert && !canSuggestTest) {
+  // The card would name the alert that Home's banner conceals.
+  const hasDiscreetAlert = useStoreSelector(selectHasDiscreetAlert);
+  if (hasDiscreetAlert || (!alert && !canSuggestTest)) {
     return null;
   }
 
