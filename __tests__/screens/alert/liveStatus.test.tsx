@@ -19,6 +19,15 @@ it('shows each channel of a contact', async () => {
   expect(screen.getByLabelText('Sam Okafor. Text: skipped (plan). Email: Sent')).toBeOnTheScreen();
 });
 
+it('shows a sent channel before a skipped one', async () => {
+  const deliveries = [createDelivery({ channel: 'sms', state: 'skipped' }), createDelivery()];
+
+  await renderApp({ alerts: [createAlert({ deliveries })] });
+
+  const labels = screen.getAllByText(/^(Sent|Skipped)$/).flatMap(label => label.children);
+  expect(labels).toEqual(['Sent', 'Skipped']);
+});
+
 it('announces a result that a poll returns', async () => {
   const alert = createAlert({
     state: 'dispatching',

@@ -27,6 +27,14 @@ function listNotes({ contact, turnNote }: RecipientRowProps, results: ChannelRes
   return [...new Set(notes.flatMap(note => note ?? []))];
 }
 
+/** On the free plan, two skipped channels would otherwise push the email to a second line. */
+function moveSkippedToEnd(results: ChannelResult[]): ChannelResult[] {
+  return [
+    ...results.filter(result => result.state !== 'skipped'),
+    ...results.filter(result => result.state === 'skipped'),
+  ];
+}
+
 export function RecipientRow(props: RecipientRowProps): ReactElement {
   const { isDiscreet } = useAppTheme();
   const hasAvatar = !useIsNarrowWindow() && !isDiscreet;
@@ -46,7 +54,7 @@ export function RecipientRow(props: RecipientRowProps): ReactElement {
       leading={hasAvatar && <Avatar name={contact.name} />}
     >
       <ChipRow>
-        {results.map(result => {
+        {moveSkippedToEnd(results).map(result => {
           const { label, tone } = getResultLabel(result);
           return (
             <Animated.View key={`${result.channel}:${label}`} entering={CHIP_ANIMATION}>
