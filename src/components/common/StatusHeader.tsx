@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMaxFontScale } from '../../hooks/useMaxFontScale';
@@ -8,8 +8,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
-/** At this scale, a short title fits beside the action on the smallest phone. */
-const SMALLEST_WINDOW_TITLE_SCALE = 1.15;
+/** The window width that a one-line title and the action need at the default text size. */
+const TITLE_ROW_WIDTH_PT = 280;
 
 interface StatusHeaderProps {
   tone: Tone;
@@ -32,7 +32,7 @@ export function StatusHeader({
 }: StatusHeaderProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const maxTitleScale = useMaxFontScale(SMALLEST_WINDOW_TITLE_SCALE);
+  const maxTitleScale = useWindowDimensions().width / TITLE_ROW_WIDTH_PT;
   const maxTextScale = useMaxFontScale(PINNED_TEXT_MAX_FONT_SCALE);
   useAnnouncement(`${title}. ${subtitle}`);
 

@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Alert } from '../../api/types';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing, useAppTheme } from '../../theme';
 import { listTimelineEvents } from '../../utils/history/alertTimeline';
 import { formatClockTime, formatDayAndTime } from '../../utils/time';
@@ -11,6 +12,7 @@ const MARKER_SIZE = 30;
 
 export function Timeline({ alert }: { alert: Alert }): ReactElement {
   const { colors } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   const events = listTimelineEvents(alert);
 
   return (
@@ -23,8 +25,14 @@ export function Timeline({ alert }: { alert: Alert }): ReactElement {
               <IconTile icon={icon} tone={tone} size={MARKER_SIZE} />
               {!isLast && <View style={[styles.connector, { backgroundColor: colors.border }]} />}
             </View>
-            <View style={[styles.text, !isLast && styles.spacedText]}>
-              <AppText style={styles.label}>{label}</AppText>
+            <View
+              style={[
+                styles.text,
+                !hasLargeText && styles.inlineText,
+                !isLast && styles.spacedText,
+              ]}
+            >
+              <AppText style={!hasLargeText && styles.inlineLabel}>{label}</AppText>
               <AppText variant="caption" color="textSecondary">
                 {isSameDay(timeMs, alert.triggeredAt)
                   ? formatClockTime(timeMs)
@@ -42,8 +50,8 @@ const styles = StyleSheet.create({
   event: { flexDirection: 'row', gap: spacing.md },
   markerColumn: { alignItems: 'center' },
   connector: { flex: 1, width: 2 },
-  text: {
-    flex: 1,
+  text: { flex: 1 },
+  inlineText: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
@@ -51,5 +59,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
   },
   spacedText: { paddingBottom: spacing.lg },
-  label: { flex: 1, minWidth: '75%' },
+  inlineLabel: { flex: 1, minWidth: '75%' },
 });

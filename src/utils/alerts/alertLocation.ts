@@ -20,7 +20,7 @@ export function describePendingLocation(
   if (fix === null) {
     return canLocate
       ? { icon: 'location-searching', label: 'Finding your location…' }
-      : { icon: 'location-off', label: 'Location is off. Sending without it.' };
+      : { icon: 'location-off', label: 'Sending without your location' };
   }
   return isFixApproximate(fix, triggeredAtMs)
     ? { icon: 'location-searching', label: 'Location is approximate so far' }

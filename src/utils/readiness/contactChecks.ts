@@ -49,7 +49,7 @@ export function checkContactList({
   return {
     ...item,
     status: 'ok',
-    title: `${formatCount(reachableCount, 'contact')} can be reached`,
+    title: `${formatCount(reachableCount, 'contact')} set up`,
   };
 }
 
