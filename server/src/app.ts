@@ -23,7 +23,7 @@ import { createTimerRouter } from './timers/router.js';
 import { createTriggerDeviceRouter } from './trigger-devices/router.js';
 import { createUserRouter } from './users/router.js';
 
-export interface AppDependencies {
+interface AppDependencies {
   context: Context;
   /** Null refuses every purchase. */
   purchaseVerifier: PurchaseVerifier | null;

@@ -1,6 +1,10 @@
 import { selectCurrentAlert } from '../../../src/store/alerts/alertSelectors';
 import { alertReceived } from '../../../src/store/alerts/trackedAlertsSlice';
-import { cancelAlert, dismissEndedAlerts, endAlerts } from '../../../src/store/alerts/endAlerts';
+import {
+  cancelCountdown,
+  dismissEndedAlerts,
+  endAlerts,
+} from '../../../src/store/alerts/endAlerts';
 import { getCurrentPhase, startThunk, triggerSos } from '../../support/alerts';
 import { createAlert } from '../../support/fixtures';
 import { createEndedAlert } from '../../support/history';
@@ -37,7 +41,7 @@ it('closes with the alert that went out, and not with a later cancelled one', as
   const app = await startApplication({ alerts: [createAlert()] });
   await advanceTime(60_000);
   await triggerSos(app);
-  await startThunk(app, cancelAlert());
+  await startThunk(app, cancelCountdown());
 
   await startThunk(app, endAlerts('safe'));
 
@@ -49,7 +53,7 @@ it('dismisses an earlier closing state when an alert starts', async () => {
   await startThunk(app, endAlerts('safe'));
 
   await triggerSos(app);
-  await startThunk(app, cancelAlert());
+  await startThunk(app, cancelCountdown());
 
   expect(getCurrentAlert(app)?.confirmed?.resolution).toBe('cancelled');
 });

@@ -1,6 +1,16 @@
-import { cancelAlert, dismissEndedAlerts, endAlerts } from '../../../src/store/alerts/endAlerts';
+import {
+  cancelCountdown,
+  dismissEndedAlerts,
+  endAlerts,
+} from '../../../src/store/alerts/endAlerts';
 import { alertReceived } from '../../../src/store/alerts/trackedAlertsSlice';
-import { getCurrentPhase, sendSos, startThunk, triggerSos } from '../../support/alerts';
+import {
+  getCurrentPhase,
+  listPostedAlerts,
+  sendSos,
+  startThunk,
+  triggerSos,
+} from '../../support/alerts';
 import { createAlert } from '../../support/fixtures';
 import { listRequestBodies } from '../../support/mockApi';
 import { advanceTime, restartApplication, startApplication } from '../../support/startApplication';
@@ -10,7 +20,7 @@ it('cancels before dispatch at 4 s', async () => {
   await triggerSos(app);
   await advanceTime(4_000);
 
-  await startThunk(app, cancelAlert());
+  await startThunk(app, cancelCountdown());
 
   expect(app.server.alerts).toMatchObject([{ state: 'cancelled', dispatchedAt: null }]);
 });
@@ -20,7 +30,7 @@ it('ignores Cancel after the window, even if the app was suspended during it', a
   await triggerSos(app);
   jest.setSystemTime(Date.now() + 6_000);
 
-  await startThunk(app, cancelAlert());
+  await startThunk(app, cancelCountdown());
 
   expect(app.server.alerts).toMatchObject([{ resolvedAt: null }]);
 });
@@ -30,7 +40,7 @@ it('leaves an earlier alert running when a later one is cancelled', async () => 
   await advanceTime(60_000);
   await triggerSos(app);
 
-  await startThunk(app, cancelAlert());
+  await startThunk(app, cancelCountdown());
 
   expect(app.server.alerts.map(alert => alert.state)).toEqual(['cancelled', 'sent']);
 });
@@ -128,4 +138,24 @@ it('does not revive a dismissed alert when an older response arrives late', asyn
   app.store.dispatch(alertReceived(lateResponse));
 
   expect(getCurrentPhase(app)).toBeNull();
+});
+
+it('marks an SOS that follows an unconfirmed ending, so that the ending cannot stop it', async () => {
+  const app = await startApplication({ alerts: [createAlert()] });
+  app.server.network = 'offline';
+  await startThunk(app, endAlerts('safe'));
+  app.server.network = 'online';
+
+  await triggerSos(app);
+
+  expect(listPostedAlerts(app)).toMatchObject([{ followsEnding: true }]);
+});
+
+it('leaves an SOS unmarked once the ending is confirmed', async () => {
+  const app = await startApplication({ alerts: [createAlert()] });
+  await startThunk(app, endAlerts('safe'));
+
+  await triggerSos(app);
+
+  expect(listPostedAlerts(app)).toMatchObject([{ followsEnding: false }]);
 });

@@ -1,4 +1,4 @@
-import { cancelAlert } from '../../../src/store/alerts/endAlerts';
+import { cancelCountdown } from '../../../src/store/alerts/endAlerts';
 import { sendTestAlert } from '../../../src/store/alerts/sendTestAlert';
 import { sendSos, startThunk, triggerSos } from '../../support/alerts';
 import { createSettings } from '../../support/fixtures';
@@ -34,7 +34,7 @@ it('opens no dialer for a cancelled alert', async () => {
   const app = await startWithAutodial();
   await triggerSos(app);
 
-  await startThunk(app, cancelAlert());
+  await startThunk(app, cancelCountdown());
   await advanceTime(5_000);
 
   expect(app.services.telephony.dialedNumbers).toEqual([]);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { selectOpenAlerts } from '../../../src/store/alerts/alertSelectors';
-import { cancelAlert, endAlerts } from '../../../src/store/alerts/endAlerts';
+import { cancelCountdown, endAlerts } from '../../../src/store/alerts/endAlerts';
 import { triggerAlert } from '../../../src/store/alerts/triggerAlert';
 import { startThunk } from '../../support/alerts';
 import {
@@ -52,7 +52,7 @@ async function runSteps(steps: (typeof STEPS)[number][]) {
         for (const id of listOpenIds(app)) {
           expected[id] ||= Date.now() - Number(triggeredAtMsById.get(id)) < 5_000;
         }
-        await startThunk(app, cancelAlert());
+        await startThunk(app, cancelCountdown());
         break;
       case 'safe':
         listOpenIds(app).forEach(id => (expected[id] = true));

@@ -1,4 +1,4 @@
-import { cancelAlert, endAlerts } from '../../../src/store/alerts/endAlerts';
+import { cancelCountdown, endAlerts } from '../../../src/store/alerts/endAlerts';
 import { PinCancelledError } from '../../../src/store/pin/PinCancelledError';
 import { selectIsPinEnabled } from '../../../src/store/pin/pinSlice';
 import { resetPins, setPin } from '../../../src/store/pin/pinThunks';
@@ -40,7 +40,7 @@ it('sends and cancels without the PIN', async () => {
   const app = await startWithPins();
   await triggerSos(app);
 
-  await startThunk(app, cancelAlert());
+  await startThunk(app, cancelCountdown());
 
   expect(app.server.alerts).toMatchObject([{ state: 'cancelled' }]);
 });

@@ -7,14 +7,15 @@ import type { AlertRow } from './rows.js';
 const DUPLICATE_WINDOW_MS = 30_000;
 const REASONS_NEVER_MERGED: AlertReason[] = ['timer', 'missed_checkin', 'test', 'duress'];
 
+/** Merged with an alert whose ending arrives late, a new call for help would end with it. */
+function isMergeable({ reason, followsEnding }: NewAlert | AlertRow): boolean {
+  return !followsEnding && !REASONS_NEVER_MERGED.includes(reason);
+}
+
 /** Compares trigger times, not arrival times, because either request can arrive late. */
 function isDuplicate(trigger: NewAlert, alert: AlertRow): boolean {
   const intervalMs = Math.abs(trigger.triggeredAt.getTime() - alert.triggeredAt.getTime());
-  return (
-    intervalMs < DUPLICATE_WINDOW_MS &&
-    !REASONS_NEVER_MERGED.includes(trigger.reason) &&
-    !REASONS_NEVER_MERGED.includes(alert.reason)
-  );
+  return intervalMs < DUPLICATE_WINDOW_MS && isMergeable(trigger) && isMergeable(alert);
 }
 
 /** Returns the active alert that `trigger` was merged into, or undefined if it is no duplicate. */

@@ -21,12 +21,24 @@ export interface NewAlert {
   /** If absent or empty, the message in the alert settings is used. */
   message?: string;
   note?: string;
+  /** The user has ended another alert, and that request may still be on its way. */
+  followsEnding?: boolean;
 }
 
 /** Returns undefined if an alert with that id exists. */
 function insertAlert(
   transaction: Database,
-  { id, userId, reason, triggeredAt, location, sourceTokenHash, message, note }: NewAlert,
+  {
+    id,
+    userId,
+    reason,
+    triggeredAt,
+    location,
+    sourceTokenHash,
+    message,
+    note,
+    followsEnding,
+  }: NewAlert,
   settings: AlertSettings,
   ending?: UserEnding,
 ): Promise<AlertRow | undefined> {
@@ -39,6 +51,7 @@ function insertAlert(
       mode: settings.mode,
       message: message || settings.message,
       note,
+      followsEnding,
       initialLocation: location,
       location,
       sourceTokenHash,

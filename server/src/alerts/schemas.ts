@@ -32,6 +32,9 @@ export const alertInputSchema = z
     ),
     resolution: dropIfInvalid(z.union([userResolutionSchema, z.null()]).default(null)),
     resolutionAgeMs: dropIfInvalid(ageMsSchema),
+    followsEnding: dropIfInvalid(z.boolean().default(false)).describe(
+      'True while the ending of another alert is unconfirmed. Such an alert is never merged.',
+    ),
   })
   .meta({ id: 'AlertInput' });
 

@@ -206,3 +206,40 @@ describe('ending an alert that has a duplicate', () => {
     expect(alert).toMatchObject({ id: alertId, state: 'cancelled' });
   });
 });
+
+describe('a trigger that follows an ending which the network delays', () => {
+  it('still goes out when the Cancel of the first alert arrives', async () => {
+    const user = await createUserWithContacts();
+    const first = await triggerAlert(user);
+    await advanceClock(3000);
+    await triggerAlert(user, { followsEnding: true });
+
+    await endAlert(user, first.id, 'cancel');
+    await advanceClock(5000);
+
+    expect(takeSubjects()).toEqual([SOS_SUBJECT]);
+  });
+
+  it('sends no all-clear when "I\'m safe" for the first alert arrives', async () => {
+    const user = await createUserWithContacts();
+    const first = await startAlert(user);
+    await triggerAlert(user, { followsEnding: true });
+
+    await endAlert(user, first.id, 'safe');
+    await advanceClock(5000);
+
+    expect(takeSubjects()).toEqual([SOS_SUBJECT]);
+  });
+
+  it('still goes out when the first alert and its Cancel both arrive after it', async () => {
+    const user = await createUserWithContacts();
+    const firstId = randomUUID();
+    await triggerAlert(user, { followsEnding: true });
+
+    await triggerAlert(user, { id: firstId });
+    await triggerAlert(user, { id: firstId, resolution: 'cancelled' });
+    await advanceClock(5000);
+
+    expect(takeSubjects()).toEqual([SOS_SUBJECT]);
+  });
+});

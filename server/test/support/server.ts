@@ -14,7 +14,7 @@ import { createTestDatabase } from './test-database.js';
 
 /** `Date` is frozen at this time until a test advances it. */
 export const START_TIME = new Date('2027-01-15T21:00:00Z');
-export const PUBLIC_URL = 'https://holdfast.example';
+const PUBLIC_URL = 'https://holdfast.example';
 
 export const logLines: string[] = [];
 export const smtp = new SmtpListener();

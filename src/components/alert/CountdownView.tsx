@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsPast } from '../../hooks/useIsPast';
 import { useMaxFontScale } from '../../hooks/useMaxFontScale';
-import { cancelAlert } from '../../store/alerts/endAlerts';
+import { cancelCountdown } from '../../store/alerts/endAlerts';
 import { getCancelDeadlineMs, type TrackedAlert } from '../../store/alerts/TrackedAlert';
 import { selectAreContactsLoaded, selectContacts } from '../../store/contacts/contactsSlice';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
@@ -46,7 +46,7 @@ export function CountdownView({ alert }: { alert: TrackedAlert }): ReactElement 
           size="large"
           variant={isDiscreet ? 'secondary' : 'onSolid'}
           isDisabled={alert.reason === 'button' && !isGuardOver}
-          onPress={() => dispatch(cancelAlert())}
+          onPress={() => dispatch(cancelCountdown())}
         />
       }
     >

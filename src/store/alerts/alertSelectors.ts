@@ -50,6 +50,10 @@ export const selectCurrentAlert = createSelector(
   alerts => [...alerts].sort(compareByUrgency)[0] ?? null,
 );
 
+export function selectHasUnconfirmedEnding(state: StoreState): boolean {
+  return selectTrackedAlerts(state).some(alert => getAlertPhase(alert) === 'ending');
+}
+
 export function selectIsDiscreet(state: StoreState, reason: AlertReason): boolean {
   return reason === 'earphone' || selectIsDiscreetModeOn(state);
 }

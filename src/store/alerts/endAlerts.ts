@@ -23,7 +23,7 @@ export function submitEnding(id: string, resolution: UserResolution): AppThunk {
 }
 
 /** Needs no PIN, so it checks the clock itself: a notification's button can outlast the window. */
-export function cancelAlert(): AppThunk {
+export function cancelCountdown(): AppThunk {
   return async (dispatch, getState) => {
     const alerts = selectOpenAlerts(getState()).filter(
       alert => alert.isCancelWindowOpen && Date.now() <= getCancelDeadlineMs(alert),

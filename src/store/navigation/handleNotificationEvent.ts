@@ -3,7 +3,7 @@ import type {
   NotificationEvent,
   NotificationTarget,
 } from '../../services/notifications/NotificationsService';
-import { cancelAlert } from '../alerts/endAlerts';
+import { cancelCountdown } from '../alerts/endAlerts';
 import type { AppThunk } from '../types';
 import { screenRequested } from './navigationSlice';
 
@@ -20,7 +20,7 @@ const SCREEN_BY_TARGET: Record<NotificationTarget, ScreenRequest> = {
 export function handleNotificationEvent(event: NotificationEvent): AppThunk {
   return async dispatch => {
     if (event.type === 'cancel') {
-      await dispatch(cancelAlert());
+      await dispatch(cancelCountdown());
     } else {
       dispatch(screenRequested(SCREEN_BY_TARGET[event.target]));
     }

@@ -1,4 +1,5 @@
 import * as alertsApi from '../../api/alertsApi';
+import { selectHasUnconfirmedEnding } from '../alerts/alertSelectors';
 import { alertConfirmed, alertReceived } from '../alerts/trackedAlertsSlice';
 import { sendCheckInRequest } from '../checkIns/sendCheckInRequest';
 import { selectLocationInput } from '../location/selectLocationInput';
@@ -19,6 +20,7 @@ function sendAlertRequest(request: AlertRequest): AppThunk {
       location: selectLocationInput(getState(), nowMs),
       resolution: ending?.resolution,
       resolutionAgeMs: ending && nowMs - ending.pressedAtMs,
+      followsEnding: selectHasUnconfirmedEnding(getState()),
     });
     dispatch(alertConfirmed({ requestId: id, alert, receivedAtMs: Date.now() }));
   };
