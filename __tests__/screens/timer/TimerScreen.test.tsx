@@ -154,6 +154,21 @@ it.each(['Add 15 minutes', 'Cancel timer'])(
   },
 );
 
+describe('after a confirmed cancel', () => {
+  beforeEach(async () => {
+    await renderTimerScreen({ timers: [createTimer()] });
+    await pressButton('Cancel timer');
+  });
+
+  it('says that no timer is running', () => {
+    expect(screen.getByText('No timer is running')).toBeOnTheScreen();
+  });
+
+  it('shows no deadline', () => {
+    expect(screen.queryByText(/^SOS would go out/)).toBeNull();
+  });
+});
+
 it('offers a text while a cancel is unconfirmed', async () => {
   const app = await renderTimerScreen({ timers: [createTimer()] });
   app.server.network = 'offline';
@@ -174,6 +189,15 @@ it('says that the warning may be late without exact alarms', async () => {
   await renderTimerScreen({ services, timers: [createTimer()] });
 
   expect(screen.getByText(/^Your warning may be late/)).toBeOnTheScreen();
+});
+
+it('offers no extra time once another phone’s timer has run out offline', async () => {
+  const app = await renderTimerScreen({ timers: [createTimer({ durationSec: 60 })] });
+  app.server.network = 'offline';
+
+  await advanceTime(60_000);
+
+  expect(screen.getByRole('button', { name: /^(Add|Stop)/ })).toHaveTextContent('Stop the alert');
 });
 
 it('moves to Alert Sending at zero', async () => {

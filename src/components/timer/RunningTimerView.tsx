@@ -26,16 +26,20 @@ export function RunningTimerView({ timer }: { timer: TrackedTimer }): ReactEleme
 
   const footer = (
     <>
+      {!isOverdue && (
+        <Button
+          icon="more-time"
+          label={
+            extensionMin > 0
+              ? `Add ${formatCount(extensionMin, 'minute')}`
+              : '24 hours is the limit'
+          }
+          isDisabled={extensionMin === 0}
+          onPress={() => dispatch(extendTimer()).catch(showError)}
+        />
+      )}
       <Button
-        icon="more-time"
-        label={
-          extensionMin > 0 ? `Add ${formatCount(extensionMin, 'minute')}` : '24 hours is the limit'
-        }
-        isDisabled={extensionMin === 0 || isOverdue}
-        onPress={() => dispatch(extendTimer()).catch(showError)}
-      />
-      <Button
-        variant="secondary"
+        variant={isOverdue ? 'primary' : 'secondary'}
         label={isOverdue ? 'Stop the alert' : 'Cancel timer'}
         isDisabled={isGuarded}
         onPress={() => dispatch(cancelTimer()).catch(showError)}

@@ -15,7 +15,7 @@ import {
   parseDurationSec,
   timerFormSchema,
 } from '../../utils/timer/timerForm';
-import { AppText, Button, FormTextField, Screen } from '../common';
+import { AppText, Banner, Button, FormTextField, Screen } from '../common';
 import { SendBlockerBanner } from '../triggers/SendBlockerBanner';
 import { DurationPicker } from './DurationPicker';
 import { ExpiryPreview } from './ExpiryPreview';
@@ -25,7 +25,12 @@ import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const DEFAULT_TIMER = { durationSec: 30 * 60, note: '' };
 
-export function TimerSetupView(): ReactElement {
+interface TimerSetupViewProps {
+  /** This view has replaced a running timer. */
+  isAfterTimer: boolean;
+}
+
+export function TimerSetupView({ isAfterTimer }: TimerSetupViewProps): ReactElement {
   const dispatch = useStoreDispatch();
   const notice = useStoreSelector(selectTimerNotice);
   const isCancelling = useStoreSelector(selectCancellingTimer) !== null;
@@ -39,8 +44,11 @@ export function TimerSetupView(): ReactElement {
   const isGuarded = useDoubleTapGuard();
   // With large text, the preview would push the durations off the screen.
   const hasLargeText = useHasLargeText();
-  // A second clock time would distract from the deadline that still applies.
-  const preview = !isCancelling && <ExpiryPreview durationSec={parseDurationSec(duration)} />;
+  const hasTimerEnded = isAfterTimer && !isCancelling && notice === null;
+  // Next to a cancel, the preview's time would read as a deadline that still applies.
+  const preview = !isCancelling && !hasTimerEnded && (
+    <ExpiryPreview durationSec={parseDurationSec(duration)} />
+  );
 
   const submitForm = handleSubmit(values =>
     dispatch(startTimer(parseDurationSec(values.duration), values.note)),
@@ -54,6 +62,14 @@ export function TimerSetupView(): ReactElement {
       }
     >
       <TimerRequestNotices />
+      {hasTimerEnded && (
+        <Banner
+          tone="neutral"
+          icon="timer-off"
+          title="No timer is running"
+          body="You can start another below."
+        />
+      )}
       <SendBlockerBanner />
       {!hasLargeText && preview}
       <AppText variant="label" color="textSecondary" style={styles.field}>

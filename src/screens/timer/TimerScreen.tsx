@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { EmptyView, Screen } from '../../components/common';
 import { RunningTimerView } from '../../components/timer/RunningTimerView';
 import { TimerRequestNotices } from '../../components/timer/TimerRequestNotices';
@@ -11,6 +11,10 @@ import { selectRunningTimer } from '../../store/timer/timerSelectors';
 export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement {
   const timer = useStoreSelector(selectRunningTimer);
   const hasNoContacts = useStoreSelector(selectHasNoContacts);
+  const [hasShownTimer, setHasShownTimer] = useState(false);
+  if (timer && !hasShownTimer) {
+    setHasShownTimer(true);
+  }
 
   if (timer) {
     return <RunningTimerView timer={timer} />;
@@ -32,5 +36,5 @@ export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement 
       </Screen>
     );
   }
-  return <TimerSetupView />;
+  return <TimerSetupView isAfterTimer={hasShownTimer} />;
 }
