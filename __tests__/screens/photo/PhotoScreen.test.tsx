@@ -109,7 +109,7 @@ describe('a new photo', () => {
     await takeAndUsePhoto();
     server.network = 'online';
 
-    await pressButton('Retry');
+    await pressButton('Retry upload');
 
     expect(server.photos).toEqual([PHOTO]);
   });

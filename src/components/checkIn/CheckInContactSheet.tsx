@@ -6,7 +6,7 @@ import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { updateContact } from '../../store/contacts/contactsThunks';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
-import { AppText, Avatar, BottomSheet, Button, ListGroup, ListRow } from '../common';
+import { AppText, Avatar, BottomSheet, Button, Icon, ListGroup, ListRow } from '../common';
 
 interface CheckInContactSheetProps {
   isVisible: boolean;
@@ -49,7 +49,7 @@ export function CheckInContactSheet({
               leading={!isNarrowWindow && <Avatar name={contact.name} />}
               title={contact.name}
               subtitle={contact.email ?? 'Needs an email address'}
-              hasChevron={contact.email === null}
+              accessory={<Icon name="add-circle-outline" color="primary" />}
               onPress={() => chooseContact(contact)}
             />
           ))}

@@ -82,7 +82,7 @@ export function ScheduleForm({ schedule }: { schedule: CheckInSchedule }): React
           isAnnounced
           tone="warning"
           title="You still need to check in"
-          body="“Tell contacts if I miss one” is on, for the times below."
+          body="Your contacts are alerted if you miss a time below."
         />
       )}
       <SectionHeader title="At what times?" />

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStoreDispatch } from '../../store/hooks';
 import { downloadPhoto } from '../../store/photo/photoThunks';
 import { spacing, useAppTheme } from '../../theme';
@@ -20,6 +21,7 @@ interface AuthenticatedImageProps extends ImageContentProps {
 
 function ImageContent({ path, 'aria-label': label }: ImageContentProps): ReactElement {
   const dispatch = useStoreDispatch();
+  const hasLargeText = useHasLargeText();
   const [download, setDownload] = useState<Download>({ status: 'loading' });
 
   useEffect(() => {
@@ -37,7 +39,7 @@ function ImageContent({ path, 'aria-label': label }: ImageContentProps): ReactEl
   if (download.status === 'failed') {
     return (
       <>
-        <Icon name="broken-image" size={32} />
+        {!hasLargeText && <Icon name="broken-image" size={32} />}
         <AppText color="textSecondary" align="center">
           The photo didn’t load.
         </AppText>

@@ -47,7 +47,7 @@ export function DraftPhoto({ draft, onRetake }: DraftPhotoProps): ReactElement {
       ) : (
         <View style={styles.actions}>
           <Button
-            label={hasFailed ? 'Retry' : 'Use this photo'}
+            label={hasFailed ? 'Retry upload' : 'Use this photo'}
             icon={hasFailed ? 'refresh' : 'check'}
             onPress={() => dispatch(uploadPhoto(draft)).catch(showError)}
           />

@@ -17,7 +17,7 @@ const WARNINGS: PermissionWarning[] = [
     name: 'notifications',
     icon: 'notifications-off',
     title: 'Notifications are off',
-    body: 'Outside Holdfast, you won’t get a notification with Cancel or the result.',
+    body: 'You’ll need to open Holdfast to cancel an SOS or see if it was sent.',
   },
   {
     name: 'unrestrictedBattery',

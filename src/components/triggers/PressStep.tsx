@@ -46,7 +46,7 @@ function getPairingMessage(status: PairingStatus, name: string): PairingMessage 
     saveFailed: {
       icon: 'sync-problem',
       title: 'Not paired yet',
-      body: 'Press the button to try again. It won’t send an SOS.',
+      body: `Check your connection, then press ${name} again. It won’t send an SOS.`,
       isProblem: true,
     },
   };

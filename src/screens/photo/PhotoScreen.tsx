@@ -42,7 +42,7 @@ export function PhotoScreen(): ReactElement {
   }
 
   const cancelButton = (
-    <Button label="Cancel" variant="link" onPress={() => setIsReplacing(false)} />
+    <Button label="Cancel" variant="ghost" onPress={() => setIsReplacing(false)} />
   );
 
   return (

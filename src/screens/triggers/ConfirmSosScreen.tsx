@@ -4,6 +4,7 @@ import { AppText, Button, HaloIcon, ListGroup, Screen, SwitchRow } from '../../c
 import { SendBlockerBanner } from '../../components/triggers/SendBlockerBanner';
 import { StatusMessage } from '../../components/triggers/StatusMessage';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsJustMounted } from '../../hooks/useIsJustMounted';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import type { ScreenProps } from '../../navigation/types';
@@ -30,7 +31,9 @@ function SosConfirmation({ reason, text }: SosRequest): ReactElement {
     isContactReachable(contact, plan),
   );
   const isGuarded = useIsJustMounted(SEND_GUARD_MS);
-  const hasRoomForIcon = useIsTallWindow() || text === null;
+  const isTallWindow = useIsTallWindow();
+  const hasLargeText = useHasLargeText();
+  const hasRoomForIcon = isTallWindow || (text === null && !hasLargeText);
   const [isTextIncluded, setIsTextIncluded] = useState(true);
 
   function sendSos(): void {

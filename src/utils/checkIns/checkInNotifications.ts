@@ -1,8 +1,8 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { format } from 'date-fns/format';
 import type { ScheduledNotification } from '../../services/notifications/NotificationsService';
-import type { DueTime } from './checkInDueTimes';
 import { formatClockTime } from '../time';
+import type { DueTime } from './checkInDueTimes';
 
 export const CHECK_IN_NOTIFICATION_ID_PREFIX = 'check-in:';
 
