@@ -7,9 +7,10 @@ import { RenderErrorView } from './components/navigation/RenderErrorView';
 import type { Application } from './createApplication';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ServicesProvider } from './services/ServicesContext';
+import { selectHasDiscreetAlert } from './store/alerts/alertSelectors';
 import { useStoreSelector } from './store/hooks';
 import { selectThemePreference } from './store/preferences/preferencesSlice';
-import { AppThemeProvider } from './theme';
+import { AppThemeProvider, DiscreetThemeProvider } from './theme';
 
 interface AppProps {
   application: Application;
@@ -22,13 +23,16 @@ function renderErrorView(retryRender: () => void): ReactElement {
 
 function ThemedApp(): ReactElement {
   const themePreference = useStoreSelector(selectThemePreference);
+  const isDiscreet = useStoreSelector(selectHasDiscreetAlert);
 
   return (
     <AppThemeProvider preference={themePreference}>
       <ErrorBoundary renderFallback={renderErrorView}>
         <AppNavigation />
       </ErrorBoundary>
-      <ToastHost />
+      <DiscreetThemeProvider isEnabled={isDiscreet}>
+        <ToastHost />
+      </DiscreetThemeProvider>
     </AppThemeProvider>
   );
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 import { discreetColors } from '../../../src/theme';
 import { sendSos, triggerSos } from '../../support/alerts';
 import { createAlert, createContact } from '../../support/fixtures';
@@ -163,5 +164,13 @@ describe('a discreet alert', () => {
     expect(screen.getByRole('heading', { name: 'Message sent' })).toHaveStyle({
       color: discreetColors.onSolid,
     });
+  });
+
+  it('dims a toast', async () => {
+    await renderApp({ alerts: [createAlert({ reason: 'earphone' })] });
+
+    act(() => Toast.show({ type: 'error', text1: 'No connection' }));
+
+    expect(screen.getByText('No connection')).toHaveStyle({ color: discreetColors.danger.text });
   });
 });
