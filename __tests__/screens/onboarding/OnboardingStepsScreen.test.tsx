@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createContact, createUser } from '../../support/fixtures';
 import { fillField, pressButton, renderApp } from '../../support/renderApp';
@@ -149,4 +150,16 @@ it('ends on Home when there are contacts', async () => {
   await grantAllPermissions();
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+it('returns to the previous step on Android’s back button', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderLocationStep();
+
+  act(() => {
+    addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
+  });
+
+  expect(screen.getByLabelText('Your name')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform, StatusBar, StyleSheet, View } from 'react-native';
+import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useNow } from '../../hooks/useNow';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { pinPromptClosed, selectLockedUntilMs } from '../../store/pin/pinSlice';
@@ -33,17 +34,8 @@ export function PinPrompt(): ReactElement {
     [dispatch],
   );
   useAnnouncement(isLockedOut ? 'Too many tries. Wait before you try again.' : null);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS === 'android') {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        closePrompt();
-        return true;
-      });
-      return () => subscription.remove();
-    }
-  }, [closePrompt]);
+  useAndroidBackButton(closePrompt);
+  useEffect(() => Keyboard.dismiss(), []);
 
   async function checkPin(pin: string): Promise<string | null> {
     return (await dispatch(submitPin(pin))) ? null : 'That PIN isn’t right. Try again.';

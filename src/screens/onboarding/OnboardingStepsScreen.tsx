@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { OnboardingPermission } from '../../components/onboarding/permissionContent';
 import { PermissionStep } from '../../components/onboarding/PermissionStep';
 import { ProfileStep } from '../../components/onboarding/ProfileStep';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useStoreDispatch } from '../../store/hooks';
 import { completeOnboarding } from '../../store/session/authThunks';
 
@@ -15,6 +16,7 @@ export function OnboardingStepsScreen(): ReactElement {
   const [stepIndex, setStepIndex] = useState(0);
   const step = steps[stepIndex] ?? 'profile';
   const progress = { stepIndex, stepCount: steps.length };
+  useAndroidBackButton(stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : null);
 
   function advanceStep(): void {
     if (stepIndex === steps.length - 1) {
@@ -24,10 +26,10 @@ export function OnboardingStepsScreen(): ReactElement {
     }
   }
 
-  function skipPermission(): void {
+  function finishPermissionStep({ isGranted }: { isGranted: boolean }): void {
     // The system grants background location only on top of foreground location.
     if (step === 'location') {
-      setSteps(ALL_STEPS.filter(name => name !== 'backgroundLocation'));
+      setSteps(ALL_STEPS.filter(name => isGranted || name !== 'backgroundLocation'));
     }
     advanceStep();
   }
@@ -39,8 +41,8 @@ export function OnboardingStepsScreen(): ReactElement {
       key={step}
       name={step}
       progress={progress}
-      onContinue={advanceStep}
-      onSkip={skipPermission}
+      onContinue={() => finishPermissionStep({ isGranted: true })}
+      onSkip={() => finishPermissionStep({ isGranted: false })}
     />
   );
 }
