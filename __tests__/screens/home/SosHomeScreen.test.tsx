@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { listPostedAlerts, sendSos } from '../../support/alerts';
 import { createAlert, createEntitlement, createSettings } from '../../support/fixtures';
 import { createEndedAlert } from '../../support/history';
@@ -169,4 +170,15 @@ it('does not name a discreet alert in its banner', async () => {
   await pressButton('Hide this screen');
 
   expect(screen.getByRole('button', { name: /Message status/ })).not.toHaveTextContent(/SOS/);
+});
+
+it('scrolls back to the SOS button when the app is reopened', async () => {
+  const { services } = await renderApp();
+  act(() => services.appState.setForeground(false));
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  act(() => services.appState.setForeground(true));
+  await advanceTime();
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });

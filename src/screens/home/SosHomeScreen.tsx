@@ -8,10 +8,12 @@ import { HomeBanner } from '../../components/home/HomeBanner';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { SendModeButton } from '../../components/home/SendModeButton';
 import { SosButton } from '../../components/home/SosButton';
+import { useScrollToTopOnReturn } from '../../components/home/useScrollToTopOnReturn';
 import { ReadinessBanner } from '../../components/readiness/ReadinessBanner';
 import { RegionPrompt } from '../../components/settings/RegionPrompt';
 import { TimerCard } from '../../components/timer/TimerCard';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useReadiness } from '../../hooks/useReadiness';
 import { selectHasNoContacts } from '../../store/contacts/contactsSlice';
 import { useStoreSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
@@ -21,9 +23,11 @@ export function SosHomeScreen(): ReactElement {
   const hasNoContacts = useStoreSelector(selectHasNoContacts);
   // With large text, the readiness banner could push the SOS button off a small screen.
   const hasLargeText = useHasLargeText();
+  const { isReady } = useReadiness();
+  const scrollRef = useScrollToTopOnReturn();
 
   return (
-    <Screen contentStyle={styles.content}>
+    <Screen scrollRef={scrollRef} contentStyle={styles.content}>
       <HomeHeader />
       <HomeBanner fallback={!hasLargeText && <ReadinessBanner />} />
       <View style={styles.sos}>
@@ -40,12 +44,13 @@ export function SosHomeScreen(): ReactElement {
           <SendModeButton />
         )}
       </View>
-      {hasLargeText && <ReadinessBanner />}
+      {hasLargeText && !isReady && <ReadinessBanner />}
       <RegionPrompt />
       <View style={styles.tools}>
         <CheckInCard />
         <TimerCard />
       </View>
+      {hasLargeText && isReady && <ReadinessBanner />}
       <LastAlertCard />
     </Screen>
   );
