@@ -23,7 +23,7 @@ import { selectEmergencyNumber } from '../../src/store/region/selectEmergencyNum
 import { selectAppStage, selectUser } from '../../src/store/session/sessionSlice';
 import { selectSettings } from '../../src/store/settings/alertSettingsSlice';
 import { selectRunningTimer } from '../../src/store/timer/timerSelectors';
-import { selectPairedButtons } from '../../src/store/triggers/triggersSlice';
+import { selectPairedButtons } from '../../src/store/triggers/buttonSelectors';
 import type { StoreState } from '../../src/store/types';
 import { startThunk } from '../support/alerts';
 import { createContact, createSettings, createUser } from '../support/fixtures';

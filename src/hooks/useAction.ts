@@ -3,7 +3,7 @@ import { showError } from './showError';
 
 interface Action<Args extends unknown[]> {
   /** Never rejects: a failure is shown as a toast. */
-  run: (...args: Args) => Promise<void>;
+  runAction: (...args: Args) => Promise<void>;
   isRunning: boolean;
 }
 
@@ -19,5 +19,5 @@ export function useAction<Args extends unknown[]>(
     setIsRunning(false);
   }
 
-  return { run: runAction, isRunning };
+  return { runAction, isRunning };
 }

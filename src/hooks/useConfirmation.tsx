@@ -22,7 +22,7 @@ export interface Confirmation {
 /** Asks in a sheet before it runs an action. A failure is shown as a toast. */
 export function useConfirmation({ onConfirm, ...content }: ConfirmationOptions): Confirmation {
   const [isVisible, setIsVisible] = useState(false);
-  const { run, isRunning } = useAction(() => {
+  const { runAction, isRunning } = useAction(() => {
     setIsVisible(false);
     return onConfirm();
   });
@@ -32,7 +32,7 @@ export function useConfirmation({ onConfirm, ...content }: ConfirmationOptions):
     confirmationSheet: (
       <ConfirmSheet
         isVisible={isVisible}
-        onConfirm={run}
+        onConfirm={runAction}
         onCancel={() => setIsVisible(false)}
         {...content}
       />

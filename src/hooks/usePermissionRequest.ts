@@ -38,7 +38,7 @@ export function usePermissionRequest(
     status: isStillBlocked ? 'blocked' : checkedStatus,
     wasRefused: requestResult !== null && requestResult !== 'granted',
     isRequesting: request.isRunning,
-    requestAccess: request.run,
+    requestAccess: request.runAction,
     openSettings: () => permissions.openSettings(name),
   };
 }

@@ -4,7 +4,7 @@ import { selectIsConnected, selectPermissions } from '../store/device/deviceSlic
 import { selectEntitlement, selectPlan } from '../store/entitlement/entitlementSlice';
 import { useStoreSelector } from '../store/hooks';
 import { selectIsTokenRevoked, selectUser } from '../store/session/sessionSlice';
-import { selectOtherPhoneDevices, selectPairedButtons } from '../store/triggers/triggersSlice';
+import { selectOtherPhoneDevices, selectPairedButtons } from '../store/triggers/buttonSelectors';
 import { getReadiness } from '../utils/readiness/getReadiness';
 import type { Readiness } from '../utils/readiness/types';
 import { useNow } from './useNow';

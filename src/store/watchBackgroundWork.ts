@@ -2,7 +2,7 @@ import { selectDoesAlertNeedLocation } from './alerts/alertSelectors';
 import { selectIsForeground, selectPermissions } from './device/deviceSlice';
 import { selectIsOutboxRetrying } from './outbox/watchOutbox';
 import { selectDoesTimerNeedLocation } from './timer/timerSelectors';
-import { selectHasPairedButton } from './triggers/triggersSlice';
+import { selectHasPairedButton } from './triggers/buttonSelectors';
 import type { AppStore, ThunkDependencies } from './types';
 import { watchState } from './watchState';
 

@@ -1,6 +1,6 @@
 import { ITAG_DEVICE } from '../../../dev/fakes/fakeBleDevices';
 import { preferencesChanged } from '../../../src/store/preferences/preferencesSlice';
-import { selectPairedButtons } from '../../../src/store/triggers/triggersSlice';
+import { selectPairedButtons } from '../../../src/store/triggers/buttonSelectors';
 import { listPostedAlerts, sendSos } from '../../support/alerts';
 import { listRequestBodies } from '../../support/mockApi';
 import { advanceTime, restartApplication } from '../../support/startApplication';

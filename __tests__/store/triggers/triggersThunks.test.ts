@@ -6,7 +6,7 @@ import { startTriggerTest } from '../../../src/store/triggers/testMode';
 import {
   selectHasPairedButton,
   selectPairedButtons,
-} from '../../../src/store/triggers/triggersSlice';
+} from '../../../src/store/triggers/buttonSelectors';
 import {
   pairButton,
   refreshTriggerDevices,

@@ -37,7 +37,7 @@ export function LocationStatus({ alert, isStale }: LocationStatusProps): ReactEl
           icon="my-location"
           variant="secondary"
           size="small"
-          onPress={() => enableLocation.run()}
+          onPress={() => enableLocation.runAction()}
         />
       )}
     </>

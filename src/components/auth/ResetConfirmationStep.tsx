@@ -75,7 +75,7 @@ export function ResetConfirmationStep({ email }: { email: string }): ReactElemen
         prompt="No email?"
         label="Send a new code"
         isLoading={resending.isRunning}
-        onPress={resending.run}
+        onPress={resending.runAction}
       />
       {discardPrompt}
     </Screen>

@@ -81,7 +81,7 @@ export function CheckInButton(): ReactElement {
         aria-label="I'm OK"
         aria-busy={action.isRunning}
         isDisabled={action.isRunning}
-        onPress={action.run}
+        onPress={action.runAction}
         style={styles.button}
       >
         <Gradient name="success" style={[styles.circle, { width: size, height: size }]}>

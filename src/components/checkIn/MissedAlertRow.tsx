@@ -26,7 +26,7 @@ export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProp
 
   function toggleAlert(isEnabled: boolean): void {
     if (!isEnabled) {
-      void saving.run({ missedAlertEnabled: false });
+      void saving.runAction({ missedAlertEnabled: false });
     } else if (hasNoContacts) {
       onChooseContact();
     } else {
@@ -37,7 +37,7 @@ export function MissedAlertRow({ schedule, onChooseContact }: MissedAlertRowProp
 
   function enableAlert(): void {
     setIsConfirming(false);
-    void saving.run({ missedAlertEnabled: true, remindersEnabled: true, graceMin });
+    void saving.runAction({ missedAlertEnabled: true, remindersEnabled: true, graceMin });
   }
 
   return (

@@ -22,7 +22,7 @@ export function PauseRow({ pausedUntil }: { pausedUntil: string | null }): React
 
   function pauseSchedule(resumeDate: Date): void {
     setIsPicking(false);
-    void saving.run(format(resumeDate, 'yyyy-MM-dd'));
+    void saving.runAction(format(resumeDate, 'yyyy-MM-dd'));
   }
 
   return (
@@ -48,7 +48,7 @@ export function PauseRow({ pausedUntil }: { pausedUntil: string | null }): React
               size="small"
               label="Resume"
               isLoading={saving.isRunning}
-              onPress={() => saving.run(null)}
+              onPress={() => saving.runAction(null)}
             />
           }
         />

@@ -19,7 +19,7 @@ export function QueuedPurchaseBanner(): ReactElement {
         label: 'Retry now',
         icon: 'refresh',
         isLoading: retry.isRunning,
-        onPress: retry.run,
+        onPress: retry.runAction,
       }}
     />
   );

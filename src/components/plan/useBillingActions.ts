@@ -65,9 +65,9 @@ export function useBillingActions(billing: BillingService): BillingActions {
   const management = useAction(() => billing.manageSubscription());
 
   return {
-    purchaseProduct: purchase.run,
-    restorePurchases: restoration.run,
-    manageSubscription: management.run,
+    purchaseProduct: purchase.runAction,
+    restorePurchases: restoration.runAction,
+    manageSubscription: management.runAction,
     isPurchasing: purchase.isRunning,
     isRestoring: restoration.isRunning,
   };

@@ -41,7 +41,7 @@ export function ReadinessSection({
             iconTone={tone}
             title={item.title}
             subtitle={item.body}
-            onPress={fix && (() => applyFix.run(fix))}
+            onPress={fix && (() => applyFix.runAction(fix))}
             accessory={
               item.status === 'ok' ? <Icon name="check-circle" color="success" /> : undefined
             }

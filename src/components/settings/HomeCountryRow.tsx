@@ -32,7 +32,7 @@ export function HomeCountryRow(): ReactElement {
       {isSheetOpen && (
         <CountrySheet
           selectedCode={countryCode}
-          onSelect={saving.run}
+          onSelect={saving.runAction}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -13,7 +13,7 @@ import {
 import { selectEmergencyNumber } from '../../store/region/selectEmergencyNumber';
 import { selectUser } from '../../store/session/sessionSlice';
 import { selectSettings } from '../../store/settings/alertSettingsSlice';
-import { selectPairedButtons } from '../../store/triggers/triggersSlice';
+import { selectPairedButtons } from '../../store/triggers/buttonSelectors';
 import { PLAN_LABELS, SEND_MODE_LABELS } from '../../utils/labels';
 import { describeExpiry } from '../../utils/plans';
 import { formatCount } from '../../utils/text';

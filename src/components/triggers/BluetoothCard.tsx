@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useStoreSelector } from '../../store/hooks';
 import type { PairedButton } from '../../store/triggers/PairedButton';
-import { selectConnectedButtons, selectPairedButtons } from '../../store/triggers/triggersSlice';
+import { selectConnectedButtons, selectPairedButtons } from '../../store/triggers/buttonSelectors';
 import { describeButton, getButtonStatus } from '../../utils/triggers/buttonStatus';
 import { Chip, ListRow } from '../common';
 import { BluetoothNotice } from './BluetoothNotice';

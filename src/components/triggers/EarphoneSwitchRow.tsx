@@ -19,7 +19,7 @@ export function EarphoneSwitchRow(): ReactElement {
       title={title}
       subtitle={summary}
       value={isOn}
-      onValueChange={toggle.run}
+      onValueChange={toggle.runAction}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { TriggerDevice } from '../../api/types';
 import { useNow } from '../../hooks/useNow';
 import { useStoreSelector } from '../../store/hooks';
-import { selectOtherPhoneDevices } from '../../store/triggers/triggersSlice';
+import { selectOtherPhoneDevices } from '../../store/triggers/buttonSelectors';
 import { formatDayAndTime } from '../../utils/time';
 import { Footnote, IconButton, ListGroup, ListRow, SectionHeader } from '../common';
 import { useButtonRemoval } from './useButtonRemoval';

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
 import { useServices } from '../../services/ServicesContext';
 import { useStoreSelector } from '../../store/hooks';
-import { selectPairedButtons } from '../../store/triggers/triggersSlice';
+import { selectPairedButtons } from '../../store/triggers/buttonSelectors';
 import { addDiscoveredDevice } from '../../utils/triggers/discoveredDevices';
 
 const SCAN_DURATION_MS = 20_000;

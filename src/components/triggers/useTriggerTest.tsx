@@ -32,7 +32,7 @@ export function useTriggerTest(): TriggerTestControls {
     ),
   );
 
-  const { run: startTest } = useAction(async (trigger: TestableTrigger) => {
+  const { runAction: startTest } = useAction(async (trigger: TestableTrigger) => {
     await dispatch(startTriggerTest(trigger));
     // An alert can open above this screen while the PIN is being entered.
     if (!navigation.isFocused()) {

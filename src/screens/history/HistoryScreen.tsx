@@ -35,7 +35,7 @@ export function HistoryScreen(): ReactElement {
       icon="cloud-off"
       title="This list may be out of date"
       body="It shows what is saved on this phone."
-      action={{ label: 'Retry', onPress: manualRefresh.run }}
+      action={{ label: 'Retry', onPress: manualRefresh.runAction }}
       style={styles.banner}
     />
   );
@@ -50,7 +50,7 @@ export function HistoryScreen(): ReactElement {
         alerts={alerts}
         header={errorMessage ? outdatedBanner : null}
         isRefreshing={manualRefresh.isRunning}
-        onRefresh={manualRefresh.run}
+        onRefresh={manualRefresh.runAction}
       />
     </Screen>
   );

@@ -67,7 +67,9 @@ export function PinSetupScreen({ route }: ScreenProps<'PinSetup'>): ReactElement
       title={name}
       isScrollable={false}
       contentStyle={screenContentStyle}
-      headerAction={canRemove && <Button label="Remove" variant="ghost" onPress={removal.run} />}
+      headerAction={
+        canRemove && <Button label="Remove" variant="ghost" onPress={removal.runAction} />
+      }
     >
       <PinEntry
         title={firstEntry === null ? title : 'Enter it again'}

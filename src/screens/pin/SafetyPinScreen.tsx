@@ -58,7 +58,7 @@ export function SafetyPinScreen({ navigation }: ScreenProps<'SafetyPin'>): React
     return (
       <Screen
         title="Safety PIN"
-        footer={<Button label="Set a safety PIN" onPress={() => setup.run('safety')} />}
+        footer={<Button label="Set a safety PIN" onPress={() => setup.runAction('safety')} />}
       >
         <ScreenIntro
           icon="shield"
@@ -80,13 +80,17 @@ export function SafetyPinScreen({ navigation }: ScreenProps<'SafetyPin'>): React
         body="Only you can end an alert or a timer."
       />
       <ListGroup>
-        <ListRow icon="dialpad" title="Change safety PIN" onPress={() => setup.run('safety')} />
+        <ListRow
+          icon="dialpad"
+          title="Change safety PIN"
+          onPress={() => setup.runAction('safety')}
+        />
         {/* Whether a duress PIN is set is not shown, since anyone can open this screen. */}
         <ListRow
           icon="visibility-off"
           title="Duress PIN"
           subtitle="An optional second PIN"
-          onPress={() => setup.run('duress')}
+          onPress={() => setup.runAction('duress')}
         />
         <ListRow
           icon="help"
@@ -100,7 +104,7 @@ export function SafetyPinScreen({ navigation }: ScreenProps<'SafetyPin'>): React
           title="Turn off safety PIN"
           isDestructive
           hasChevron={false}
-          onPress={removal.run}
+          onPress={removal.runAction}
         />
       </ListGroup>
       <SectionHeader title="How it works" />

@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import { useStoreSelector } from '../../store/hooks';
 import type { PairedButton } from '../../store/triggers/PairedButton';
-import { selectPairedButtons } from '../../store/triggers/triggersSlice';
+import { selectPairedButtons } from '../../store/triggers/buttonSelectors';
 import { listButtonLimits } from '../../utils/triggers/guides';
 
 const TITLE = 'Bluetooth button';

@@ -8,7 +8,7 @@ import { StatusMessage } from '../../components/triggers/StatusMessage';
 import { useBluetoothStatus } from '../../components/triggers/useBluetoothStatus';
 import type { DiscoveredDevice } from '../../services/bluetooth/BluetoothService';
 import { useStoreSelector } from '../../store/hooks';
-import { selectPairedButtons } from '../../store/triggers/triggersSlice';
+import { selectPairedButtons } from '../../store/triggers/buttonSelectors';
 
 export function BluetoothPairingScreen(): ReactElement {
   const { isReady, problem } = useBluetoothStatus();

@@ -8,12 +8,12 @@ import type { AppThunk } from '../types';
 import { playTriggerHaptic } from './playTriggerHaptic';
 import { recordTestDetection, selectIsUnderTest } from './testMode';
 import { triggerExternalAlert } from './triggerExternalAlert';
+import { selectPairedButtons } from './buttonSelectors';
 import {
   buttonBatteryRead,
   buttonConnected,
   buttonDisconnected,
   disconnectionWarningShown,
-  selectPairedButtons,
 } from './triggersSlice';
 
 function getWarningId(buttonId: string): string {

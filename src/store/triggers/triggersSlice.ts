@@ -1,10 +1,8 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TriggerDevice } from '../../api/types';
 import { alertConfirmed } from '../alerts/trackedAlertsSlice';
 import { foregroundChanged } from '../device/deviceSlice';
-import { selectPairedDeviceIds } from '../preferences/preferencesSlice';
-import type { StoreState } from '../types';
-import { createPairedButton, type ButtonConnection, type ButtonObservation } from './PairedButton';
+import type { ButtonConnection, ButtonObservation } from './PairedButton';
 
 export type TestableTrigger = 'bluetooth' | 'earphone';
 
@@ -133,38 +131,10 @@ export const {
   externalAlertTriggered,
 } = triggersSlice.actions;
 
-const { selectTriggerDevices } = triggersSlice.selectors;
-
 export const {
+  selectTriggerDevices,
   selectDeviceRevision,
   selectButtonsReportedAtMs,
   selectTriggerTest,
   selectExternalAlertIds,
 } = triggersSlice.selectors;
-
-export const selectPairedButtons = createSelector(
-  [
-    selectTriggerDevices,
-    selectPairedDeviceIds,
-    (state: StoreState) => state.triggers.observationsById,
-    (state: StoreState) => state.triggers.transient.connectionsById,
-  ],
-  (devices, pairedIds, observations, connections) =>
-    devices
-      .filter(device => pairedIds.includes(device.id))
-      .map(device => createPairedButton(device, observations[device.id], connections[device.id])),
-);
-
-/** This phone never connects to these: a button accepts one connection at a time. */
-export const selectOtherPhoneDevices = createSelector(
-  [selectTriggerDevices, selectPairedDeviceIds],
-  (devices, pairedIds) => devices.filter(device => !pairedIds.includes(device.id)),
-);
-
-export const selectConnectedButtons = createSelector([selectPairedButtons], buttons =>
-  buttons.filter(button => button.connection === 'connected'),
-);
-
-export function selectHasPairedButton(state: StoreState): boolean {
-  return selectPairedButtons(state).length > 0;
-}

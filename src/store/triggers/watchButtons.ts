@@ -7,12 +7,8 @@ import type { AppStore, AppThunk, StoreState } from '../types';
 import { runAtDeadline, watchState } from '../watchState';
 import { handleButtonEvent, withdrawDisconnectionWarning } from './handleButtonEvent';
 import type { PairedButton } from './PairedButton';
-import {
-  buttonsReported,
-  selectButtonsReportedAtMs,
-  selectConnectedButtons,
-  selectPairedButtons,
-} from './triggersSlice';
+import { selectConnectedButtons, selectPairedButtons } from './buttonSelectors';
+import { buttonsReported, selectButtonsReportedAtMs } from './triggersSlice';
 
 /** The service reports nothing about a button that is out of range from the start. */
 const FIRST_CONNECTION_TIMEOUT_MS = 20_000;
