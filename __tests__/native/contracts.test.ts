@@ -68,7 +68,7 @@ describe('Objective-C++', () => {
       const source = readText(`ios/Holdfast/Modules/${className}.mm`);
 
       expect(findCaptures(source, /@implementation (\w+)/g)).toEqual([className]);
-      expect(findCaptures(source, /^- \(void\)(\w+)/gm)).toEqual(
+      expect(findCaptures(source, /^- \((?:void|NSNumber \*)\)(\w+)/gm)).toEqual(
         expect.arrayContaining(listSpecMethods(moduleName)),
       );
     },
@@ -93,7 +93,7 @@ describe('Info.plist', () => {
 });
 
 describe('Kotlin', () => {
-  it.each(['NativePhotoFiles', 'NativeSosRequests', 'NativeTelephonyAndroid'])(
+  it.each(['NativePhotoFiles', 'NativeSosRequests', 'NativeTelephonyAndroid', 'NativeUptime'])(
     'implements the methods of %s',
     moduleName => {
       expect(findCaptures(kotlinSource, /override fun (\w+)/g)).toEqual(

@@ -11,5 +11,7 @@ export interface DeviceService {
   getTimeZone: () => string;
   /** An integer from 0 to 100, or null when unknown. Never rejects. */
   getBatteryPercent: () => Promise<number | null>;
+  /** The time since boot, including deep sleep. A change of the clock doesn't affect it. */
+  getUptimeMs: () => number;
   createUuid: () => string;
 }

@@ -5,6 +5,7 @@ import { getBatteryLevel, getSystemVersion, getVersion } from 'react-native-devi
 import { getCountry, getTimeZone } from 'react-native-localize';
 import { v4 as createUuid } from 'uuid';
 import NativeTelephonyAndroid from '../specs/NativeTelephonyAndroid';
+import NativeUptime from '../specs/NativeUptime';
 import type { DeviceService } from './DeviceService';
 import { selectCountryCode } from './selectCountryCode';
 
@@ -31,6 +32,7 @@ export function createNativeDeviceService(): DeviceService {
     getCountryCode,
     getTimeZone,
     getBatteryPercent,
+    getUptimeMs: () => NativeUptime.getUptimeMs(),
     createUuid: () => createUuid(),
   };
 }

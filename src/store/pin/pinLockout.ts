@@ -4,26 +4,36 @@ const UNDELAYED_ATTEMPT_COUNT = 5;
 const FIRST_LOCKOUT_MS = 30_000;
 const MAX_LOCKOUT_MS = 15 * 60_000;
 
-/** React Native counts `now()` from the phone's boot, and a change of the clock doesn't affect it. */
-declare const performance: { now: () => number };
-
 /** From the fifth wrong attempt on, each one doubles the lockout. */
 function getLockoutMs(failedAttemptCount: number): number {
   const doublingCount = failedAttemptCount - UNDELAYED_ATTEMPT_COUNT;
   return doublingCount < 0 ? 0 : Math.min(FIRST_LOCKOUT_MS * 2 ** doublingCount, MAX_LOCKOUT_MS);
 }
 
-export function recordFailedAttempt(record: PinRecord): PinRecord {
+export function recordFailedAttempt(record: PinRecord, uptimeMs: number): PinRecord {
+  const failedAttemptCount = record.failedAttemptCount + 1;
   return {
     ...record,
-    failedAttemptCount: record.failedAttemptCount + 1,
-    failedAtUptimeMs: performance.now(),
+    failedAttemptCount,
+    failedAtUptimeMs: uptimeMs,
+    lockedUntilMs: Date.now() + getLockoutMs(failedAttemptCount),
   };
 }
 
-export function getRemainingLockoutMs({ failedAttemptCount, failedAtUptimeMs }: PinRecord): number {
-  const uptimeMs = performance.now();
+/**
+ * Measures by uptime, since anyone holding the phone can change its clock. Only the clock spans a
+ * reboot, so it decides after one, up to the lockout's full length.
+ */
+export function getRemainingLockoutMs(record: PinRecord, uptimeMs: number): number {
+  const { failedAttemptCount, failedAtUptimeMs, lockedUntilMs } = record;
+  const lockoutMs = getLockoutMs(failedAttemptCount);
+  const remainingByClockMs = lockedUntilMs - Date.now();
+  if (failedAtUptimeMs === null) {
+    return Math.max(0, Math.min(remainingByClockMs, lockoutMs));
+  }
   const hasRebooted = uptimeMs < failedAtUptimeMs;
-  const elapsedMs = hasRebooted ? uptimeMs : uptimeMs - failedAtUptimeMs;
-  return Math.max(0, getLockoutMs(failedAttemptCount) - elapsedMs);
+  const remainingMs = hasRebooted
+    ? Math.min(remainingByClockMs, lockoutMs - uptimeMs)
+    : failedAtUptimeMs + lockoutMs - uptimeMs;
+  return Math.max(0, remainingMs);
 }

@@ -12,14 +12,12 @@ export interface PinRecord {
   /** False once the PIN was turned off under duress. */
   isEnabled: boolean;
   failedAttemptCount: number;
-  /** The phone's uptime at the last wrong attempt. */
-  failedAtUptimeMs: number;
+  lockedUntilMs: number;
+  /** The phone's uptime at the last wrong attempt. Null if none, or if version 1 recorded it. */
+  failedAtUptimeMs: number | null;
 }
 
-type PinRecordV1 = Omit<PinRecord, 'version' | 'failedAtUptimeMs'> & {
-  version: 1;
-  lockedUntilMs: number;
-};
+type PinRecordV1 = Omit<PinRecord, 'version' | 'failedAtUptimeMs'> & { version: 1 };
 
 export function createPinRecord(userId: string, safetyPin: string): PinRecord {
   return {
@@ -29,18 +27,15 @@ export function createPinRecord(userId: string, safetyPin: string): PinRecord {
     duressPins: [],
     isEnabled: true,
     failedAttemptCount: 0,
-    failedAtUptimeMs: 0,
+    lockedUntilMs: 0,
+    failedAtUptimeMs: null,
   };
 }
 
-/** Migrates version 1, whose lockout was on the wall clock. That lockout then counts from boot. */
+/** Migrates version 1, which has no uptime. */
 export function parsePinRecord(json: string): PinRecord {
   const record = JSON.parse(json) as PinRecord | PinRecordV1;
-  if (record.version === 2) {
-    return record;
-  }
-  const { userId, safetyPin, duressPins, isEnabled, failedAttemptCount } = record;
-  return { ...createPinRecord(userId, safetyPin), duressPins, isEnabled, failedAttemptCount };
+  return record.version === 1 ? { ...record, version: 2, failedAtUptimeMs: null } : record;
 }
 
 export function identifyPin(record: PinRecord, pin: string): PinKind | null {

@@ -24,11 +24,11 @@ const initialState: PinState = {
   transient: { isPromptOpen: false, hasDuressPin: false },
 };
 
-function summarizeRecord(record: PinRecord | null): PinSummary {
+function summarizeRecord(record: PinRecord | null, uptimeMs: number): PinSummary {
   if (record === null) {
     return { status: 'none', lockedUntilMs: 0, hasDuressPin: false };
   }
-  const lockoutMs = getRemainingLockoutMs(record);
+  const lockoutMs = getRemainingLockoutMs(record, uptimeMs);
   return {
     status: record.isEnabled ? 'enabled' : 'disabled',
     lockedUntilMs: lockoutMs > 0 ? Date.now() + lockoutMs : 0,
@@ -41,7 +41,9 @@ export const pinSlice = createSlice({
   initialState,
   reducers: {
     pinRecordChanged: {
-      prepare: (record: PinRecord | null) => ({ payload: summarizeRecord(record) }),
+      prepare: (record: PinRecord | null, uptimeMs: number) => ({
+        payload: summarizeRecord(record, uptimeMs),
+      }),
       reducer: (state, { payload }: PayloadAction<PinSummary>) => {
         state.status = payload.status;
         state.lockedUntilMs = payload.lockedUntilMs;

@@ -9,16 +9,16 @@ export function loadPinRecord(): AppThunk<Promise<PinRecord | null>> {
     const json = await services.keychain.readSecret('pins');
     const storedRecord = json === null ? null : parsePinRecord(json);
     const record = storedRecord?.userId === selectUser(getState())?.id ? storedRecord : null;
-    dispatch(pinRecordChanged(record));
+    dispatch(pinRecordChanged(record, services.device.getUptimeMs()));
     return record;
   };
 }
 
 export function savePinRecord(record: PinRecord | null): AppThunk {
-  return async (dispatch, _getState, { services: { keychain } }) => {
+  return async (dispatch, _getState, { services: { device, keychain } }) => {
     await (record
       ? keychain.writeSecret('pins', JSON.stringify(record))
       : keychain.deleteSecret('pins'));
-    dispatch(pinRecordChanged(record));
+    dispatch(pinRecordChanged(record, device.getUptimeMs()));
   };
 }

@@ -11,14 +11,15 @@ import { selectIsAlertOrTimerActive } from './requirePin';
 
 /** Answers the open prompt. Resolves with whether `pin` was accepted. */
 export function submitPin(pin: string): AppThunk<Promise<boolean>> {
-  return async dispatch => {
+  return async (dispatch, _getState, { services }) => {
     const record = await dispatch(loadPinRecord());
-    if (record === null || getRemainingLockoutMs(record) > 0) {
+    const uptimeMs = services.device.getUptimeMs();
+    if (record === null || getRemainingLockoutMs(record, uptimeMs) > 0) {
       return false;
     }
     const kind = identifyPin(record, pin);
     if (kind === null) {
-      await dispatch(savePinRecord(recordFailedAttempt(record)));
+      await dispatch(savePinRecord(recordFailedAttempt(record, uptimeMs)));
       return false;
     }
     if (kind === 'duress') {
