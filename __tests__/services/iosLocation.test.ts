@@ -41,6 +41,35 @@ it('takes a fresh fix from the geolocation library', async () => {
   expect(await fix).toEqual(FIX);
 });
 
+it('takes a fresh fix from the tracker while the library is silent', async () => {
+  const { location, trackerFixes } = createLocation();
+
+  const fix = location.getFreshFix(10_000);
+  await jest.advanceTimersByTimeAsync(0);
+  trackerFixes.emit(NATIVE_FIX);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(await fix).toEqual(FIX);
+});
+
+it('starts the tracker for a fresh fix, which keeps the app running in the background', async () => {
+  const { location, tracker } = createLocation();
+
+  void location.getFreshFix(10_000);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(tracker.startUpdates).toHaveBeenCalledTimes(1);
+});
+
+it('stops the tracker when the request for a fresh fix times out', async () => {
+  const { location, tracker } = createLocation();
+
+  void location.getFreshFix(10_000);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(tracker.stopUpdates).toHaveBeenCalledTimes(1);
+});
+
 it("takes the last known fix from the system's cache", async () => {
   const { location } = createLocation();
 

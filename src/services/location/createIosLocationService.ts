@@ -8,27 +8,33 @@ function convertFix({ lat, lng, accuracyM, capturedAt }: NativeFix): LocationFix
 }
 
 /**
- * Serves single requests from `geolocationProvider`. The app's own `tracker` adds what that library
- * lacks on iOS: the system's cached fix, and updates that never pause in the background.
+ * The app's own `tracker` adds what the geolocation library lacks on iOS: the system's cached fix,
+ * and updates in the background. A fresh fix comes from whichever answers first, because the
+ * library alone is unreliable: on the New Architecture, it misreads its options.
  */
 export function createIosLocationService(
   geolocationProvider: LocationProvider,
   tracker: LocationTracker,
   permissions: PermissionsService,
 ): LocationService {
-  async function getCachedFix(): Promise<LocationFix | null> {
-    const fix = await tracker.getLastKnownFix();
-    return fix ? convertFix(fix) : null;
-  }
-
   const trackerProvider: LocationProvider = {
     onFix: listener => tracker.onFix(fix => listener(convertFix(fix))),
     startUpdates: () => tracker.startUpdates(),
     stopUpdates: () => tracker.stopUpdates(),
+    getCachedFix: async () => {
+      const fix = await tracker.getLastKnownFix();
+      return fix ? convertFix(fix) : null;
+    },
   };
+  const trackerService = createLocationService(trackerProvider, permissions);
+  const geolocationService = createLocationService(geolocationProvider, permissions);
 
   return {
-    ...createLocationService({ ...geolocationProvider, getCachedFix }, permissions),
-    watchFixes: createLocationService(trackerProvider, permissions).watchFixes,
+    ...trackerService,
+    getFreshFix: timeoutMs =>
+      Promise.race([
+        geolocationService.getFreshFix(timeoutMs),
+        trackerService.getFreshFix(timeoutMs),
+      ]),
   };
 }
