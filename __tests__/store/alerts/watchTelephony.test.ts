@@ -1,7 +1,8 @@
 import { cancelCountdown } from '../../../src/store/alerts/endAlerts';
 import { sendTestAlert } from '../../../src/store/alerts/sendTestAlert';
+import { preferencesChanged } from '../../../src/store/preferences/preferencesSlice';
 import { sendSos, startThunk, triggerSos } from '../../support/alerts';
-import { createSettings } from '../../support/fixtures';
+import { createContact, createSettings } from '../../support/fixtures';
 import {
   advanceTime,
   restartApplication,
@@ -79,6 +80,39 @@ describe('in the background without contacts', () => {
     await setForeground(app, true);
 
     expect(app.services.telephony.dialedNumbers).toEqual(['999']);
+  });
+
+  it('opens no dialer on a return 16 minutes later', async () => {
+    const app = await triggerInBackground();
+    await advanceTime(16 * 60_000);
+
+    await setForeground(app, true);
+
+    expect(app.services.telephony.dialedNumbers).toEqual([]);
+  });
+
+  it('keeps the emergency number off the notification in discreet mode', async () => {
+    const app = await startWithAutodial({ contacts: [] });
+    app.store.dispatch(preferencesChanged({ isDiscreetModeOn: true }));
+    await setForeground(app, false);
+
+    await triggerSos(app, 'bluetooth');
+
+    expect(app.services.notifications.listDisplayed()).toMatchObject([
+      { body: 'There is nobody to alert yet. Tap to continue.' },
+    ]);
+  });
+
+  it('opens no dialer for an alert that found a new contact and was cancelled', async () => {
+    const app = await startWithAutodial({ contacts: [] });
+    await setForeground(app, false);
+    app.server.contacts = [createContact()];
+    await triggerSos(app, 'bluetooth');
+    await startThunk(app, cancelCountdown());
+
+    await setForeground(app, true);
+
+    expect(app.services.telephony.dialedNumbers).toEqual([]);
   });
 });
 

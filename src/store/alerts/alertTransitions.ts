@@ -13,8 +13,10 @@ const MAX_AUTODIAL_DELAY_MS = 60_000;
 
 export interface TrackedAlertsState {
   byId: Record<string, TrackedAlert>;
-  /** `isDialerRequested`: autodial is due for a trigger that raised no alert. */
-  transient: { isDialerRequested: boolean };
+  transient: {
+    /** Set while autodial is due for a trigger that raised no alert. */
+    dialerRequestedAtMs: number | null;
+  };
 }
 
 /** Responses can arrive out of order, and an ending is final. */
@@ -81,6 +83,8 @@ export function applyDeadlines(alert: TrackedAlert, nowMs: number): void {
 export function applyQueuedEntry(state: TrackedAlertsState, entry: OutboxEntry): void {
   if (entry.type === 'alert') {
     addAlert(state, createTrackedAlert(entry));
+    // The alert has its own autodial, which Cancel prevents.
+    state.transient.dialerRequestedAtMs = null;
   }
   const tracked = state.byId[entry.id];
   if (tracked && 'ending' in entry && entry.ending) {

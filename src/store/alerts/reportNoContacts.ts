@@ -18,16 +18,20 @@ export function reportNoContacts(reason: AlertReason): AppThunk<void> {
     if (selectIsForeground(state)) {
       Toast.show({ type: 'error', text1: TITLE, text2: BODY });
     } else {
+      const isDiscreet = selectIsDiscreet(state, reason);
+      const offer = isDiscreet
+        ? 'Tap to continue.'
+        : `Tap to call ${selectEmergencyNumber(state)}.`;
       void services.notifications.showNotification({
         id: 'no-contacts',
         title: TITLE,
-        body: isAutodialOn ? `${BODY} Tap to call ${selectEmergencyNumber(state)}.` : BODY,
+        body: isAutodialOn ? `${BODY} ${offer}` : BODY,
         target: 'contacts',
-        isSilent: selectIsDiscreet(state, reason),
+        isSilent: isDiscreet,
       });
     }
     if (isAutodialOn) {
-      dispatch(dialerRequested());
+      dispatch(dialerRequested(Date.now()));
     }
   };
 }

@@ -16,7 +16,7 @@ interface ReceivedAlert {
   receivedAtMs: number;
 }
 
-const initialState: TrackedAlertsState = { byId: {}, transient: { isDialerRequested: false } };
+const initialState: TrackedAlertsState = { byId: {}, transient: { dialerRequestedAtMs: null } };
 
 export const trackedAlertsSlice = createSlice({
   name: 'alerts',
@@ -48,11 +48,11 @@ export const trackedAlertsSlice = createSlice({
     alertDeadlineReached: (state, action: PayloadAction<number>) => {
       Object.values(state.byId).forEach(alert => applyDeadlines(alert, action.payload));
     },
-    dialerRequested: state => {
-      state.transient.isDialerRequested = true;
+    dialerRequested: (state, action: PayloadAction<number>) => {
+      state.transient.dialerRequestedAtMs = action.payload;
     },
     dialerOpened: state => {
-      state.transient.isDialerRequested = false;
+      state.transient.dialerRequestedAtMs = null;
       for (const alert of Object.values(state.byId)) {
         alert.hasOpenedDialer ||= !alert.isCancelWindowOpen;
       }

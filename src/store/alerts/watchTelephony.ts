@@ -12,6 +12,9 @@ import { getAlertPhase, type TrackedAlert } from './TrackedAlert';
 const NOTIFICATION_ID = 'alert-telephony';
 const REASONS_WITHOUT_AUTODIAL: AlertReason[] = ['missed_checkin', 'test', 'duress'];
 
+/** A user who opens the app later than this has not come to make an emergency call. */
+const MAX_DIALER_REQUEST_AGE_MS = 15 * 60_000;
+
 function selectIsDialerDue(state: StoreState, alert: TrackedAlert): boolean {
   return (
     selectIsAutodialOn(state) &&
@@ -84,9 +87,9 @@ export function watchTelephony(store: AppStore, { services }: ThunkDependencies)
 
   watchState(
     store,
-    state => state.alerts.transient.isDialerRequested && selectIsForeground(state),
-    isDue => {
-      if (isDue) {
+    state => (selectIsForeground(state) ? state.alerts.transient.dialerRequestedAtMs : null),
+    requestedAtMs => {
+      if (requestedAtMs !== null && Date.now() - requestedAtMs <= MAX_DIALER_REQUEST_AGE_MS) {
         void store.dispatch(openEmergencyDialer());
       }
     },
