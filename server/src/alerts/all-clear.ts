@@ -76,22 +76,37 @@ function findLastEndedAlert(db: Database, endedAlert: AlertRow): Promise<AlertRo
 }
 
 /**
- * Returns each attempted address of each contact once, as a recipient of `alert` if possible. It
- * leaves out alerts that ended long before `alert`, whose addresses may since have been replaced.
+ * Returns each attempted address of each contact once, as a recipient of `alert` if possible. An
+ * address that the user has replaced is left out if its alert ended long before `alert`.
  */
 async function listOwedDestinations(db: Database, alert: AlertRow): Promise<ContactDestination[]> {
   const earliestEnding = new Date(alert.createdAt.getTime() - ALL_CLEAR_LIFETIME_MS);
-  const alertIds = selectAlertIds(db, alert.userId).where('resolvedAt', '>', earliestEnding);
   const attempts = await db
     .selectFrom('recipients')
+    .innerJoin('alerts', 'alerts.id', 'recipients.alertId')
+    .innerJoin('contacts', 'contacts.id', 'recipients.contactId')
     .innerJoin('deliveries', 'deliveries.recipientId', 'recipients.id')
-    .select(['recipientId', 'contactId', 'channel', 'email', 'phone'])
-    .where('recipients.alertId', 'in', alertIds)
+    .select(['recipientId', 'contactId', 'channel', 'recipients.email', 'recipients.phone'])
+    .where('alerts.userId', '=', alert.userId)
     .where('isAllClearOwed', '=', true)
-    .where('contactId', 'is not', null)
     .where('attemptCount', '>', 0)
+    .where(builder =>
+      builder.or([
+        builder('resolvedAt', '>', earliestEnding),
+        builder('channel', '=', 'email').and(
+          'recipients.email',
+          '=',
+          builder.ref('contacts.email'),
+        ),
+        builder('channel', '!=', 'email').and(
+          'recipients.phone',
+          '=',
+          builder.ref('contacts.phone'),
+        ),
+      ]),
+    )
     .orderBy(builder => builder('recipients.alertId', '=', alert.id))
-    .orderBy('sortOrder')
+    .orderBy('recipients.sortOrder')
     .orderBy('recipientId')
     .execute();
   const destinationByKey = new Map<string, ContactDestination>();

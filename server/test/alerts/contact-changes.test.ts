@@ -45,6 +45,20 @@ describe('an address that was corrected after an alert without an all-clear', ()
   });
 });
 
+describe('an address that is unchanged since an alert without an all-clear', () => {
+  it('gets the all-clear of a later alert that ended before its turn', async () => {
+    const user = await createUserWithContacts({ plan: 'monthly', contacts: [SAM, ANA] });
+    await resolveAlertByContact(db, getRecipientId(await startAlert(user), SAM.name));
+    await user.api.patch('/settings', { mode: 'sequential' });
+    await advanceClock(25 * HOUR_MS);
+    takeMessages();
+
+    await endAlert(user, (await startAlert(user)).id, 'safe');
+
+    expect(takeDestinations()).toContain(`text ${ANA.phone}`);
+  });
+});
+
 describe('a change of contacts during an alert', () => {
   it('sends the next round to a contact who was added', async () => {
     const user = await createUserWithContacts({ contacts: [SAM] });
