@@ -99,6 +99,23 @@ it('numbers the parts of a text under one reference', async () => {
   ]);
 });
 
+it('sends a text of 12 parts as one message of 10 and one of 2', async () => {
+  const { sendText, carrierPort } = await startGateway();
+  const carrier = await startFakeSmsc(carrierPort);
+
+  await sendText({ ...MESSAGE, text: 'Ж'.repeat(12 * 67) });
+
+  await expect.poll(carrier.listParts, POLL_OPTIONS).toHaveLength(12);
+  const headers = carrier.listParts().map(part => part.header);
+  const reference = headers[0]?.[3] ?? 0;
+  const nextReference = (reference + 1) % 256;
+  expect(headers.slice(-3)).toEqual([
+    [5, 0, 3, reference, 10, 10],
+    [5, 0, 3, nextReference, 2, 1],
+    [5, 0, 3, nextReference, 2, 2],
+  ]);
+});
+
 it('gets a delivery report with the message id and the secret', async () => {
   const { sendText, carrierPort, callbacks } = await startGateway();
   await startFakeSmsc(carrierPort);

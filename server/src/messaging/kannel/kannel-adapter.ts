@@ -5,6 +5,8 @@ import { DELIVERY_REPORT_PATH, FAILURE_REPORT_MASK, REPORT_TYPE } from './delive
 import { splitText } from './split-text.js';
 
 const SEND_TIMEOUT_MS = 10_000;
+/** Many carriers join no more than this, so a longer text goes out as several messages. */
+const MAX_PARTS_PER_MESSAGE = 10;
 const KANNEL_CODING_BY_ENCODING = { gsm: '0', ucs2: '2' };
 
 export interface KannelOptions {
@@ -20,8 +22,23 @@ export interface KannelOptions {
 }
 
 /** Returns the percent-encoded user data header by which a phone joins the parts of a text. */
-function encodeConcatenationHeader(reference: number, partCount: number, index: number): string {
-  const header = Buffer.from([0x05, 0x00, 0x03, reference, partCount, index + 1]);
+function encodeConcatenationHeader(
+  firstReference: number,
+  partCount: number,
+  index: number,
+): string {
+  const messageIndex = Math.floor(index / MAX_PARTS_PER_MESSAGE);
+  const startIndex = messageIndex * MAX_PARTS_PER_MESSAGE;
+  const reference = (firstReference + messageIndex) % 256;
+  const messagePartCount = Math.min(partCount - startIndex, MAX_PARTS_PER_MESSAGE);
+  const header = Buffer.from([
+    0x05,
+    0x00,
+    0x03,
+    reference,
+    messagePartCount,
+    index - startIndex + 1,
+  ]);
   return header.toString('hex').replace(/../g, '%$&');
 }
 
