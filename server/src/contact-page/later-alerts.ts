@@ -15,10 +15,10 @@ export function listLaterAlerts(db: Database, alert: AlertRow, now: Date): Promi
     .where('userId', '=', alert.userId)
     .where('id', '!=', alert.id)
     .where('reason', '!=', 'test')
-    .where(eb =>
-      eb.or([
-        eb('resolvedAt', 'is', null),
-        eb('dispatchedAt', 'is not', null).and('resolvedAt', '>', alert.resolvedAt ?? now),
+    .where(builder =>
+      builder.or([
+        builder('resolvedAt', 'is', null),
+        builder('dispatchedAt', 'is not', null).and('resolvedAt', '>', alert.resolvedAt ?? now),
       ]),
     )
     .orderBy('resolvedAt', order => order.desc().nullsFirst())

@@ -34,7 +34,7 @@ export async function loadRespondersView(db: Database, link: AlertLink): Promise
     .where('alertId', '=', link.alert.id)
     .where('respondedAt', 'is not', null)
     .$narrowType<{ respondedAt: Date }>()
-    .orderBy(eb => eb('id', '=', link.recipientId), 'desc')
+    .orderBy(builder => builder('id', '=', link.recipientId), 'desc')
     .orderBy('respondedAt')
     .orderBy('sortOrder')
     .execute();

@@ -5,14 +5,14 @@ import { getAlert, LOCATION, triggerAlert } from '../support/alerts.js';
 import { createApiClient } from '../support/api-client.js';
 import { advanceClock, MINUTE_MS } from '../support/clock.js';
 import { db, takeMessages } from '../support/server.js';
-import type { TestUser } from '../support/users.js';
+import { PASSWORD, type TestUser } from '../support/users.js';
 import { createUserWithTimer, putTimer } from '../timers/support.js';
 import { createUserWithContacts, startAlert } from './fixtures.js';
 
 const HOME = { lat: 51.5608, lng: -0.1631, accuracyM: 8 };
 const STREET = { lat: 51.5101, lng: -0.1342, accuracyM: 8 };
 
-async function signInTablet(user: TestUser): Promise<TestUser> {
+async function signInDevice(user: TestUser): Promise<TestUser> {
   const token = await createSession(db, user.id);
   return { ...user, token, api: createApiClient(token) };
 }
@@ -26,14 +26,14 @@ describe('an alert', () => {
     const phone = await createUserWithContacts();
     const { id } = await startAlert(phone);
 
-    const response = await postFix(await signInTablet(phone), id, HOME);
+    const response = await postFix(await signInDevice(phone), id, HOME);
 
     expect(response).toMatchObject({ status: 200, body: { location: LOCATION } });
   });
 
   it('ignores a fix from a device that has only sent a test alert', async () => {
     const phone = await createUserWithContacts();
-    const tablet = await signInTablet(phone);
+    const tablet = await signInDevice(phone);
     const { id } = await startAlert(phone);
     const testAlert = await startAlert(tablet, { reason: 'test' });
 
@@ -44,7 +44,7 @@ describe('an alert', () => {
 
   it('takes a fix from a device that has raised another alert', async () => {
     const phone = await createUserWithContacts();
-    const tablet = await signInTablet(phone);
+    const tablet = await signInDevice(phone);
     const { id } = await startAlert(phone);
     await advanceClock(MINUTE_MS);
     const secondAlert = await startAlert(tablet);
@@ -56,7 +56,7 @@ describe('an alert', () => {
 
   it('follows the device that made a duplicate trigger', async () => {
     const phone = await createUserWithContacts();
-    const { id } = await startAlert(await signInTablet(phone), { location: HOME });
+    const { id } = await startAlert(await signInDevice(phone), { location: HOME });
     await triggerAlert(phone);
 
     expect((await postFix(phone, id, STREET)).body).toMatchObject({ location: STREET });
@@ -64,11 +64,29 @@ describe('an alert', () => {
 
   it('takes a fix from any device once its own has been signed out', async () => {
     const phone = await createUserWithContacts();
-    const tablet = await signInTablet(phone);
+    const tablet = await signInDevice(phone);
     const { id } = await startAlert(phone);
     await tablet.api.delete('/me/other-sessions');
 
     expect((await postFix(tablet, id, HOME)).body).toMatchObject({ location: HOME });
+  });
+
+  it('takes a fix from its device after a sign-out and a new sign-in', async () => {
+    const phone = await createUserWithContacts();
+    const { id } = await startAlert(phone);
+    await phone.api.post('/auth/logout');
+
+    const response = await postFix(await signInDevice(phone), id, STREET);
+
+    expect(response.body).toMatchObject({ location: STREET });
+  });
+
+  it('takes a fix from its device after a password change there', async () => {
+    const phone = await createUserWithContacts();
+    const { id } = await startAlert(phone);
+    await phone.api.put('/me/password', { password: PASSWORD, newPassword: 'a new password' });
+
+    expect((await postFix(phone, id, STREET)).body).toMatchObject({ location: STREET });
   });
 
   it('takes a fix from any device if it was stored without one', async () => {
@@ -76,7 +94,7 @@ describe('an alert', () => {
     const { id } = await startAlert(phone);
     await db.updateTable('alerts').set({ sourceTokenHash: null }).execute();
 
-    const response = await postFix(await signInTablet(phone), id, HOME);
+    const response = await postFix(await signInDevice(phone), id, HOME);
 
     expect(response.body).toMatchObject({ location: HOME });
   });
@@ -91,7 +109,7 @@ describe('a timer', () => {
   it('ignores a fix from a device that did not start it', async () => {
     const { user: phone, timer } = await createUserWithTimer();
 
-    await putTimer(await signInTablet(phone), timer.id, { location: HOME });
+    await putTimer(await signInDevice(phone), timer.id, { location: HOME });
     await advanceToFiring();
 
     expect(await getAlert(phone, timer.id)).toMatchObject({ location: LOCATION });
@@ -99,7 +117,7 @@ describe('a timer', () => {
 
   it('follows the device that extends it', async () => {
     const { user: phone, timer } = await createUserWithTimer();
-    const tablet = await signInTablet(phone);
+    const tablet = await signInDevice(phone);
 
     await putTimer(tablet, timer.id, { durationSec: 1500, location: HOME });
     await putTimer(phone, timer.id, { location: STREET });
@@ -112,7 +130,7 @@ describe('a timer', () => {
     const { user: phone, timer } = await createUserWithTimer();
     await advanceToFiring();
 
-    const response = await postFix(await signInTablet(phone), timer.id, HOME);
+    const response = await postFix(await signInDevice(phone), timer.id, HOME);
 
     expect(response.body).toMatchObject({ location: LOCATION });
   });
@@ -125,7 +143,7 @@ describe('a timer', () => {
     await advanceToFiring(delayMs);
 
     const fields = { id: timer.id, reason: 'timer', location: HOME };
-    const alert = await triggerAlert(await signInTablet(phone), fields);
+    const alert = await triggerAlert(await signInDevice(phone), fields);
 
     expect(alert).toMatchObject({ location: LOCATION });
   });

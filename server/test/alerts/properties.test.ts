@@ -91,7 +91,7 @@ function listAlertStates() {
       'alerts.id',
       'dispatchedAt',
       'resolvedAt',
-      eb => eb.fn.sum('attemptCount').as('sosAttemptCount'),
+      builder => builder.fn.sum('attemptCount').as('sosAttemptCount'),
     ])
     .groupBy('alerts.id')
     .execute();
