@@ -14,6 +14,14 @@ import {
 import { test } from './support/test';
 import { addContact, createUser, listServerAlerts } from './support/users';
 
+/** Removes icon glyphs and the time of day, which can change between the preview and the SOS. */
+function listComparableLines(text: string) {
+  return text
+    .replace(/\p{Private_Use}|\d\d:\d\d/gu, '')
+    .split('\n')
+    .filter(line => line !== '');
+}
+
 test('SOS without contacts says "Add a contact first" and creates no alert', async ({ page }) => {
   const user = await createUser();
   await openApp(page, user);
@@ -39,6 +47,26 @@ test('the email holds the saved message and the location link', async ({ page })
   const text = await waitForEmail(contactEmail, 'Maya Lindqvist needs help');
   expect(text).toContain('Walking home, please call');
   expect(text).toContain(LONDON_MAP_URL);
+});
+
+test('every line of the message preview is in the email', async ({ page }) => {
+  const user = await createUser();
+  const contactEmail = await addContact(user);
+  await updateSettings(user.client, { message: 'Walking home, please call' });
+  await openApp(page, user);
+  await openSetting(page, /^Alert settings/);
+  // The preview has no role. It follows the row that holds its caption.
+  const preview = page.getByText('What your contacts will read').locator('xpath=../../*[2]');
+  await expect(preview).toContainText('Walking home, please call');
+  const previewLines = listComparableLines(await preview.innerText());
+  await returnToHome(page);
+
+  await sendSos(page);
+
+  const text = await waitForEmail(contactEmail, 'Maya Lindqvist needs help');
+  expect(listComparableLines(text)).toEqual(
+    expect.arrayContaining(previewLines.map(line => expect.stringContaining(line))),
+  );
 });
 
 test('an alert goes out although the app is closed 1 s into the countdown', async ({ page }) => {
