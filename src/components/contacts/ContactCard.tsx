@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import type { Contact, Plan } from '../../api/types';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { selectPlan } from '../../store/entitlement/entitlementSlice';
 import { useStoreSelector } from '../../store/hooks';
 import { shadows, useAppTheme } from '../../theme';
@@ -13,9 +14,6 @@ import { ChannelChips } from './ChannelChips';
 
 /** Lets a scroll or a swipe that starts on the handle go ahead without lifting the card. */
 const DRAG_DELAY_MS = 120;
-
-/** In a narrower window, an avatar leaves no room for three chips on a line. */
-const MIN_AVATAR_WINDOW_WIDTH_PT = 360;
 
 export interface ContactAction {
   name: string;
@@ -61,8 +59,7 @@ export function ContactCard({
 }: ContactCardProps): ReactElement {
   const { colors } = useAppTheme();
   const plan = useStoreSelector(selectPlan);
-  const { width, fontScale } = useWindowDimensions();
-  const hasAvatar = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH_PT;
+  const hasAvatar = !useIsCompactWindow();
   const title = position ? `${position} · ${contact.name}` : contact.name;
 
   function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
