@@ -77,3 +77,11 @@ it('says when the alert no longer exists', async () => {
 
   expect(screen.getByRole('heading', { name: 'Alert not found' })).toBeOnTheScreen();
 });
+
+it('leads from an alert that no longer exists to History', async () => {
+  await renderApp({ initialScreen: { name: 'AlertDetail', params: { alertId: 'deleted-alert' } } });
+
+  await pressButton('Open History');
+
+  expect(screen.getByRole('heading', { name: 'History' })).toBeOnTheScreen();
+});

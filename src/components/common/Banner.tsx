@@ -46,14 +46,18 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const isNarrowWindow = useIsNarrowWindow();
+  // Between an icon and a chevron, a narrow window fits one word on a line.
+  const hasIcon = !isNarrowWindow || !onPress;
   useAnnouncement(isAnnounced ? [title, body].filter(Boolean).join('. ') : null);
 
   return (
     <Card tone={tone} onPress={onPress} style={[styles.banner, style]}>
       <View style={styles.row}>
-        <View style={isNarrowWindow && styles.topAlignedIcon}>
-          <Icon name={icon} color={tone} />
-        </View>
+        {hasIcon && (
+          <View style={isNarrowWindow && styles.topAlignedIcon}>
+            <Icon name={icon} color={tone} />
+          </View>
+        )}
         <View accessible={!onPress} role={isAnnounced ? 'alert' : undefined} style={styles.text}>
           <AppText variant="bodyStrong" color={tone}>
             {title}

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -8,7 +10,11 @@ import { Button, type ButtonProps } from './Button';
 import { HaloIcon } from './HaloIcon';
 import type { IconName } from './Icon';
 
+/** In points at the default text size. */
+const MAX_TEXT_WIDTH = 310;
+
 interface EmptyViewProps {
+  /** Omitted on a short window with large text, where it would push `action` out of view. */
   icon?: IconName;
   /** Takes the place of `icon`. */
   illustration?: ReactNode;
@@ -28,16 +34,19 @@ export function EmptyView({
   action,
   children,
 }: EmptyViewProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const isTallWindow = useIsTallWindow();
+  const isShortWindow = useIsShortWindow();
+  const hasLargeText = useHasLargeText();
+  const hasRoomForIcon = !isShortWindow || !hasLargeText;
 
   return (
-    <View style={styles.container}>
-      {icon ? (
+    <View style={[styles.container, !hasLargeText && styles.paddedContainer]}>
+      {icon && hasRoomForIcon && (
         <HaloIcon icon={icon} tone={tone} variant="tinted" size={isTallWindow ? 96 : 72} />
-      ) : (
-        illustration
       )}
-      <View style={styles.text}>
+      {!icon && illustration}
+      <View style={[styles.text, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <AppText variant="titleSmall" align="center">
           {title}
         </AppText>
@@ -59,8 +68,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
-    padding: spacing.lg,
   },
-  text: { width: '100%', maxWidth: 310, gap: spacing.sm },
+  paddedContainer: { padding: spacing.lg },
+  text: { width: '100%', gap: spacing.sm },
   action: { minWidth: 192, paddingHorizontal: spacing.xl },
 });

@@ -5,14 +5,14 @@ import type { IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
 interface LoadErrorViewProps {
-  title?: string;
+  title: string;
   body: string;
   icon?: IconName;
   onRetry: () => void;
 }
 
 export function LoadErrorView({
-  title = 'This didn’t load',
+  title,
   body,
   icon = 'cloud-off',
   onRetry,

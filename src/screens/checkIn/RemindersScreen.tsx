@@ -16,9 +16,13 @@ export function RemindersScreen(): ReactElement {
   return (
     <Screen title="Reminders">
       {errorMessage ? (
-        <LoadErrorView body={errorMessage} onRetry={retryRefresh} />
+        <LoadErrorView
+          title="Your reminders didn’t load"
+          body={errorMessage}
+          onRetry={retryRefresh}
+        />
       ) : (
-        <SkeletonView />
+        <SkeletonView label="Loading your reminders" />
       )}
     </Screen>
   );

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { selectAlertSummary } from '../../store/history/historySelectors';
 import { useStoreSelector } from '../../store/hooks';
 
-export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>): ReactElement {
+export function AlertDetailScreen({ navigation, route }: ScreenProps<'AlertDetail'>): ReactElement {
   const alert = useStoreSelector(state => selectAlertSummary(state, route.params.alertId));
 
   if (alert === null) {
@@ -21,6 +21,10 @@ export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>): ReactE
           tone="neutral"
           title="Alert not found"
           body="It may have been deleted."
+          action={{
+            label: 'Open History',
+            onPress: () => navigation.popTo('Tabs', { screen: 'History' }),
+          }}
         />
       </Screen>
     );

@@ -21,7 +21,11 @@ export function HistoryScreen(): ReactElement {
     return (
       <Screen title="History">
         {errorMessage ? (
-          <LoadErrorView body={errorMessage} onRetry={retryRefresh} />
+          <LoadErrorView
+            title="Your history didn’t load"
+            body={errorMessage}
+            onRetry={retryRefresh}
+          />
         ) : (
           <SkeletonView label="Loading your history" />
         )}

@@ -50,7 +50,7 @@ export function PinResetScreen(): ReactElement {
       <FormIntro
         icon="lock-reset"
         title="Forgot your PIN?"
-        body="Enter your Holdfast password to remove it. You can then choose a new one."
+        body="Enter your Holdfast password to remove the PIN. You can then set a new one."
       />
       <PasswordField
         control={form.control}

@@ -52,9 +52,8 @@ export function ProfileFormScreen(): ReactElement {
 const styles = StyleSheet.create({
   intro: {
     alignItems: 'center',
-    alignSelf: 'center',
     gap: spacing.md,
-    maxWidth: 300,
+    paddingHorizontal: spacing.sm,
     marginBottom: spacing.sm,
   },
   country: { marginTop: spacing.sm },
