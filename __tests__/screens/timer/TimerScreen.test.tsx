@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { lateCancelConfirmed } from '../../../src/store/timer/timerSlice';
 import { recordAnnouncements } from '../../support/announcements';
 import { DAD } from '../../support/contacts';
 import { createTimer, TIMER_PATH_PATTERN } from '../../support/fakeTimerServer';
@@ -69,6 +70,15 @@ describe('a start that the server refuses', () => {
   it('keeps the note', () => {
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Along the canal');
   });
+});
+
+it('says that a rate-limited start is unconfirmed and will be retried', async () => {
+  const app = await renderTimerScreen();
+  app.api.onPut(TIMER_PATH_PATTERN).reply(429, { code: 'rate_limited', message: 'Too many tries' });
+
+  await pressButton('Start timer');
+
+  expect(screen.getByText('Not confirmed yet. Still trying.')).toBeOnTheScreen();
 });
 
 it('does not cancel on a double tap on Start', async () => {
@@ -167,6 +177,17 @@ describe('after a confirmed cancel', () => {
   it('shows no deadline', () => {
     expect(screen.queryByText(/^SOS would go out/)).toBeNull();
   });
+});
+
+it('shows no deadline beside a late cancel', async () => {
+  const { store } = await renderTimerScreen();
+
+  act(() => {
+    store.dispatch(lateCancelConfirmed('timer-1'));
+  });
+
+  expect(screen.getByText('Cancelled too late')).toBeOnTheScreen();
+  expect(screen.queryByText(/^SOS would go out/)).toBeNull();
 });
 
 it('offers a text while a cancel is unconfirmed', async () => {

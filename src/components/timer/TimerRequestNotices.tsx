@@ -32,7 +32,7 @@ export function TimerRequestNotices(): ReactElement {
     <>
       {cancellingTimer && <UnconfirmedCancelBanner timer={cancellingTimer} />}
       {notice?.type === 'delayed' && (
-        <Banner tone="danger" title="Still trying" body={notice.message} />
+        <Banner tone="danger" title="Not confirmed yet. Still trying." body={notice.message} />
       )}
       {message && (
         <Banner

@@ -46,9 +46,8 @@ export function TimerSetupView({ isAfterTimer }: TimerSetupViewProps): ReactElem
   const hasLargeText = useHasLargeText();
   const hasTimerEnded = isAfterTimer && !isCancelling && notice === null;
   // Next to a cancel, the preview's time would read as a deadline that still applies.
-  const preview = !isCancelling && !hasTimerEnded && (
-    <ExpiryPreview durationSec={parseDurationSec(duration)} />
-  );
+  const isAfterCancel = isCancelling || hasTimerEnded || notice?.type === 'lateCancel';
+  const preview = !isAfterCancel && <ExpiryPreview durationSec={parseDurationSec(duration)} />;
 
   const submitForm = handleSubmit(values =>
     dispatch(startTimer(parseDurationSec(values.duration), values.note)),
