@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 import type { AlertReason } from '../../../src/api/types';
 import { entryQueued } from '../../../src/store/outbox/outboxSlice';
 import { tokenRevoked } from '../../../src/store/session/sessionSlice';
@@ -8,6 +9,7 @@ import { listRequestBodies } from '../../support/mockApi';
 import { startWithPins } from '../../support/pins';
 import { fillField, mountApp, openScreen, pressButton, renderApp } from '../../support/renderApp';
 import { advanceTime, type TestApplication } from '../../support/startApplication';
+import { mockWindow } from '../../support/window';
 
 function mockAuthRoutes({ api }: TestApplication) {
   api.onPost('/auth/login').reply(200, { token: 'token-2', user: createUser() });
@@ -269,5 +271,27 @@ describe('Reauthenticate', () => {
     await advanceTime();
 
     expect(screen.getByText('Welcome back')).toBeOnTheScreen();
+  });
+});
+
+describe('opening the keyboard', () => {
+  async function openKeyboard(fontScale: number) {
+    mockWindow({ fontScale });
+    await renderSignIn();
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 544 } }));
+    return scrollTo;
+  }
+
+  it('scrolls the brand out of view', async () => {
+    const scrollTo = await openKeyboard(1);
+
+    expect(scrollTo).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the scroll position with large text', async () => {
+    const scrollTo = await openKeyboard(2);
+
+    expect(scrollTo).not.toHaveBeenCalled();
   });
 });

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { gradients, radii, spacing, useAppTheme } from '../../theme';
 import { AppText, FocusedStatusBar, Gradient, Logo } from '../common';
@@ -34,13 +35,18 @@ export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   const sheetOffsetRef = useRef(0);
+  const hasLargeText = useHasLargeText();
 
   useEffect(() => {
+    // With large text, scrolling to the sheet's top can put the focused field behind the keyboard.
+    if (hasLargeText) {
+      return;
+    }
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
       scrollRef.current?.scrollTo({ y: sheetOffsetRef.current }),
     );
     return () => subscription.remove();
-  }, []);
+  }, [hasLargeText]);
 
   return (
     <KeyboardAvoidingView
