@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { ITAG_DEVICE } from '../../../dev/fakes/fakeBleDevices';
 import { listPostedAlerts } from '../../support/alerts';
 import { fillField, mountApp, openScreen, pressButton } from '../../support/renderApp';
-import { advanceTime } from '../../support/startApplication';
+import { advanceTime, type StartOptions } from '../../support/startApplication';
 import {
   pressFakeButton,
   setButtonInRange,
@@ -10,8 +11,8 @@ import {
   startWithButton,
 } from '../../support/triggers';
 
-async function renderButton() {
-  const app = await startWithButton();
+async function renderButton(options?: StartOptions) {
+  const app = await startWithButton(options);
   await mountApp(app);
   await openScreen(app, { name: 'BluetoothButton', params: { deviceId: 'device-1' } });
   return app;
@@ -32,6 +33,15 @@ it('warns about a low battery', async () => {
   await simulateEvent(() => services.bleClient.notifyBattery(ITAG_DEVICE.bleId, 20));
 
   expect(screen.getByText('Replace the battery soon')).toBeOnTheScreen();
+});
+
+it('says that battery optimisation can stop the button', async () => {
+  const services = createFakeServices();
+  services.permissions.setStatus('unrestrictedBattery', 'blocked');
+
+  await renderButton({ services });
+
+  expect(screen.getByText(/may stop this trigger until you next open Holdfast/)).toBeOnTheScreen();
 });
 
 it('confirms a press in test mode', async () => {

@@ -23,7 +23,7 @@ const WARNINGS: PermissionWarning[] = [
     name: 'unrestrictedBattery',
     icon: 'battery-saver',
     title: 'Battery optimisation is on',
-    body: 'Android may stop this trigger in the background.',
+    body: 'Android may stop this trigger until you next open Holdfast.',
   },
 ];
 
