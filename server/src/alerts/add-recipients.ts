@@ -29,6 +29,7 @@ export async function addRecipients(
     .map(({ id, name, phone, email }, index) => ({
       alertId: alert.id,
       contactId: id,
+      firstRecipientId: recipients.find(({ contactId }) => contactId === id)?.id,
       sortOrder: recipients.length + index,
       name,
       phone,

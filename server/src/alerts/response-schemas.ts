@@ -56,6 +56,9 @@ const recipientSchema = z
   .object({
     id: idSchema,
     contactId: idSchema.nullable().describe('Null once the contact is deleted.'),
+    firstRecipientId: idSchema
+      .optional()
+      .describe('For an address added during the alert, the first recipient of the same contact.'),
     name: z.string(),
     startsAt: dateTimeSchema
       .nullable()

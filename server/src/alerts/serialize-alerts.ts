@@ -39,6 +39,7 @@ async function loadDetails(db: Database, alerts: AlertRow[]): Promise<AlertDetai
 function serializeRecipient({
   id,
   contactId,
+  firstRecipientId,
   name,
   startsAt,
   respondedAt,
@@ -46,6 +47,7 @@ function serializeRecipient({
   return {
     id,
     contactId,
+    firstRecipientId: firstRecipientId ?? undefined,
     name,
     startsAt: startsAt?.toISOString() ?? null,
     respondedAt: respondedAt?.toISOString() ?? null,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { resolveAlertByContact } from '../../src/alerts/contact-responses.js';
-import { endAlert } from '../support/alerts.js';
+import { endAlert, getAlert } from '../support/alerts.js';
 import { advanceClock, HOUR_MS, MINUTE_MS } from '../support/clock.js';
 import { db, takeMessages } from '../support/server.js';
 import { createContact } from '../support/users.js';
@@ -96,6 +96,23 @@ describe('a change of contacts during an alert', () => {
     await endAlert(user, alert.id, 'safe');
 
     expect(takeDestinations()).toEqual(['email sam@example.com', 'email sma@example.com']);
+  });
+
+  it('keeps the recipients of a corrected contact joined after its deletion', async () => {
+    const user = await createUserWithContacts({ contacts: [] });
+    const contact = await createContact(user, { email: 'sma@example.com' });
+    const alert = await startAlert(user);
+    await user.api.patch(`/contacts/${contact.id}`, { email: 'sam@example.com' });
+    await advanceClock(5 * MINUTE_MS);
+    takeMessages();
+
+    await user.api.delete(`/contacts/${contact.id}`);
+
+    const { recipients } = await getAlert(user, alert.id);
+    expect(recipients.map(recipient => recipient.firstRecipientId)).toEqual([
+      undefined,
+      getRecipientId(alert, SAM.name),
+    ]);
   });
 
   it('adds nobody to a duress alert', async () => {

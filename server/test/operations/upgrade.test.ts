@@ -48,3 +48,19 @@ it.each([
   const { rows } = await pool.query(`select * from ${table}`);
   expect(rows).toEqual([{ ...originalRows[0], ...addedColumns }]);
 });
+
+it('joins the recipients that one contact has in a 1.0.0 alert', async () => {
+  const { pool, migrator } = await createReleasedDatabase();
+  await pool.query(`
+    insert into contacts (user_id, name, email, use_email, use_sms, use_call, receives_check_in,
+        sort_order, created_at)
+      select id, 'Sam', 'sam@example.com', true, false, false, false, 0, now() from users;
+    insert into recipients (alert_id, contact_id, sort_order, name)
+      select alerts.id, contacts.id, generate_series(0, 1), 'Sam' from alerts, contacts;
+  `);
+
+  await migrator.migrateToLatest();
+
+  const { rows } = await pool.query<{ id: string }>('select * from recipients order by sort_order');
+  expect(rows).toMatchObject([{ first_recipient_id: null }, { first_recipient_id: rows[0]?.id }]);
+});
