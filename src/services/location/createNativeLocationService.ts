@@ -2,8 +2,11 @@ import Geolocation from '@react-native-community/geolocation';
 import { checkMultiple, PERMISSIONS } from 'react-native-permissions';
 import type { PermissionsService } from '../permissions/PermissionsService';
 import NativeLocationIOS from '../specs/NativeLocationIOS';
-import { createGeolocationProvider, type LocationAccess } from './createGeolocationProvider';
-import { createIosLocationService } from './createIosLocationService';
+import {
+  createAndroidLocationProvider,
+  type LocationAccess,
+} from './createAndroidLocationProvider';
+import { createIosLocationProvider } from './createIosLocationProvider';
 import { createLocationService } from './createLocationService';
 import type { LocationService } from './LocationService';
 
@@ -17,16 +20,15 @@ async function checkAndroidAccess(): Promise<LocationAccess> {
 }
 
 export function createNativeLocationService(permissions: PermissionsService): LocationService {
+  // On iOS the geolocation library takes its options as C structs, which TurboModules don't pass.
+  if (NativeLocationIOS) {
+    return createLocationService(createIosLocationProvider(NativeLocationIOS), permissions);
+  }
+  // Play services also locates indoors. Where it is missing, the library uses the system provider.
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
-    // Play services also locates indoors. Where it is missing, the library uses the system provider.
     locationProvider: 'playServices',
   });
-  if (NativeLocationIOS) {
-    // With approximate access, iOS answers a request for high accuracy with a coarser fix.
-    const provider = createGeolocationProvider(Geolocation, () => Promise.resolve('precise'));
-    return createIosLocationService(provider, NativeLocationIOS, permissions);
-  }
-  const provider = createGeolocationProvider(Geolocation, checkAndroidAccess);
+  const provider = createAndroidLocationProvider(Geolocation, checkAndroidAccess);
   return createLocationService(provider, permissions);
 }

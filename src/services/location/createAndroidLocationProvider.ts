@@ -12,10 +12,9 @@ export type LocationAccess = 'precise' | 'approximate' | 'none';
 
 /**
  * Avoids `getCurrentPosition`: with Play services it ignores its timeout, and two calls that
- * overlap share one native callback field, which the first to finish sets to null. On iOS it can
- * answer with an old fix.
+ * overlap share one native callback field, which the first to finish sets to null.
  */
-export function createGeolocationProvider(
+export function createAndroidLocationProvider(
   geolocation: Pick<typeof Geolocation, 'watchPosition' | 'clearWatch'>,
   checkAccess: () => Promise<LocationAccess>,
 ): LocationProvider {
@@ -45,15 +44,11 @@ export function createGeolocationProvider(
 
   function handlePosition({ coords, timestamp }: GeolocationResponse): void {
     settleWatch('running');
-    // iOS marks an invalid position with a negative accuracy.
-    if (coords.accuracy < 0) {
-      return;
-    }
     fixes.emit({
       lat: coords.latitude,
       lng: coords.longitude,
       accuracyM: coords.accuracy,
-      timestampMs: Math.round(timestamp),
+      timestampMs: timestamp,
     });
   }
 
@@ -70,7 +65,7 @@ export function createGeolocationProvider(
     if (isStarted && watchState === 'idle' && access !== 'none') {
       setWatchState('registering');
       watchId = geolocation.watchPosition(handlePosition, () => settleWatch('failed'), {
-        // On Android, high accuracy fails with approximate-only permission.
+        // High accuracy fails with approximate-only permission.
         enableHighAccuracy: access === 'precise',
         distanceFilter: 0,
         interval: UPDATE_INTERVAL_MS,
