@@ -193,6 +193,17 @@ describe('a contact whose email address was corrected during the alert', () => {
     expect(screen.getByText('Sent to 1 of 1 contact')).toBeOnTheScreen();
   });
 
+  it('is listed once after it is deleted', async () => {
+    const recipients = [
+      createRecipient({ contactId: null }),
+      createRecipient({ id: 'recipient-2', contactId: null, firstRecipientId: 'recipient-1' }),
+    ];
+
+    await renderApp({ alerts: [createAlert({ recipients })] });
+
+    expect(screen.getAllByText('Sam Okafor')).toHaveLength(1);
+  });
+
   it('has the result of the new address', async () => {
     await renderApp({ alerts: [createCorrectedAlert({ state: 'failed' })] });
 
