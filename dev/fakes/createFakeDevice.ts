@@ -25,7 +25,7 @@ export function createFakeDevice(
   return {
     platform,
     osMajorVersion,
-    appVersion: '1.0.0',
+    appVersion: '1.1.0',
     getCountryCode: () => Promise.resolve(countryCode),
     getTimeZone: () => timeZone,
     getBatteryPercent: () => Promise.resolve(batteryPercent),

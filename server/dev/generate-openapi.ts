@@ -34,7 +34,7 @@ routes.forEach(route => registry.registerPath(route));
 
 const specification = new OpenApiGeneratorV31(registry.definitions).generateDocument({
   openapi: '3.1.0',
-  info: { title: 'Holdfast API', version: '1.0.0' },
+  info: { title: 'Holdfast API', version: '1.1.0' },
 });
 await writeFile(
   new URL('../openapi.json', import.meta.url),
