@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useAppTheme } from '../../theme';
 import type { AlertedContact } from '../../utils/alerts/alertedContacts';
 import { listChannelResults, type ChannelResult } from '../../utils/alerts/deliveryResults';
@@ -37,7 +37,7 @@ function moveSkippedToEnd(results: ChannelResult[]): ChannelResult[] {
 
 export function RecipientRow(props: RecipientRowProps): ReactElement {
   const { isDiscreet } = useAppTheme();
-  const hasAvatar = !useIsNarrowWindow() && !isDiscreet;
+  const hasAvatar = !useIsCompactWindow() && !isDiscreet;
   const { contact } = props;
   const results = listChannelResults(contact);
   const notes = listNotes(props, results);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme';
 import { AppText, IconTile, useAnnouncement, type IconName } from '../common';
 
@@ -10,12 +11,13 @@ interface FormIntroProps {
 }
 
 export function FormIntro({ icon, title, body }: FormIntroProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   useAnnouncement(title);
 
   return (
     <View style={styles.container}>
       <View style={styles.heading}>
-        <IconTile icon={icon} size={44} />
+        {!isNarrowWindow && <IconTile icon={icon} size={44} />}
         <AppText variant="titleSmall" style={styles.title}>
           {title}
         </AppText>

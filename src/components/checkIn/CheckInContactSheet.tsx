@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Contact } from '../../api/types';
 import { showError } from '../../hooks/showError';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { selectContacts } from '../../store/contacts/contactsSlice';
 import { updateContact } from '../../store/contacts/contactsThunks';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
@@ -19,7 +19,7 @@ export function CheckInContactSheet({
 }: CheckInContactSheetProps): ReactElement {
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
-  const isNarrowWindow = useIsNarrowWindow();
+  const isCompactWindow = useIsCompactWindow();
   const candidates = useStoreSelector(selectContacts).filter(
     contact => !contact.optedOutChannels.includes('email'),
   );
@@ -46,7 +46,7 @@ export function CheckInContactSheet({
           {candidates.map(contact => (
             <ListRow
               key={contact.id}
-              leading={!isNarrowWindow && <Avatar name={contact.name} />}
+              leading={!isCompactWindow && <Avatar name={contact.name} />}
               title={contact.name}
               subtitle={contact.email ?? 'Needs an email address'}
               accessory={<Icon name="add-circle-outline" color="primary" />}

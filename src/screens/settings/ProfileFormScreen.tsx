@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
   intro: {
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.sm,
     marginBottom: spacing.sm,
   },
   country: { marginTop: spacing.sm },
