@@ -44,7 +44,7 @@ export function CountdownView({ alert }: { alert: TrackedAlert }): ReactElement 
           label="Cancel"
           icon="close"
           size="large"
-          variant={isDiscreet ? 'secondary' : 'onSolid'}
+          variant={isDiscreet || alert.reason === 'test' ? 'secondary' : 'onSolid'}
           isDisabled={alert.reason === 'button' && !isGuardOver}
           onPress={() => dispatch(cancelCountdown())}
         />

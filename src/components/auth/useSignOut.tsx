@@ -49,12 +49,14 @@ function SignOutWarnings(): ReactElement {
 
 export function useSignOut(): Confirmation {
   const dispatch = useStoreDispatch();
+  const hasUnsentEntry = useStoreSelector(selectUnsentSummary) !== null;
 
   return useConfirmation({
     title: 'Sign out?',
     body: 'This phone can’t send an SOS until you sign in again.',
     children: <SignOutWarnings />,
     confirmLabel: 'Sign out',
+    confirmVariant: hasUnsentEntry ? 'danger' : 'primary',
     onConfirm: () => dispatch(signOut()),
   });
 }

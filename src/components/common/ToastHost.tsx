@@ -3,13 +3,24 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { shadows, spacing, type Tone } from '../../theme';
+import { shadows, spacing, useAppTheme, type Tone } from '../../theme';
 import { Banner } from './Banner';
 
-function renderToast(
-  tone: Tone,
-  { isVisible, text1, text2, hide }: ToastConfigParams<unknown>,
-): ReactElement | null {
+interface ToastBannerProps extends ToastConfigParams<unknown> {
+  tone: Tone;
+}
+
+function ToastBanner({
+  tone,
+  isVisible,
+  text1,
+  text2,
+  hide,
+}: ToastBannerProps): ReactElement | null {
+  const { colors, isDiscreet } = useAppTheme();
+  // The discreet theme gives the toast the same fill as the header that it covers.
+  const outlineStyle = isDiscreet && { borderColor: colors.textSecondary };
+
   if (!text1) {
     return null;
   }
@@ -27,16 +38,16 @@ function renderToast(
         tone={tone}
         title={text1}
         body={text2}
-        style={shadows.raised}
+        style={[shadows.raised, outlineStyle]}
       />
     </Pressable>
   );
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: params => renderToast('success', params),
-  error: params => renderToast('danger', params),
-  info: params => renderToast('info', params),
+  success: params => <ToastBanner tone="success" {...params} />,
+  error: params => <ToastBanner tone="danger" {...params} />,
+  info: params => <ToastBanner tone="info" {...params} />,
 };
 
 /** Displays the toasts of `Toast.show`. A tap dismisses one, since it covers the header. */

@@ -49,7 +49,7 @@ export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>): ReactE
       headerAction={
         contact && (
           <IconButton
-            icon="delete"
+            icon="delete-outline"
             label="Delete contact"
             variant="danger"
             isDisabled={deletingId !== null || isSubmitting}
