@@ -151,3 +151,15 @@ it('does not restore deleted alerts from a slow refresh that predates the deleti
 
   expect(getHistory(app)).toEqual([]);
 });
+
+it('requests the page again when a deletion outdates it', async () => {
+  const app = await startWithHistory(createPastAlerts(1));
+  const page = { alerts: [createEndedAlert({ id: 'new' })], nextCursor: null };
+  app.api.onGet('/alerts').reply(replyAfter(1_000, 200, page));
+  await startThunk(app, refreshHistory());
+  await startThunk(app, deleteEndedAlerts());
+
+  await advanceTime(2_000);
+
+  expect(getHistory(app)).toMatchObject([{ id: 'new' }]);
+});

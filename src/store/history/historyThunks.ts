@@ -17,6 +17,8 @@ export function refreshHistory(): AppThunk {
     const page = await alertsApi.listAlerts(apiClient);
     if (selectHistoryRevision(getState()) === revision) {
       dispatch(firstPageReceived({ page, requestedAtMs }));
+    } else {
+      await dispatch(refreshHistory());
     }
   };
 }
