@@ -11,6 +11,9 @@ import {
   PASSWORD,
 } from './support/users';
 
+const SMALL_PHONE_HEIGHT = 568;
+const KEYBOARD_HEIGHT = 250;
+
 test('a new user signs up, adds a contact and sends an SOS', async ({ page }) => {
   const contactEmail = createEmailAddress();
   await page.goto('/phone.html');
@@ -81,4 +84,16 @@ test('dragging a contact by its handle saves the new order', async ({ page }) =>
   await expect
     .poll(() => listContacts(user.client))
     .toMatchObject([{ name: 'Priya Nair' }, { name: 'Sam Okafor' }]);
+});
+
+test('a field’s error is visible above the keyboard on a small phone', async ({ page }) => {
+  await openApp(page, await createUser());
+  await pressButton(page, 'Add a contact');
+  await page.setViewportSize({ width: 320, height: SMALL_PHONE_HEIGHT - KEYBOARD_HEIGHT });
+  await page.getByRole('textbox', { name: 'Name' }).fill('Sam Okafor');
+  await page.getByRole('textbox', { name: 'Phone' }).fill('123');
+
+  await pressButton(page, 'Save contact');
+
+  await expect(page.getByText(/digits/)).toBeInViewport({ ratio: 1 });
 });

@@ -1,10 +1,10 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow';
 import { gradients, radii, spacing, useAppTheme } from '../../theme';
-import { AppText, FocusedStatusBar, Gradient, Logo } from '../common';
+import { AppText, FocusedStatusBar, FormScrollView, Gradient, Logo } from '../common';
 
 function Brand(): ReactElement {
   const isTall = useIsTallWindow();
@@ -55,10 +55,9 @@ export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
     >
       <FocusedStatusBar barStyle="light-content" />
       <View style={{ height: insets.top, backgroundColor: gradients.brand[0] }} />
-      <ScrollView
-        ref={scrollRef}
+      <FormScrollView
+        scrollRef={scrollRef}
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       >
         <Gradient name="brand" style={styles.hero}>
@@ -73,7 +72,7 @@ export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
           <AppText variant="titleSmall">{title}</AppText>
           {children}
         </View>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }

@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { FadeInView } from './FadeInView';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 
 interface BottomSheetProps {
@@ -49,11 +50,7 @@ export function BottomSheet({
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom, backgroundColor: colors.surface }]}
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <View style={styles.header}>
               <AppText variant="titleSmall" style={styles.title}>
                 {title}
@@ -67,7 +64,7 @@ export function BottomSheet({
               />
             </View>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </FadeInView>
       </KeyboardAvoidingView>
     </Modal>

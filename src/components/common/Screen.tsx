@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
+  type ScrollView,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useAppTheme, type GradientName } from '../../theme';
 import { FocusedStatusBar } from './FocusedStatusBar';
+import { FormScrollView } from './FormScrollView';
 import { Gradient } from './Gradient';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -26,7 +27,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** With `false`, the body has no padding and its child, usually a list, does the scrolling. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -72,11 +73,10 @@ export function Screen({
           />
         )}
         {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
+          <FormScrollView
+            scrollRef={scrollRef}
             // A keyboard can then scroll a body that has no controls.
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
             onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[
@@ -86,7 +86,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}

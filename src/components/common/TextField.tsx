@@ -12,6 +12,7 @@ import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { fonts, radii, sizes, spacing, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { FieldMessage } from './FieldMessage';
+import { useScrollToError } from './FormScrollView';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -46,6 +47,7 @@ export function TextField({
   const labelId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const containerRef = useScrollToError(isFocused ? error : undefined);
 
   const validBorderColor = isFocused ? colors.primary : colors.controlBorder;
   const validIconColor = isFocused ? 'primary' : 'textSecondary';
@@ -56,7 +58,7 @@ export function TextField({
     : undefined;
 
   return (
-    <View style={[styles.container, containerStyle]}>
+    <View ref={containerRef} style={[styles.container, containerStyle]}>
       {/* VoiceOver reads `aria-label`. TalkBack skips it in a filled field, and needs this text. */}
       <AppText id={labelId} accessibilityElementsHidden variant="label" color="textSecondary">
         {label}
