@@ -22,9 +22,14 @@ textarea {
   outline: none;
 }
 
-/* On a phone, text and inputs can shrink below their content. Both have `dir` here. */
+/*
+ * On a phone, text and inputs wrap at their parent's width and shrink only with `flexShrink`, then
+ * even below their content. Both have `dir` here.
+ */
 :where([dir]) {
+  flex-shrink: 0;
   min-width: 0;
+  max-width: 100%;
 }
 
 /*
