@@ -97,3 +97,15 @@ test('a field’s error is visible above the keyboard on a small phone', async (
 
   await expect(page.getByText(/digits/)).toBeInViewport({ ratio: 1 });
 });
+
+test('a field’s error is visible when the form has just scrolled', async ({ page }) => {
+  await page.goto('/phone.html');
+  await pressButton(page, /Create an account/);
+  await page.setViewportSize({ width: 320, height: SMALL_PHONE_HEIGHT - KEYBOARD_HEIGHT });
+  await page.getByRole('textbox', { name: 'Email' }).fill(createEmailAddress());
+  await page.getByRole('textbox', { name: 'Password' }).fill('abc');
+
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('Use at least 8 characters')).toBeInViewport({ ratio: 1 });
+});

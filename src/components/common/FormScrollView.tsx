@@ -8,19 +8,27 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type HostInstance,
+  type ScrollViewProps,
+} from 'react-native';
 
 import { spacing } from '../../theme';
 
 interface Viewport {
   scrollRef: RefObject<ScrollView | null>;
-  offsetRef: RefObject<number>;
+  /** An empty view at the top of the content. */
+  originRef: RefObject<View | null>;
+  /** A change, as when the keyboard opens, makes the fields measure again. */
   height: number;
 }
 
 const ViewportContext = createContext<Viewport | null>(null);
 
-interface FormScrollViewProps extends Omit<ScrollViewProps, 'onScroll'> {
+interface FormScrollViewProps extends ScrollViewProps {
   scrollRef?: RefObject<ScrollView | null>;
 }
 
@@ -28,29 +36,54 @@ interface FormScrollViewProps extends Omit<ScrollViewProps, 'onScroll'> {
 export function FormScrollView({
   scrollRef: parentScrollRef,
   onLayout,
+  children,
   ...scrollProps
 }: FormScrollViewProps): ReactElement {
   const ownScrollRef = useRef<ScrollView>(null);
   const scrollRef = parentScrollRef ?? ownScrollRef;
-  const offsetRef = useRef(0);
+  const originRef = useRef<View>(null);
   const [height, setHeight] = useState(0);
-  const viewport = useMemo(() => ({ scrollRef, offsetRef, height }), [scrollRef, height]);
+  const viewport = useMemo(() => ({ scrollRef, originRef, height }), [scrollRef, height]);
 
   return (
     <ViewportContext value={viewport}>
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        onScroll={event => (offsetRef.current = event.nativeEvent.contentOffset.y)}
         onLayout={event => {
           setHeight(event.nativeEvent.layout.height);
           onLayout?.(event);
         }}
         {...scrollProps}
-      />
+      >
+        <View ref={originRef} style={styles.origin} />
+        {children}
+      </ScrollView>
     </ViewportContext>
   );
+}
+
+function measureEdges(
+  view: HostInstance | View | null | undefined,
+): Promise<{ top: number; bottom: number }> {
+  return new Promise(resolve =>
+    view?.measureInWindow((_x, y, _width, height) => resolve({ top: y, bottom: y + height })),
+  );
+}
+
+async function scrollToBottomEdge(
+  field: View | null,
+  { scrollRef, originRef }: Viewport,
+): Promise<void> {
+  const [fieldEdges, viewportEdges, originEdges] = await Promise.all([
+    measureEdges(field),
+    measureEdges(scrollRef.current?.getNativeScrollRef()),
+    measureEdges(originRef.current),
+  ]);
+  const hiddenHeight = fieldEdges.bottom + spacing.sm - viewportEdges.bottom;
+  if (hiddenHeight > 0) {
+    scrollRef.current?.scrollTo({ y: viewportEdges.top - originEdges.top + hiddenHeight });
+  }
 }
 
 /**
@@ -62,19 +95,14 @@ export function useScrollToError(error: string | undefined): RefObject<View | nu
   const fieldRef = useRef<View>(null);
 
   useEffect(() => {
-    if (!error || !viewport) {
-      return;
+    if (error && viewport) {
+      void scrollToBottomEdge(fieldRef.current, viewport);
     }
-    const { scrollRef, offsetRef, height } = viewport;
-    scrollRef.current?.getNativeScrollRef()?.measureInWindow((_viewportX, viewportY) => {
-      fieldRef.current?.measureInWindow((_fieldX, fieldY, _fieldWidth, fieldHeight) => {
-        const hiddenHeight = fieldY + fieldHeight + spacing.sm - (viewportY + height);
-        if (hiddenHeight > 0) {
-          scrollRef.current?.scrollTo({ y: offsetRef.current + hiddenHeight });
-        }
-      });
-    });
   }, [error, viewport]);
 
   return fieldRef;
 }
+
+const styles = StyleSheet.create({
+  origin: { position: 'absolute', top: 0 },
+});
