@@ -30,6 +30,8 @@ async function grantAllPermissions() {
   await pressButton('Allow notifications');
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 it('saves the name and the callback number', async () => {
   const { server } = await renderOnboarding();
   await fillField('Your name', 'Maya Lindqvist');

@@ -21,7 +21,7 @@ export interface NewAlert {
   /** If absent or empty, the message in the alert settings is used. */
   message?: string;
   note?: string;
-  /** The user has ended another alert, and that request may still be on its way. */
+  /** The user has ended another alert, and that request may still be in flight. */
   followsEnding?: boolean;
 }
 

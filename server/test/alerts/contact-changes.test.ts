@@ -13,6 +13,17 @@ import {
   takeDestinations,
 } from './fixtures.js';
 
+/** Advances to the second round, which goes to the corrected address. */
+async function correctAddressDuringAlert() {
+  const user = await createUserWithContacts({ contacts: [] });
+  const contact = await createContact(user, { email: 'sma@example.com' });
+  const alert = await startAlert(user);
+  await user.api.patch(`/contacts/${contact.id}`, { email: 'sam@example.com' });
+  await advanceClock(5 * MINUTE_MS);
+  takeMessages();
+  return { user, contact, alert };
+}
+
 describe('an address that was corrected after an alert without an all-clear', () => {
   /** Ana ends the alert, so the user sends no all-clear. */
   async function createUserWithCorrectedAddress() {
@@ -86,12 +97,7 @@ describe('a change of contacts during an alert', () => {
   });
 
   it('sends the all-clear to a corrected address and to the one it replaced', async () => {
-    const user = await createUserWithContacts({ contacts: [] });
-    const contact = await createContact(user, { email: 'sma@example.com' });
-    const alert = await startAlert(user);
-    await user.api.patch(`/contacts/${contact.id}`, { email: 'sam@example.com' });
-    await advanceClock(5 * MINUTE_MS);
-    takeMessages();
+    const { user, alert } = await correctAddressDuringAlert();
 
     await endAlert(user, alert.id, 'safe');
 
@@ -99,12 +105,7 @@ describe('a change of contacts during an alert', () => {
   });
 
   it('keeps the recipients of a corrected contact joined after its deletion', async () => {
-    const user = await createUserWithContacts({ contacts: [] });
-    const contact = await createContact(user, { email: 'sma@example.com' });
-    const alert = await startAlert(user);
-    await user.api.patch(`/contacts/${contact.id}`, { email: 'sam@example.com' });
-    await advanceClock(5 * MINUTE_MS);
-    takeMessages();
+    const { user, contact, alert } = await correctAddressDuringAlert();
 
     await user.api.delete(`/contacts/${contact.id}`);
 
